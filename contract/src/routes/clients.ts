@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits.ts';
+import { orderStatusSchema } from '../order-status.ts';
+import type { RouteTable } from '../route.ts';
+import {
+  createNameSchema,
+  createPageSchema,
+  createTextSchema,
+  idParamsSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from '../schemas.ts';
+
+export const clientSchema = z.object({
+  id: z.string(),
+  storeId: z.string(),
+  userId: z.string().nullable(),
+  name: z.string(),
+  notes: z.string(),
+  phone: z.string(),
+  source: z.enum(['added', 'purchase']),
+  avatarUrl: z.string().nullable(),
+  orderCount: z.number(),
+  /** The status of the client's newest active order. */
+  activeOrderStatus: orderStatusSchema.nullable(),
+  /** When the designer last saved a measurement set for the client. */
+  lastMeasuredAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type Client = z.infer<typeof clientSchema>;
+
+export const clientFieldsSchema = z.object({
+  name: createNameSchema(1, LIMITS.clientNameLength),
+  notes: createTextSchema(0, LIMITS.clientNotesLength).optional(),
+  phone: createNameSchema(0, 30)
+    .overwrite((text) => text.replace(/[\u200e\u200f\u202a-\u202e]/g, ''))
+    .regex(/^$|^\(?\+?(?:[ ().\u2011/-]*\d){3,}\)?$/, 'Expected a phone number')
+    .optional(),
+});
+export type ClientFields = z.infer<typeof clientFieldsSchema>;
+
+export const clientRoutes = {
+  listClients: {
+    method: 'GET',
+    path: '/clients',
+    summary: "Lists the store's clients by name, or those with a word that starts with `query`.",
+    query: pageQuerySchema.extend({
+      query: createTextSchema(0, LIMITS.searchQueryLength).optional(),
+    }),
+    response: createPageSchema(clientSchema),
+  },
+  createClient: {
+    method: 'POST',
+    path: '/clients',
+    summary: "Adds a client to the caller's store.",
+    idempotencyKey: 'optional',
+    body: clientFieldsSchema,
+    response: clientSchema,
+  },
+  getClient: {
+    method: 'GET',
+    path: '/clients/:id',
+    summary: 'Returns a client.',
+    params: idParamsSchema,
+    response: clientSchema,
+  },
+  updateClient: {
+    method: 'PATCH',
+    path: '/clients/:id',
+    summary: "Changes a client's name, phone or notes.",
+    params: idParamsSchema,
+    body: clientFieldsSchema.partial(),
+    response: clientSchema,
+  },
+  deleteClient: {
+    method: 'DELETE',
+    path: '/clients/:id',
+    summary: 'Deletes an added client with their measurement sets.',
+    params: idParamsSchema,
+  },
+} as const satisfies RouteTable;
