@@ -1,0 +1,35 @@
+import { pino } from 'pino';
+
+import { createDevSettings } from './dev-settings.ts';
+import { FakeMailSender } from './fake-mail-sender.ts';
+import { FakeNotifier } from './fake-notifier.ts';
+import { FakePaymentProvider } from './fake-payment-provider.ts';
+import type { Context } from '../src/context.ts';
+import type { Database } from '../src/persistence/database.ts';
+import type { Clock } from '../src/providers/clock.ts';
+
+export interface DevContext extends Context {
+  mailSender: FakeMailSender;
+  paymentProvider: FakePaymentProvider;
+}
+
+interface DevContextOptions {
+  database: Database;
+  clock: Clock;
+  mediaDirectory: string;
+  /** Receives each sign-in code instead of a mailbox. */
+  logLine?: (line: string) => void;
+}
+
+export function createDevContext(options: DevContextOptions): DevContext {
+  const { database, clock, mediaDirectory, logLine } = options;
+  return {
+    database,
+    clock,
+    logger: pino({ level: 'warn' }),
+    mailSender: new FakeMailSender(logLine),
+    notifier: new FakeNotifier(),
+    paymentProvider: new FakePaymentProvider(database.db, clock),
+    settings: createDevSettings(mediaDirectory),
+  };
+}

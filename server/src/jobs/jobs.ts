@@ -1,0 +1,3 @@
+import type { Job } from './job-runner.ts';
+
+export const JOBS: readonly Job[] = [];

@@ -1,0 +1,81 @@
+import type {
+  Canceller,
+  Image,
+  MeasurementSnapshot,
+  OrderStatus,
+  ProblemKind,
+  ProductSnapshot,
+  Role,
+  Variant,
+} from '@toile/contract';
+import type { IndexDescription } from 'mongodb';
+
+/** What the customer bought, fixed at checkout. */
+export interface OrderSnapshot {
+  customerId: string;
+  storeId: string;
+  /** The store's owner. */
+  designerId: string;
+  productId: string;
+  product: ProductSnapshot;
+  variant: Variant | null;
+  measurementSetId: string;
+  measurementSnapshot: MeasurementSnapshot;
+  notes: string;
+  address: string;
+  requestedDeliveryDate: string | null;
+  amountMinor: number;
+  feeMinor: number;
+  currency: string;
+}
+
+export interface ProgressUpdateDocument {
+  id: string;
+  status: OrderStatus;
+  text: string;
+  images: Image[];
+  createdAt: Date;
+}
+
+export interface ProblemReportDocument {
+  id: string;
+  kind: ProblemKind;
+  text: string;
+  images: Image[];
+  status: 'open' | 'closed';
+  response: { text: string; createdAt: Date } | null;
+  escalatedAt: Date | null;
+  closedAt: Date | null;
+  createdAt: Date;
+}
+
+export interface OrderDocument extends OrderSnapshot {
+  /** The id of the checkout that paid for it. */
+  _id: string;
+  paymentRef: string;
+  status: OrderStatus;
+  statusHistory: { status: OrderStatus; at: Date }[];
+  dueDate: string;
+  replacedMeasurementSnapshots: (MeasurementSnapshot & { replacedAt: Date })[];
+  trackingNote: string;
+  progressUpdates: ProgressUpdateDocument[];
+  problemReports: ProblemReportDocument[];
+  completedAt: Date | null;
+  receiptConfirmedAt: Date | null;
+  earningsReleaseAt: Date | null;
+  cancelledBy: Canceller | null;
+  refund: { status: 'pending' | 'refunded'; nextAttemptAt?: Date } | null;
+  /** The parties who have not opened the order since it last changed. */
+  unseenBy: Role[];
+  createdAt: Date;
+}
+
+export const orderIndexes: IndexDescription[] = [
+  { key: { customerId: 1, createdAt: -1, _id: -1 } },
+  { key: { customerId: 1, status: 1, createdAt: -1, _id: -1 } },
+  { key: { customerId: 1, unseenBy: 1 } },
+  { key: { storeId: 1, createdAt: -1, _id: -1 } },
+  { key: { storeId: 1, customerId: 1, createdAt: -1, _id: -1 } },
+  { key: { storeId: 1, status: 1, dueDate: 1, _id: 1 } },
+  { key: { storeId: 1, unseenBy: 1 } },
+];

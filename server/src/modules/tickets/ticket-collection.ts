@@ -1,0 +1,24 @@
+import type { ReportedKind, TicketStatus, TicketType } from '@toile/contract';
+import type { IndexDescription } from 'mongodb';
+
+import { type IdempotencyFields, idempotencyIndex } from '../../persistence/idempotency.ts';
+
+/** Staff set `status` and `reply` in the database console. */
+export interface TicketDocument extends IdempotencyFields {
+  _id: string;
+  userId: string;
+  type: TicketType;
+  subject: string;
+  body: string;
+  status: TicketStatus;
+  reply: string | null;
+  orderId: string | null;
+  reportedContent: { kind: ReportedKind; targetId: string } | null;
+  createdAt: Date;
+}
+
+export const ticketIndexes: IndexDescription[] = [
+  { key: { userId: 1, createdAt: -1, _id: -1 } },
+  { key: { status: 1, createdAt: 1 } },
+  idempotencyIndex,
+];
