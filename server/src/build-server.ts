@@ -10,13 +10,27 @@ import type { Context } from './context.ts';
 import { handleError, handleUnknownRoute } from './http/error-handler.ts';
 import { registerJsonParser } from './http/json-parser.ts';
 import { createRouter } from './http/router.ts';
+import { registerTicketRoutes } from './modules/tickets/ticket-routes.ts';
+import { registerMeasurementSetRoutes } from './modules/measurement-sets/measurement-set-routes.ts';
+import { registerClientRoutes } from './modules/clients/client-routes.ts';
 import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
+import { registerChatRoutes } from './modules/chat/chat-routes.ts';
+import { registerCheckoutRoutes } from './modules/checkouts/checkout-routes.ts';
+import { registerPaymentCallbackRoute } from './modules/checkouts/payment-callback-route.ts';
+import { registerEarningsRoutes } from './modules/earnings/earnings-routes.ts';
 import { registerMediaRoutes } from './modules/media/media-routes.ts';
+import { registerNotificationRoutes } from './modules/notifications/notification-routes.ts';
+import { registerOrderRoutes } from './modules/orders/order-routes.ts';
 import { registerPostRoutes } from './modules/posts/post-routes.ts';
 import { registerProductRoutes } from './modules/products/product-routes.ts';
+import { registerReviewRoutes } from './modules/reviews/review-routes.ts';
+import { registerSavedItemRoutes } from './modules/saved-items/saved-item-routes.ts';
+import { registerSearchRoutes } from './modules/search/search-routes.ts';
 import { registerStoreRoutes } from './modules/stores/store-routes.ts';
 import { registerSystemRoutes } from './modules/system/system-routes.ts';
 import { registerUserRoutes } from './modules/users/user-routes.ts';
+import { registerWishlistRoutes } from './modules/wishlists/wishlist-routes.ts';
+import { registerWithdrawalRoutes } from './modules/withdrawals/withdrawal-routes.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -41,11 +55,25 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
 
   const router = createRouter(server, context);
   registerAuthRoutes(router, context);
+  registerChatRoutes(router, context);
+  registerCheckoutRoutes(router, context);
+  registerClientRoutes(router, context);
+  registerEarningsRoutes(router, context);
+  registerMeasurementSetRoutes(router, context);
   registerMediaRoutes(router, context);
+  registerNotificationRoutes(router, context);
+  registerOrderRoutes(router, context);
   registerPostRoutes(router, context);
   registerProductRoutes(router, context);
+  registerReviewRoutes(router, context);
+  registerSavedItemRoutes(router, context);
+  registerSearchRoutes(router, context);
   registerStoreRoutes(router, context);
   registerSystemRoutes(router, context);
+  registerTicketRoutes(router, context);
   registerUserRoutes(router, context);
+  registerWishlistRoutes(router, context);
+  registerWithdrawalRoutes(router, context);
+  await registerPaymentCallbackRoute(server, context);
   return server;
 }

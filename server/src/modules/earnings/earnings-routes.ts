@@ -1,0 +1,4 @@
+import type { Context } from '../../context.ts';
+import type { Router } from '../../http/router.ts';
+
+export function registerEarningsRoutes(_router: Router, _context: Context): void {}
