@@ -42,6 +42,7 @@ export const measurementSnapshotSchema = z.object({
   customValues: customMeasurementsSchema,
 });
 export type MeasurementSnapshot = z.infer<typeof measurementSnapshotSchema>;
+export type Measurements = Omit<MeasurementSnapshot, 'label'>;
 
 /** Converts without rounding. */
 export function convertMeasurement(
@@ -53,8 +54,48 @@ export function convertMeasurement(
   return targetUnit === 'cm' ? value * CENTIMETRES_PER_INCH : value / CENTIMETRES_PER_INCH;
 }
 
+function roundToMillimetre(valueCm: number): number {
+  return Math.round(valueCm * 10) / 10;
+}
+
+/**
+ * Converts for display and for switching a set's unit. Centimetres get 1 decimal. Inches become an
+ * eighth if it equals `value` to the millimetre, and get 2 decimals otherwise, so that a value in
+ * millimetres or in eighths survives a round trip.
+ */
+export function convertAndRoundMeasurement(
+  value: number,
+  sourceUnit: MeasurementUnit,
+  targetUnit: MeasurementUnit,
+): number {
+  if (sourceUnit === targetUnit) return value;
+  const exactValue = convertMeasurement(value, sourceUnit, targetUnit);
+  if (targetUnit === 'cm') return roundToMillimetre(exactValue);
+
+  const nearestEighth = Math.round(exactValue * 8) / 8;
+  const isSameLength =
+    roundToMillimetre(convertMeasurement(nearestEighth, 'in', 'cm')) === roundToMillimetre(value);
+  return isSameLength ? nearestEighth : Math.round(exactValue * 100) / 100;
+}
+
+/** Applies `convertAndRoundMeasurement` to every standard and custom value of `measurements`. */
+export function convertMeasurements(
+  { unit, values, customValues }: Measurements,
+  targetUnit: MeasurementUnit,
+): Measurements {
+  const convertValue = (value: number): number =>
+    convertAndRoundMeasurement(value, unit, targetUnit);
+  return {
+    unit: targetUnit,
+    values: Object.fromEntries(
+      Object.entries(values).map(([key, value]) => [key, convertValue(value)]),
+    ),
+    customValues: customValues.map(({ name, value }) => ({ name, value: convertValue(value) })),
+  };
+}
+
 export function isMeasurementInRange(value: number, unit: MeasurementUnit): boolean {
-  const valueCm = convertMeasurement(value, unit, 'cm');
+  const valueCm = convertAndRoundMeasurement(value, unit, 'cm');
   return valueCm >= MIN_MEASUREMENT_CM && valueCm <= MAX_MEASUREMENT_CM;
 }
 
