@@ -3,6 +3,15 @@ import type { IndexDescription } from 'mongodb';
 
 import { type IdempotencyFields, idempotencyIndex } from '../../persistence/idempotency.ts';
 
+/** A copy of what was reported, so that staff can read it after its author edits or deletes it. */
+export interface ReportedContent {
+  kind: ReportedKind;
+  targetId: string;
+  authorId: string;
+  excerpt: string;
+  imageUrls: string[];
+}
+
 /** Staff set `status` and `reply` in the database console. */
 export interface TicketDocument extends IdempotencyFields {
   _id: string;
@@ -13,7 +22,7 @@ export interface TicketDocument extends IdempotencyFields {
   status: TicketStatus;
   reply: string | null;
   orderId: string | null;
-  reportedContent: { kind: ReportedKind; targetId: string } | null;
+  reportedContent: ReportedContent | null;
   createdAt: Date;
 }
 

@@ -1,4 +1,18 @@
+import { routes } from '@toile/contract';
+
+import { createTicket, getTicket, listTickets, reportContent } from './ticket-service.ts';
 import type { Context } from '../../context.ts';
 import type { Router } from '../../http/router.ts';
 
-export function registerTicketRoutes(_router: Router, _context: Context): void {}
+export function registerTicketRoutes(router: Router, context: Context): void {
+  router.addRoute(routes.listTickets, ({ user, query }) =>
+    listTickets(context, user._id, query.cursor),
+  );
+  router.addRoute(routes.createTicket, ({ user, body, idempotencyKey }) =>
+    createTicket(context, user._id, body, idempotencyKey),
+  );
+  router.addRoute(routes.getTicket, ({ user, params }) => getTicket(context, user._id, params.id));
+  router.addRoute(routes.reportContent, ({ user, body, idempotencyKey }) =>
+    reportContent(context, user._id, body, idempotencyKey),
+  );
+}
