@@ -1,3 +1,6 @@
 import type { Job } from './job-runner.ts';
+import { reconcileCheckouts } from '../modules/checkouts/checkout-reconciliation.ts';
+import { cancelUnconfirmedOrders } from '../modules/orders/order-status-service.ts';
+import { retryRefunds } from '../modules/orders/refund-service.ts';
 
-export const JOBS: readonly Job[] = [];
+export const JOBS: readonly Job[] = [reconcileCheckouts, cancelUnconfirmedOrders, retryRefunds];

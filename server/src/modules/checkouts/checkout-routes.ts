@@ -1,4 +1,23 @@
+import { routes } from '@toile/contract';
+
+import { dismissCheckout, listCheckouts, placeOrder } from './checkout-service.ts';
 import type { Context } from '../../context.ts';
 import type { Router } from '../../http/router.ts';
+import { getLastAddress } from '../orders/order-service.ts';
 
-export function registerCheckoutRoutes(_router: Router, _context: Context): void {}
+export function registerCheckoutRoutes(router: Router, context: Context): void {
+  router.addRoute(routes.placeOrder, async ({ user, body, idempotencyKey, reply }) => {
+    const result = await placeOrder(context, user, body, idempotencyKey);
+    if (result.status === 'pending') reply.code(202);
+    return result;
+  });
+  router.addRoute(routes.listCheckouts, ({ user, query }) =>
+    listCheckouts(context, user, query.cursor),
+  );
+  router.addRoute(routes.dismissCheckout, ({ user, params }) =>
+    dismissCheckout(context, user, params.id),
+  );
+  router.addRoute(routes.getLastAddress, async ({ user }) => ({
+    address: await getLastAddress(context, user),
+  }));
+}

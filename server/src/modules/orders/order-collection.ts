@@ -10,6 +10,8 @@ import type {
 } from '@toile/contract';
 import type { IndexDescription } from 'mongodb';
 
+import type { IdempotencyFields } from '../../persistence/idempotency.ts';
+
 /** What the customer bought, fixed at checkout. */
 export interface OrderSnapshot {
   customerId: string;
@@ -29,7 +31,7 @@ export interface OrderSnapshot {
   currency: string;
 }
 
-export interface ProgressUpdateDocument {
+export interface ProgressUpdateDocument extends IdempotencyFields {
   id: string;
   status: OrderStatus;
   text: string;
@@ -37,7 +39,7 @@ export interface ProgressUpdateDocument {
   createdAt: Date;
 }
 
-export interface ProblemReportDocument {
+export interface ProblemReportDocument extends IdempotencyFields {
   id: string;
   kind: ProblemKind;
   text: string;
@@ -60,6 +62,8 @@ export interface OrderDocument extends OrderSnapshot {
   trackingNote: string;
   progressUpdates: ProgressUpdateDocument[];
   problemReports: ProblemReportDocument[];
+  /** Written with `problemReports`: an index cannot cover a query on an array's field. */
+  hasOpenReport: boolean;
   completedAt: Date | null;
   receiptConfirmedAt: Date | null;
   earningsReleaseAt: Date | null;
@@ -70,6 +74,17 @@ export interface OrderDocument extends OrderSnapshot {
   createdAt: Date;
 }
 
+/** Covers the earnings aggregations, so they read no order document. */
+export const EARNINGS_INDEX_KEY = {
+  storeId: 1,
+  status: 1,
+  completedAt: 1,
+  earningsReleaseAt: 1,
+  amountMinor: 1,
+  feeMinor: 1,
+  hasOpenReport: 1,
+} as const;
+
 export const orderIndexes: IndexDescription[] = [
   { key: { customerId: 1, createdAt: -1, _id: -1 } },
   { key: { customerId: 1, status: 1, createdAt: -1, _id: -1 } },
@@ -77,5 +92,9 @@ export const orderIndexes: IndexDescription[] = [
   { key: { storeId: 1, createdAt: -1, _id: -1 } },
   { key: { storeId: 1, customerId: 1, createdAt: -1, _id: -1 } },
   { key: { storeId: 1, status: 1, dueDate: 1, _id: 1 } },
+  { key: { storeId: 1, status: 1, createdAt: -1, _id: -1 } },
   { key: { storeId: 1, unseenBy: 1 } },
+  { key: EARNINGS_INDEX_KEY },
+  { key: { createdAt: 1 }, partialFilterExpression: { status: 'paid' } },
+  { key: { 'refund.nextAttemptAt': 1 }, sparse: true },
 ];
