@@ -17,13 +17,13 @@ export type PayoutAccountResult = { ok: true; payoutAccountRef: string } | { ok:
 interface Transfer {
   amountMinor: number;
   currency: string;
-  /** Repeating a call with the same key returns the first result and moves no money. */
+  /** Repeating a call with the same key, even concurrently, moves no more money. */
   idempotencyKey: string;
 }
 
 /** A method rejects only when the outcome is unknown; a refusal is a result. */
 export interface PaymentProvider {
-  /** `reference` is the checkout id. */
+  /** `reference` is the checkout id. A repeated call returns the payment's current status. */
   createPayment(input: Transfer & { reference: string }): Promise<Payment>;
   confirmPayment(input: {
     paymentRef: string;

@@ -13,11 +13,16 @@ export interface WithdrawalDocument extends IdempotencyFields {
   status: WithdrawalStatus;
   providerRef: string | null;
   rejectionReason: RejectionReason | null;
+  /** Fixed on entering `processing`, so every attempt sends the provider the same payout. */
+  payoutAccountRef?: string;
+  /** Present while `requested` or `processing`. */
+  nextAttemptAt?: Date;
   createdAt: Date;
 }
 
 export const withdrawalIndexes: IndexDescription[] = [
   { key: { storeId: 1, sequenceNumber: 1 }, unique: true },
   { key: { storeId: 1, createdAt: -1, _id: -1 } },
+  { key: { nextAttemptAt: 1 }, sparse: true },
   idempotencyIndex,
 ];
