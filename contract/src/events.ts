@@ -5,6 +5,14 @@ import { messageSchema } from './routes/chat.ts';
 
 export const EVENTS_PATH = '/events';
 
+/** Only `unauthenticated` ends the session. After any other code, the client reconnects. */
+export const SOCKET_CLOSE_CODES = {
+  invalidFrame: 4400,
+  unauthenticated: 4401,
+  authenticationTimeout: 4408,
+  unavailable: 4503,
+} as const;
+
 export const clientEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
   z.object({ type: z.literal('ping') }),

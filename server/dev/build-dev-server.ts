@@ -21,6 +21,10 @@ export async function buildDevServer(context: DevContext): Promise<FastifyInstan
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 3600,
   });
+  // Helmet's `same-origin` would stop the preview from displaying images.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+  });
 
   await server.register(
     async (devServer) => {

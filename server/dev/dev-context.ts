@@ -2,7 +2,8 @@ import { pino } from 'pino';
 
 import { createDevSettings } from './dev-settings.ts';
 import { FakeMailSender } from './fake-mail-sender.ts';
-import { FakeNotifier } from './fake-notifier.ts';
+import { FakePushSender } from './fake-push-sender.ts';
+import { EventNotifier } from '../src/modules/events/event-notifier.ts';
 import { FakePaymentProvider } from './fake-payment-provider.ts';
 import type { Context } from '../src/context.ts';
 import type { Database } from '../src/persistence/database.ts';
@@ -23,12 +24,13 @@ interface DevContextOptions {
 
 export function createDevContext(options: DevContextOptions): DevContext {
   const { database, clock, mediaDirectory, logLine } = options;
+  const logger = pino({ level: 'warn' });
   return {
     database,
     clock,
-    logger: pino({ level: 'warn' }),
+    logger,
     mailSender: new FakeMailSender(logLine),
-    notifier: new FakeNotifier(),
+    notifier: new EventNotifier({ database, clock, logger }, new FakePushSender()),
     paymentProvider: new FakePaymentProvider(database.db, clock),
     settings: createDevSettings(mediaDirectory),
   };

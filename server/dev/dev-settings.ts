@@ -1,5 +1,9 @@
-import path from 'node:path';
-
+import {
+  DEFAULT_LEGAL_DIRECTORY,
+  SOCKET_TIMINGS,
+  accountRateLimitSchema,
+  getAccountRateLimits,
+} from '../src/config.ts';
 import type { ServerSettings } from '../src/context.ts';
 
 export const LOCAL_MONGODB_URL = 'mongodb://127.0.0.1:27017';
@@ -8,10 +12,16 @@ export const LOCAL_MONGODB_URL = 'mongodb://127.0.0.1:27017';
 export function createDevSettings(mediaDirectory: string): ServerSettings {
   return {
     mediaDirectory,
-    legalDirectory: path.join(import.meta.dirname, '../legal'),
+    legalDirectory: DEFAULT_LEGAL_DIRECTORY,
     signInCodeSecret: 'dev-sign-in-code-secret',
     paymentCallbackSecret: 'dev-payment-callback-secret',
     supportEmail: 'support@example.com',
     supportPhone: '+1 555 0100',
+    trustedProxies: [],
+    rateLimits: {
+      perAddress: null,
+      perAccount: getAccountRateLimits(accountRateLimitSchema.parse(process.env)),
+    },
+    socketTimings: SOCKET_TIMINGS,
   };
 }

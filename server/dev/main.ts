@@ -1,4 +1,6 @@
 // The dev entry point: the production API with fake mail, payment and push providers.
+import type { AddressInfo } from 'node:net';
+
 import { buildDevServer } from './build-dev-server.ts';
 import { createDevContext } from './dev-context.ts';
 import { devEnvironment } from './dev-environment.ts';
@@ -20,7 +22,8 @@ async function main(): Promise<void> {
   const server = await buildDevServer(context);
   // Every interface, so that a phone on the same network can connect.
   await runServer(server, context, { host: '0.0.0.0', port });
-  console.log(`Dev API listening on http://localhost:${server.addresses()[0]?.port}`);
+  const address = server.server.address() as AddressInfo;
+  console.log(`Dev API listening on http://localhost:${address.port}`);
 }
 
 await main().catch(exitWithError);

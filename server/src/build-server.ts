@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { LIMITS } from '@toile/contract';
@@ -9,6 +10,8 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from './context.ts';
 import { handleError, handleUnknownRoute } from './http/error-handler.ts';
 import { registerJsonParser } from './http/json-parser.ts';
+import { registerRateLimits } from './http/rate-limits.ts';
+import { registerEventRoutes } from './modules/events/event-routes.ts';
 import { createRouter } from './http/router.ts';
 import { registerTicketRoutes } from './modules/tickets/ticket-routes.ts';
 import { registerMeasurementSetRoutes } from './modules/measurement-sets/measurement-set-routes.ts';
@@ -33,6 +36,8 @@ import { registerWishlistRoutes } from './modules/wishlists/wishlist-routes.ts';
 import { registerWithdrawalRoutes } from './modules/withdrawals/withdrawal-routes.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** The time to receive a whole request, which may be a photo on a slow connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Builds the API without listening or starting jobs; the entry point does both. */
 export async function buildServer(context: Context): Promise<FastifyInstance> {
@@ -40,12 +45,25 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
     loggerInstance: context.logger as FastifyBaseLogger,
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: context.settings.trustedProxies,
+    // The database stays open during shutdown, so a request on an open connection can be served.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   });
   server.decorateRequest('caller', null);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   registerJsonParser(server);
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('x-request-id', request.id);
+  });
+  await server.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+  });
   await server.register(fastifyMultipart, { limits: { fileSize: LIMITS.uploadBytes, files: 1 } });
   await server.register(fastifyStatic, {
     root: path.resolve(context.settings.mediaDirectory),
@@ -53,7 +71,10 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
     suppressWarning: true,
   });
 
-  const router = createRouter(server, context);
+  // First, so that the WebSocket plugin's hooks also run for an upgrade that a rate limit refuses.
+  await registerEventRoutes(server, context);
+  const getRateLimitHooks = await registerRateLimits(server, context.settings.rateLimits);
+  const router = createRouter(server, context, getRateLimitHooks);
   registerAuthRoutes(router, context);
   registerChatRoutes(router, context);
   registerCheckoutRoutes(router, context);

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { RateLimits } from './http/rate-limits.ts';
 import type { Database } from './persistence/database.ts';
 import type { Clock } from './providers/clock.ts';
 import type { MailSender } from './providers/mail-sender.ts';
@@ -16,6 +17,10 @@ export interface ServerSettings {
   paymentCallbackSecret: string | null;
   supportEmail: string;
   supportPhone: string | null;
+  /** The addresses and CIDR ranges whose `X-Forwarded-For` header is used. */
+  trustedProxies: string[];
+  rateLimits: RateLimits;
+  socketTimings: { authenticationTimeoutMs: number; heartbeatIntervalMs: number };
 }
 
 /** The dependencies that an entry point constructs. Every service takes it as its first argument. */

@@ -9,6 +9,8 @@ export interface ListenAddress {
   port: number;
 }
 
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 /** Listens and runs the jobs. SIGINT or SIGTERM finishes the work in progress, then closes. */
 export async function runServer(
   server: FastifyInstance,
@@ -25,8 +27,17 @@ export async function runServer(
   const jobRunner = startJobs(context, JOBS);
 
   async function shutDown(): Promise<void> {
+    context.logger.info('Shutting down');
+    setTimeout(() => {
+      context.logger.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
+      process.exit(1);
+    }, SHUTDOWN_TIMEOUT_MS);
+    // Otherwise a connection with a request in progress stays open after its response.
+    server.server.keepAliveTimeout = 1;
     await Promise.all([server.close(), jobRunner.stop()]);
     await context.database.db.client.close();
+    // A payment adapter or a push in progress may still hold the event loop open.
+    process.exit(0);
   }
   process.once('SIGINT', shutDown);
   process.once('SIGTERM', shutDown);

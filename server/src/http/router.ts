@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { ApiError } from '../api-error.ts';
 import type { Context } from '../context.ts';
 import { authenticateRequest } from './authentication.ts';
+import type { GetRateLimitHooks } from './rate-limits.ts';
 import { parseInput } from './validation.ts';
 import type { Caller } from '../modules/auth/session-service.ts';
 
@@ -53,7 +54,11 @@ function parseRequest(route: Route, request: FastifyRequest): object {
   };
 }
 
-export function createRouter(server: FastifyInstance, context: Context): Router {
+export function createRouter(
+  server: FastifyInstance,
+  context: Context,
+  getRateLimitHooks: GetRateLimitHooks,
+): Router {
   async function setCaller(request: FastifyRequest): Promise<void> {
     request.caller = await authenticateRequest(context, request);
   }
@@ -64,7 +69,7 @@ export function createRouter(server: FastifyInstance, context: Context): Router 
         method: route.method,
         url: route.path,
         // onRequest runs before the body is read, so an anonymous upload is refused at once.
-        onRequest: route.isPublic ? [] : [setCaller],
+        onRequest: [...(route.isPublic ? [] : [setCaller]), ...getRateLimitHooks(route)],
         async handler(request, reply) {
           const input = { ...parseRequest(route, request), ...request.caller, request, reply };
           const result = await handler(input as HandlerInput<R>);

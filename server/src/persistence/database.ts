@@ -8,6 +8,7 @@ import type {
 import type { ChannelDocument, MessageDocument } from '../modules/chat/chat-collections.ts';
 import type { CheckoutDocument } from '../modules/checkouts/checkout-collection.ts';
 import type { ClientDocument } from '../modules/clients/client-collection.ts';
+import type { EventDocument } from '../modules/events/event-collection.ts';
 import type { MeasurementSetDocument } from '../modules/measurement-sets/measurement-set-collection.ts';
 import type { UploadDocument } from '../modules/media/upload-collection.ts';
 import type { OrderDocument } from '../modules/orders/order-collection.ts';
@@ -26,6 +27,7 @@ export interface Database {
   channels: Collection<ChannelDocument>;
   checkouts: Collection<CheckoutDocument>;
   clients: Collection<ClientDocument>;
+  events: Collection<EventDocument>;
   measurementSets: Collection<MeasurementSetDocument>;
   messages: Collection<MessageDocument>;
   orders: Collection<OrderDocument>;
@@ -33,6 +35,7 @@ export interface Database {
   products: Collection<ProductDocument>;
   reviews: Collection<ReviewDocument>;
   savedItems: Collection<SavedItemDocument>;
+  schemaVersions: Collection<{ _id: 'current'; version: number }>;
   sessions: Collection<SessionDocument>;
   signInCodes: Collection<SignInCodeDocument>;
   signInQuotas: Collection<SignInQuotaDocument>;
@@ -73,6 +76,7 @@ export async function connectDatabase(
     channels: db.collection('channels'),
     checkouts: db.collection('checkouts'),
     clients: db.collection('clients'),
+    events: db.collection('events'),
     measurementSets: db.collection('measurementSets'),
     messages: db.collection('messages'),
     orders: db.collection('orders'),
@@ -80,6 +84,7 @@ export async function connectDatabase(
     products: db.collection('products'),
     reviews: db.collection('reviews'),
     savedItems: db.collection('savedItems'),
+    schemaVersions: db.collection('schemaVersions'),
     sessions: db.collection('sessions'),
     signInCodes: db.collection('signInCodes'),
     signInQuotas: db.collection('signInQuotas'),

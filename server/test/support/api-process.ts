@@ -8,9 +8,15 @@ import { connectToApi } from './api-client.ts';
 const DEV_ENTRY_POINT = path.join(import.meta.dirname, '../../dev/main.ts');
 
 /** Starts a dev API process, on a free port by default. The result is a `server` for the factories. */
-export async function startApiProcess({ databaseUrl, mediaDirectory, port = 0 }) {
+export async function startApiProcess({ databaseUrl, mediaDirectory, port = 0, environment }) {
   const child = spawn(process.execPath, [DEV_ENTRY_POINT], {
-    env: { ...process.env, PORT: port, MONGODB_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
+    env: {
+      ...process.env,
+      ...environment,
+      PORT: port,
+      MONGODB_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitPromise = once(child, 'exit');

@@ -1,0 +1,28 @@
+import type { Badges, Role } from '@toile/contract';
+
+import type { Context } from '../../context.ts';
+import type { UserDocument } from '../users/user-collection.ts';
+
+async function countRoleBadges(
+  context: Context,
+  userId: string,
+  role: Role,
+  orderFilter: { customerId: string } | { storeId: string },
+): Promise<Badges[Role]> {
+  const { messages, orders } = context.database;
+  const [unreadMessageCount, unseenOrderCount] = await Promise.all([
+    messages.countDocuments({ recipientId: userId, recipientRole: role, isUnread: true }),
+    orders.countDocuments({ ...orderFilter, unseenBy: role }),
+  ]);
+  return { unreadMessageCount, unseenOrderCount };
+}
+
+export async function getBadges(context: Context, { _id, storeId }: UserDocument): Promise<Badges> {
+  const [customer, designer] = await Promise.all([
+    countRoleBadges(context, _id, 'customer', { customerId: _id }),
+    storeId === null
+      ? { unreadMessageCount: 0, unseenOrderCount: 0 }
+      : countRoleBadges(context, _id, 'designer', { storeId }),
+  ]);
+  return { customer, designer };
+}
