@@ -2,10 +2,10 @@ import { pino } from 'pino';
 
 import { createDevSettings } from './dev-settings.ts';
 import { FakeMailSender } from './fake-mail-sender.ts';
-import { FakePushSender } from './fake-push-sender.ts';
-import { EventNotifier } from '../src/modules/events/event-notifier.ts';
 import { FakePaymentProvider } from './fake-payment-provider.ts';
+import { FakePushSender } from './fake-push-sender.ts';
 import type { Context } from '../src/context.ts';
+import { EventNotifier } from '../src/modules/events/event-notifier.ts';
 import type { Database } from '../src/persistence/database.ts';
 import type { Clock } from '../src/providers/clock.ts';
 
