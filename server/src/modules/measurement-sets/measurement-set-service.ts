@@ -114,3 +114,11 @@ export async function deleteMeasurementSet(
   await requireAuthoredSet(context, user, setId);
   await context.database.measurementSets.deleteOne({ _id: setId });
 }
+
+export async function deleteClientMeasurementSets(
+  context: Context,
+  authorId: string,
+  clientId: string,
+): Promise<void> {
+  await context.database.measurementSets.deleteMany({ authorId, clientId });
+}
