@@ -4,6 +4,7 @@ export * from './error-codes.ts';
 export * from './events.ts';
 export * from './limits.ts';
 export * from './measurement-text.ts';
+export * from './measurement-warnings.ts';
 export * from './measurements.ts';
 export { formatMoney, formatMoneyInput, getCurrencySymbol } from './money-format.ts';
 export * from './money-parser.ts';
