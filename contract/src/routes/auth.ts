@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { RouteTable } from '../route.ts';
+import { normalizeTypedNumber } from '../typed-number.ts';
 import { userSchema } from './users.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -9,7 +10,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .overwrite((text) => normalizeTypedNumber(text).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Expected 6 digits');
 
 export const authRoutes = {

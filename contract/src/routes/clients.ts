@@ -11,6 +11,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from '../schemas.ts';
+import { normalizeTypedNumber } from '../typed-number.ts';
 
 export const clientSchema = z.object({
   id: z.string(),
@@ -34,8 +35,8 @@ export const clientFieldsSchema = z.object({
   name: createNameSchema(1, LIMITS.clientNameLength),
   notes: createTextSchema(0, LIMITS.clientNotesLength).optional(),
   phone: createNameSchema(0, 30)
-    .overwrite((text) => text.replace(/[\u200e\u200f\u202a-\u202e]/g, ''))
-    .regex(/^$|^\(?\+?(?:[ ().\u2011/-]*\d){3,}\)?$/, 'Expected a phone number')
+    .overwrite(normalizeTypedNumber)
+    .regex(/^$|^\(?\+?(?:[ ()./-]*\d){3,}\)?$/, 'Expected a phone number')
     .optional(),
 });
 export type ClientFields = z.infer<typeof clientFieldsSchema>;

@@ -1,4 +1,4 @@
-import { createTransport, type Transporter } from 'nodemailer';
+import { createTransport, type SMTPTransportOptions, type Transporter } from 'nodemailer';
 
 import type { MailSender } from './mail-sender.ts';
 
@@ -14,25 +14,33 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 /** Below the app's 10-second request timeout, so that the app receives `mail_unavailable`. */
 const SMTP_TIMEOUT_MS = 7000;
 
+/** Requires TLS unless `host` is this machine, where the traffic never reaches a network. */
+export function createTransportOptions({
+  host,
+  port,
+  credentials,
+}: SmtpSettings): SMTPTransportOptions {
+  const isLoopback = LOOPBACK_HOSTS.includes(host);
+  return {
+    host,
+    port,
+    auth: credentials,
+    secure: port === IMPLICIT_TLS_PORT,
+    requireTLS: !isLoopback,
+    ignoreTLS: isLoopback,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  };
+}
+
 export class SmtpMailSender implements MailSender {
   readonly #transporter: Transporter;
 
-  constructor({ host, port, credentials, senderAddress }: SmtpSettings) {
-    const isLoopback = LOOPBACK_HOSTS.includes(host);
-    this.#transporter = createTransport(
-      {
-        host,
-        port,
-        auth: credentials,
-        secure: port === IMPLICIT_TLS_PORT,
-        requireTLS: !isLoopback,
-        ignoreTLS: isLoopback,
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS,
-      },
-      { from: senderAddress },
-    );
+  constructor(settings: SmtpSettings) {
+    this.#transporter = createTransport(createTransportOptions(settings), {
+      from: settings.senderAddress,
+    });
   }
 
   async sendSignInCode(email: string, code: string): Promise<void> {

@@ -32,6 +32,7 @@ test('adds a client with only a name', async () => {
 test.each([
   ['+234 803 555 0142', '+234 803 555 0142'],
   ['(503) 555-0142', '(503) 555-0142'],
+  ['٠١٠ ٥٥٥ ٠١٤٢', '010 555 0142'],
   ['\u202a+1\u00a0503 555 0142\u202c', '+1 503 555 0142'],
 ])('stores the phone number %j as %j', async (phone, expectedPhone) => {
   const client = await createClient(await createDesigner(server), { phone });

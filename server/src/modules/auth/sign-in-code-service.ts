@@ -23,13 +23,6 @@ function createInvalidCodeError(): ApiError {
 export async function sendSignInCode(context: Context, email: string): Promise<void> {
   const reservation = await reserveSignInQuota(context, email, 'codeRequests');
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const expiresAt = new Date(context.clock.getTime().getTime() + CODE_LIFETIME_MS);
-  await context.database.signInCodes.replaceOne(
-    { _id: email },
-    { codeHash: hashCode(context, email, code), attemptCount: 0, expiresAt },
-    { upsert: true },
-  );
-
   try {
     await context.mailSender.sendSignInCode(email, code);
   } catch (error) {
@@ -37,6 +30,14 @@ export async function sendSignInCode(context: Context, email: string): Promise<v
     await reservation.release();
     throw new ApiError('mail_unavailable', 'The mail server did not accept the message');
   }
+
+  // Stored after sending, so that a failed resend leaves the delivered code valid.
+  const expiresAt = new Date(context.clock.getTime().getTime() + CODE_LIFETIME_MS);
+  await context.database.signInCodes.replaceOne(
+    { _id: email },
+    { codeHash: hashCode(context, email, code), attemptCount: 0, expiresAt },
+    { upsert: true },
+  );
 }
 
 /** Deletes the code if it is correct, and otherwise throws. */
