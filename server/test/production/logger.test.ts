@@ -2,7 +2,12 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { createLogger } from '../../src/logger.ts';
 import { createApiClient } from '../support/api-client.ts';
-import { createCustomer, createDesigner, createMeasurementSet, createOrder } from '../support/factories.ts';
+import {
+  createCustomer,
+  createDesigner,
+  createMeasurementSet,
+  createOrder,
+} from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const logLines = [];

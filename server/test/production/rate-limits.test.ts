@@ -14,7 +14,11 @@ async function getStatuses(requestCount, sendRequest) {
 
 function setUpLimitedServer(rateLimits, trustedProxies = []) {
   return setUpTestServer(({ settings }) => ({
-    settings: { ...settings, trustedProxies, rateLimits: { ...settings.rateLimits, ...rateLimits } },
+    settings: {
+      ...settings,
+      trustedProxies,
+      rateLimits: { ...settings.rateLimits, ...rateLimits },
+    },
   }));
 }
 

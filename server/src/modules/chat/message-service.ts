@@ -113,6 +113,8 @@ export async function sendMessage(
       $max: { lastActivityAt: context.clock.getTime() },
       $addToSet: { listedUserIds: channel.designerId },
     },
+    // Writes are journaled and replicated in order, so the insert's write concern covers this one.
+    { writeConcern: { w: 1, journal: false } },
   );
 
   const draft: MessageDraft = {
