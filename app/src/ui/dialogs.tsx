@@ -1,0 +1,143 @@
+import { type ReactElement, type ReactNode, createContext, use, useMemo, useState } from 'react';
+
+import { Button } from './button';
+import type { IconSource } from './icon';
+import { Column } from './layout';
+import { MenuRow } from './menu-row';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface Confirmation {
+  /** Names the thing: "Delete Emerald wrap gown?" */
+  title: string;
+  /** Names the consequence. */
+  description: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface MenuAction {
+  label: string;
+  icon: IconSource;
+  description?: string;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+interface Menu {
+  title: string;
+  actions: MenuAction[];
+}
+
+interface Dialogs {
+  /** Resolves to false if the user cancels or dismisses the sheet. */
+  askConfirmation(confirmation: Confirmation): Promise<boolean>;
+  showMenu(menu: Menu): void;
+}
+
+type PendingConfirmation = Confirmation & { resolve: (isConfirmed: boolean) => void };
+
+const DialogContext = createContext<Dialogs | null>(null);
+
+export function useDialogs(): Dialogs {
+  const dialogs = use(DialogContext);
+  if (!dialogs) throw new Error('useDialogs requires a DialogProvider ancestor');
+  return dialogs;
+}
+
+interface DialogState {
+  menu?: Menu;
+  confirmation?: PendingConfirmation;
+  /** A closed dialog keeps its content while it animates out. */
+  openDialog?: 'menu' | 'confirmation';
+}
+
+const DialogStateContext = createContext<{ state: DialogState; close: () => void } | null>(null);
+
+/** Wraps the `PortalHost`, so that a sheet's content can open dialogs too. */
+export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+  const [state, setState] = useState<DialogState>({});
+  const dialogs = useMemo<Dialogs>(
+    () => ({
+      askConfirmation: (confirmation) =>
+        new Promise((resolve) =>
+          setState((previous) => ({
+            ...previous,
+            confirmation: { ...confirmation, resolve },
+            openDialog: 'confirmation',
+          })),
+        ),
+      showMenu: (menu) => setState((previous) => ({ ...previous, menu, openDialog: 'menu' })),
+    }),
+    [],
+  );
+  function close(): void {
+    setState((previous) => ({ ...previous, openDialog: undefined }));
+  }
+
+  return (
+    <DialogContext value={dialogs}>
+      <DialogStateContext value={{ state, close }}>{children}</DialogStateContext>
+    </DialogContext>
+  );
+}
+
+/** Renders the open dialog. Place it inside the `PortalHost`. */
+export function DialogOutlet(): ReactElement {
+  const context = use(DialogStateContext);
+  if (!context) throw new Error('DialogOutlet requires a DialogProvider ancestor');
+  const { state, close } = context;
+  const { menu, confirmation, openDialog } = state;
+
+  function answerConfirmation(isConfirmed: boolean): void {
+    close();
+    confirmation?.resolve(isConfirmed);
+  }
+
+  return (
+    <>
+      {menu && (
+        <Sheet isOpen={openDialog === 'menu'} onClose={close} title={menu.title}>
+          <Column>
+            {menu.actions.map((action) => (
+              <MenuRow
+                key={action.label}
+                {...action}
+                hasChevron={false}
+                onPress={() => {
+                  close();
+                  action.onPress();
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+      {confirmation && (
+        <Sheet
+          isOpen={openDialog === 'confirmation'}
+          onClose={() => answerConfirmation(false)}
+          title={confirmation.title}
+          footer={
+            <>
+              <Button
+                label={confirmation.confirmLabel}
+                variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+                onPress={() => answerConfirmation(true)}
+              />
+              <Button
+                label={confirmation.cancelLabel ?? 'Cancel'}
+                variant="secondary"
+                onPress={() => answerConfirmation(false)}
+              />
+            </>
+          }
+        >
+          <Text color="textSecondary">{confirmation.description}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { createStyles, radii, sizes, spacing } from './theme';
+
+export interface FieldProps {
+  label: string;
+  isOptional?: boolean;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+interface FieldFrameProps extends FieldProps {
+  counter?: { count: number; limit: number };
+  children: ReactNode;
+}
+
+/** The label, counter, hint and error around any form control. */
+export function Field({
+  label,
+  isOptional,
+  hint,
+  error,
+  counter,
+  children,
+}: FieldFrameProps): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <Column style={styles.field}>
+      <Row gap="sm" justify="space-between">
+        <Text variant="captionStrong" style={styles.label}>
+          {label}
+          {isOptional && (
+            <Text variant="caption" color="textSecondary">
+              {' (optional)'}
+            </Text>
+          )}
+        </Text>
+        {counter && (
+          <Text
+            variant="caption"
+            color={counter.count > counter.limit ? 'danger' : 'textSecondary'}
+            isTabular
+          >
+            {`${counter.count}/${counter.limit}`}
+          </Text>
+        )}
+      </Row>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {!error && hint ? (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** The outlined box of a control. The thicker border takes its extra pixel from the padding. */
+export const useFieldStyles = createStyles((colors) => ({
+  field: { gap: 6 },
+  label: { flexShrink: 1 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: 14,
+    paddingVertical: 1,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+  },
+  emphasizedBox: {
+    paddingHorizontal: 13,
+    paddingVertical: 0,
+    borderWidth: 2,
+    borderColor: colors.text,
+  },
+  invalidBox: { borderColor: colors.danger },
+}));

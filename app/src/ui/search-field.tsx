@@ -1,0 +1,68 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { MAX_FONT_SCALE } from './text';
+import { createStyles, radii, sizes, spacing, useColors } from './theme';
+import { fonts } from './typography';
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the accessibility label. */
+  placeholder: string;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View style={styles.pill}>
+      <Icon source={Search} size={19} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={props.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        style={styles.input}
+        {...props}
+      />
+      {props.value !== '' && (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          color="textSecondary"
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingLeft: 14,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: 15,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,147 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Row } from './layout';
+import { useBottomPadding } from './screen';
+import { SheetScrollView } from './sheet-scroll-view';
+import { Text } from './text';
+import { MOTION_DURATION_MS, createStyles, radii, spacing } from './theme';
+import { useHardwareBack } from './use-hardware-back';
+
+export interface SheetPanelProps {
+  isOpen: boolean;
+  /** Called on a backdrop tap, a downward drag and the back button. The owner may decline. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** At the end of the title's line. */
+  accessory?: ReactNode;
+  /** Pinned under the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** For a list: `children` fill a full-height sheet, without padding, and scroll themselves. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+const TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 900;
+
+export function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  accessory,
+  footer,
+  isFullHeight,
+  children,
+}: SheetPanelProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const windowHeight = useWindowDimensions().height;
+  const openFraction = useSharedValue(0);
+  const dragOffset = useSharedValue(0);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    openFraction.set(withTiming(isOpen ? 1 : 0, TIMING));
+  }, [isOpen, openFraction]);
+  useHardwareBack(isOpen, onClose);
+
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: spacing.sm,
+    onUpdate: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),
+    onDeactivate: ({ translationY, velocityY }) => {
+      dragOffset.set(withTiming(0, TIMING));
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
+    },
+  });
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - openFraction.get()) * windowHeight + dragOffset.get() }],
+  }));
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - bottomPadding}
+        style={[styles.container, { paddingTop: top + spacing.md }]}
+      >
+        <Animated.View
+          role="dialog"
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isFullHeight && styles.fill,
+            { paddingBottom: bottomPadding },
+            panelStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.grabber} />
+              <Row gap="md">
+                <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+                  {title}
+                </Text>
+                {accessory}
+              </Row>
+              {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+            </View>
+          </GestureDetector>
+          {isFullHeight ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <SheetScrollView>{children}</SheetScrollView>
+          )}
+          {footer ? (
+            <Column hasGutter gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  header: { gap: 2, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: 14,
+    borderRadius: radii.pill,
+    backgroundColor: colors.mark,
+  },
+  footer: { paddingTop: spacing.sm },
+}));

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SingleChoiceProps } from './segmented-control';
+import { Text } from './text';
+import { createStyles, sizes, spacing } from './theme';
+import { Touchable } from './touchable';
+
+/** Underlined tabs that switch the content of one screen. It has its own gutter. */
+export function TabStrip<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SingleChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.strip}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text
+              variant={isSelected ? 'bodyStrong' : 'body'}
+              color={isSelected ? 'text' : 'textSecondary'}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginHorizontal: spacing.gutter,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  tab: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedTab: { borderColor: colors.text },
+}));
