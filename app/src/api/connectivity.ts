@@ -1,0 +1,20 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import type { NetworkMonitor } from '../services/device-services';
+
+/** Makes queries pause while offline, and refetch on reconnecting or returning to the foreground. */
+export function connectQueryManagers(network: NetworkMonitor): void {
+  onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

@@ -1,0 +1,24 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from './request-error';
+
+const RETRY_DELAY_MS = 300;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // An evicted query would also leave the persisted cache.
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'network_error'),
+        retryDelay: RETRY_DELAY_MS,
+      },
+      mutations: {
+        // Fail instead of pausing while offline: no write is ever queued.
+        networkMode: 'always',
+        // The variables of a finished mutation can hold card data.
+        gcTime: 0,
+      },
+    },
+  });
+}

@@ -1,0 +1,42 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { ActionBar, spacing, useBottomPadding } from '../../ui';
+
+/** Room under the focused field for its hint or error. */
+const FIELD_MESSAGE_HEIGHT = 40;
+
+interface FormBodyProps {
+  /** Usually a `SubmitButton`. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Scrolling fields and a pinned footer. The focused field and the footer stay above the keyboard. */
+export function FormBody({ footer, children }: FormBodyProps): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard covers the home indicator, so the footer needs no padding for it.
+  const coveredPadding = useBottomPadding() - spacing.md;
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - coveredPadding + FIELD_MESSAGE_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: coveredPadding }}>
+        <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </ActionBar>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,117 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+
+import { QueryFallback } from './query-fallback';
+import { RefreshBanner } from './refresh-banner';
+import { useRefreshControl } from './use-refresh-control';
+import { describeError } from '../../api/error-text';
+import { hasErrorCode } from '../../api/request-error';
+import type { PagedQuery } from '../../api/use-paged-query';
+import {
+  Button,
+  Column,
+  EmptyState,
+  type EmptyStateProps,
+  Text,
+  spacing,
+  useColors,
+} from '../../ui';
+import { useContentBottomPadding } from '../navigation/use-content-bottom-padding';
+
+function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+  const colors = useColors();
+  if (query.isFetchingNextPage) {
+    return (
+      <Column style={styles.footer}>
+        <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} />
+      </Column>
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Column gap="sm" align="center" style={styles.footer}>
+      <Text color="textSecondary">{describeError(query.error).title}</Text>
+      <Button label="Try again" variant="secondary" isSmall onPress={query.fetchNextPage} />
+    </Column>
+  );
+}
+
+export interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'numColumns' | 'extraData' | 'onScroll' | 'onViewableItemsChanged'
+> {
+  query: PagedQuery<Item>;
+  skeleton: ReactNode;
+  emptyState: EmptyStateProps;
+  /** Scrolls with the items, and stays while they are loading or absent. */
+  header?: ReactElement;
+  /** False if the screen places its own `RefreshBanner`. */
+  hasBanner?: boolean;
+}
+
+/** A virtualised list with paging, pull to refresh and every state. Its rows are recycled. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  skeleton,
+  emptyState,
+  header,
+  hasBanner = true,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const refreshControl = useRefreshControl(query.refresh);
+  const paddingBottom = useContentBottomPadding();
+  const items = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  const placeholder = items ? (
+    <EmptyState {...emptyState} />
+  ) : (
+    <QueryFallback query={query} skeleton={skeleton} />
+  );
+  return (
+    <>
+      {hasBanner && items && <RefreshBanner query={query} />}
+      {header || items?.length ? (
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={header}
+          ListEmptyComponent={placeholder}
+          ListFooterComponent={<ListFooter query={query} />}
+          refreshControl={refreshControl}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={3}
+          // By default an item inserted at the top is kept out of view.
+          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom }}
+          {...listProps}
+        />
+      ) : (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.placeholder}
+        >
+          {placeholder}
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1 },
+  footer: { padding: spacing.xl },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Photo } from './photo';
+import { TONE_COLORS, Text, type Tone, radii, useColors } from '../../ui';
+
+const AVATAR_TONES: Tone[] = ['warning', 'accent', 'info', 'success'];
+
+interface AvatarProps {
+  name: string;
+  /** A user's avatar or a store's banner. Without one, the name's initial is drawn. */
+  imageUrl: string | null;
+  size: number;
+}
+
+export function Avatar({ name, imageUrl, size }: AvatarProps): ReactElement {
+  const colors = useColors();
+  if (imageUrl) {
+    return <Photo image={{ url: imageUrl }} width={size} aspectRatio={1} radius={size / 2} />;
+  }
+
+  const [initial = ''] = name.toUpperCase();
+  const tone = AVATAR_TONES[(initial.codePointAt(0) ?? 0) % AVATAR_TONES.length] ?? 'neutral';
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <View
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor: colors[background] }]}
+    >
+      <Text
+        variant="title"
+        color={foreground}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.46, lineHeight: size * 0.6, marginTop: size * 0.1 }}
+      >
+        {initial}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});

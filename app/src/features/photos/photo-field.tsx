@@ -1,0 +1,157 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+
+import { UploadPreview } from './upload-preview';
+import { usePhotoPicker } from './use-photo-picker';
+import type { PhotoUpload, PhotoUploads } from './use-photo-uploads';
+import { describeError } from '../../api/error-text';
+import { isOutcomeUnknown } from '../../api/request-error';
+import {
+  Field,
+  type FieldProps,
+  GARMENT_ASPECT_RATIO,
+  Icon,
+  IconButton,
+  type MenuAction,
+  Row,
+  Text,
+  Touchable,
+  createStyles,
+  radii,
+  spacing,
+  useDialogs,
+} from '../../ui';
+import { useWriteGuard } from '../forms/use-write-guard';
+
+const COLUMN_COUNT = 3;
+const STATUS_LABELS = { uploaded: '', uploading: ', uploading', failed: ', retry upload' };
+
+export function describeUploadFailure(photos: PhotoUpload[]): string | undefined {
+  const [firstFailure, ...otherFailures] = photos.filter((photo) => photo.status === 'failed');
+  if (!firstFailure) return undefined;
+  if (!isOutcomeUnknown(firstFailure.error)) {
+    const { title, description } = describeError(firstFailure.error);
+    return `${title}. ${description}`;
+  }
+  return otherFailures.length === 0
+    ? "One photo didn't upload. Tap it to try again."
+    : `${otherFailures.length + 1} photos didn't upload. Tap each to try again.`;
+}
+
+interface PhotoFieldProps extends FieldProps {
+  uploads: PhotoUploads;
+  /** Marks the first photo as the cover. */
+  hasCover?: boolean;
+}
+
+/** A grid of photos that can be added, retried, reordered and removed. */
+export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps): ReactElement {
+  const styles = useStyles();
+  const { showMenu } = useDialogs();
+  const { runIfOnline } = useWriteGuard();
+  const openPhotoPicker = usePhotoPicker();
+  const { photos, maxCount, addPhotos, retryUpload, removePhoto, movePhoto } = uploads;
+
+  const gapsWidth = 2 * spacing.gutter + (COLUMN_COUNT - 1) * spacing.sm;
+  const width = Math.floor((useWindowDimensions().width - gapsWidth) / COLUMN_COUNT);
+  const size = { width, height: width / GARMENT_ASPECT_RATIO };
+
+  function showPhotoMenu(key: string, index: number): void {
+    const actions: (MenuAction | false | undefined)[] = [
+      hasCover &&
+        index > 0 && { label: 'Make cover', icon: Star, onPress: () => movePhoto(key, 0) },
+      index > 0 && {
+        label: 'Move earlier',
+        icon: ArrowLeft,
+        onPress: () => movePhoto(key, index - 1),
+      },
+      index < photos.length - 1 && {
+        label: 'Move later',
+        icon: ArrowRight,
+        onPress: () => movePhoto(key, index + 1),
+      },
+      { label: 'Remove', icon: Trash, isDestructive: true, onPress: () => removePhoto(key) },
+    ];
+    showMenu({ title: `Photo ${index + 1}`, actions: actions.filter((action) => !!action) });
+  }
+
+  return (
+    <Field
+      {...fieldProps}
+      hint={photos.length > 1 ? 'Tap a photo to reorder it.' : fieldProps.hint}
+      error={describeUploadFailure(photos) ?? fieldProps.error}
+      counter={{ count: photos.length, limit: maxCount }}
+    >
+      <Row gap="sm" isWrapping>
+        {photos.map((photo, index) => (
+          <View key={photo.key}>
+            <Touchable
+              aria-label={`Photo ${index + 1}${STATUS_LABELS[photo.status]}`}
+              onPress={() =>
+                photo.status === 'failed'
+                  ? runIfOnline(() => retryUpload(photo.key, photo.localUri))
+                  : showPhotoMenu(photo.key, index)
+              }
+            >
+              <UploadPreview photo={photo} radius={radii.image} {...size} />
+              {hasCover && index === 0 && (
+                <View style={styles.coverTag}>
+                  <Text variant="microStrong">Cover</Text>
+                </View>
+              )}
+            </Touchable>
+            <IconButton
+              icon={X}
+              label={`Remove photo ${index + 1}`}
+              variant="floatingSmall"
+              onPress={() => removePhoto(photo.key)}
+              style={styles.removeButton}
+            />
+          </View>
+        ))}
+        {photos.length < maxCount && (
+          <Touchable
+            aria-label="Add photos"
+            onPress={() =>
+              openPhotoPicker({ maxCount: maxCount - photos.length, onPicked: addPhotos })
+            }
+            style={[styles.addTile, size]}
+          >
+            <Icon source={ImagePlus} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              Add
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  addTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.image,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+  },
+  removeButton: { position: 'absolute', top: 6, right: 6 },
+  coverTag: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+}));

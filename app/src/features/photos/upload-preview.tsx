@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useImageSource } from './use-image-source';
+import type { PhotoUpload } from './use-photo-uploads';
+import { Icon, Text, createStyles, radii, spacing } from '../../ui';
+
+interface UploadPreviewProps {
+  photo: PhotoUpload;
+  width: number;
+  height: number;
+  radius: number;
+}
+
+/** A picked photo, with its progress while it uploads and "Retry" if that failed. */
+export function UploadPreview({ photo, width, height, radius }: UploadPreviewProps): ReactElement {
+  const styles = useStyles();
+  const getImageSource = useImageSource();
+  const source =
+    photo.status === 'uploaded' && !photo.localUri
+      ? getImageSource(photo.url, width)
+      : { uri: photo.localUri };
+
+  return (
+    <View style={[styles.frame, { width, height, borderRadius: radius }]}>
+      <Image source={source} style={StyleSheet.absoluteFill} />
+      {photo.status === 'uploading' && (
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <Text variant="captionStrong" color="onPhoto" isTabular>
+            {`${Math.round(photo.progress * 100)}%`}
+          </Text>
+          <View style={styles.track}>
+            <View style={[styles.bar, { width: `${photo.progress * 100}%` }]} />
+          </View>
+        </View>
+      )}
+      {photo.status === 'failed' && (
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <Icon source={RotateCw} color="onPhoto" />
+          <Text variant="captionStrong" color="onPhoto">
+            Retry
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.surface },
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.photoScrim,
+  },
+  track: { width: 56, height: 3, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
+  bar: { height: 3, borderRadius: radii.pill, backgroundColor: colors.onPhoto },
+}));

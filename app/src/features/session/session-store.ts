@@ -1,0 +1,80 @@
+import { type Role, type User, userSchema } from '@toile/contract';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+
+import { getCacheStorageKey } from '../../api/cache-persistence';
+import type { DeviceServices } from '../../services/device-services';
+
+const TOKEN_KEY = 'session.token';
+const USER_KEY = 'session.user';
+
+export interface Session {
+  token: string;
+  user: User;
+}
+
+/** The signed-in account and its mode. Both survive a restart, with or without a network. */
+export class SessionStore {
+  isRestored = false;
+  session: Session | null = null;
+
+  constructor(private readonly services: DeviceServices) {
+    makeAutoObservable<this, 'services'>(this, { services: false, session: observableRef });
+  }
+
+  /** An unreadable stored session counts as signed out. */
+  async restoreSession(): Promise<void> {
+    const session = await this.readStoredSession().catch(() => null);
+    runInAction(() => {
+      this.session = session;
+      this.isRestored = true;
+    });
+  }
+
+  async startSession(session: Session): Promise<void> {
+    await this.services.secureStorage.setItem(TOKEN_KEY, session.token);
+    await this.services.storage.setItem(USER_KEY, JSON.stringify(session.user));
+    runInAction(() => {
+      this.session = session;
+    });
+  }
+
+  /** Takes the server's copy of the user, except `mode`, which belongs to this phone. */
+  updateUser(user: User): void {
+    if (this.session?.user.id !== user.id) return;
+    this.replaceUser({ ...user, mode: this.session.user.mode });
+  }
+
+  setMode(mode: Role): void {
+    if (this.session) this.replaceUser({ ...this.session.user, mode });
+  }
+
+  /** Erases the account's data from the phone, unless `token` is of an earlier session. */
+  async endSession(token: string): Promise<void> {
+    if (this.session?.token !== token) return;
+    const { secureStorage, storage, photos } = this.services;
+    const cacheKey = getCacheStorageKey(this.session.user.id);
+    this.session = null;
+    await Promise.all([
+      secureStorage.removeItem(TOKEN_KEY),
+      storage.removeItem(USER_KEY),
+      storage.removeItem(cacheKey),
+      photos.clearImageCache(),
+    ]);
+  }
+
+  private replaceUser(user: User): void {
+    if (!this.session) return;
+    this.session = { token: this.session.token, user };
+    void this.services.storage.setItem(USER_KEY, JSON.stringify(user));
+  }
+
+  private async readStoredSession(): Promise<Session | null> {
+    const [token, userJson] = await Promise.all([
+      this.services.secureStorage.getItem(TOKEN_KEY),
+      this.services.storage.getItem(USER_KEY),
+    ]);
+    // The iOS keychain outlives an uninstall, so a token can exist without a user.
+    if (token === null || userJson === null) return null;
+    return { token, user: userSchema.parse(JSON.parse(userJson)) };
+  }
+}

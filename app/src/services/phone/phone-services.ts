@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Linking, Share } from 'react-native';
+
+import type { DeviceServices, PhotoService, SystemService } from '../device-services';
+import type { PushService } from '../push-service';
+import { PhoneDatePicker } from './phone-date-picker';
+import { createPhoneNetworkMonitor } from './phone-network-monitor';
+import { createPhonePhotoService } from './phone-photo-service';
+
+const phoneSystemService: SystemService = {
+  openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  getInitialLink: async () => (await Linking.getInitialURL()) ?? null,
+  subscribeToLinks(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
+
+/** The dependencies that Expo Go lacks, which each entry point therefore supplies. */
+interface PhoneServiceOptions {
+  apiUrl: string;
+  compressPhoto: PhotoService['compressPhoto'];
+  push: PushService;
+}
+
+export function createPhoneServices({
+  apiUrl,
+  compressPhoto,
+  push,
+}: PhoneServiceOptions): DeviceServices {
+  return {
+    apiUrl,
+    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    storage: AsyncStorage,
+    network: createPhoneNetworkMonitor(),
+    photos: createPhonePhotoService(compressPhoto),
+    push,
+    system: phoneSystemService,
+    DatePicker: PhoneDatePicker,
+    createUuid: randomUUID,
+  };
+}

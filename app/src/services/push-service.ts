@@ -1,0 +1,5 @@
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+}
