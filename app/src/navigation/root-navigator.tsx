@@ -1,0 +1,29 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+
+import { useSessionStore } from '../features/session/session-context';
+import { SessionProvider } from '../features/session/session-provider';
+import { OverlayProvider, useColors, useIsDarkScheme } from '../ui';
+import { SignedInApp } from './signed-in-app';
+import { SignedOutNavigator } from './stack-navigators';
+
+export const RootNavigator = observer(function RootNavigator(): ReactElement | null {
+  const { isRestored, session } = useSessionStore();
+  const { background } = useColors();
+  const baseTheme = useIsDarkScheme() ? DarkTheme : DefaultTheme;
+  if (!isRestored) return null;
+
+  return (
+    <SessionProvider key={session?.token} session={session}>
+      <NavigationContainer
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+        documentTitle={{ enabled: false }}
+        onReady={hideSplashScreen}
+      >
+        <OverlayProvider>{session ? <SignedInApp /> : <SignedOutNavigator />}</OverlayProvider>
+      </NavigationContainer>
+    </SessionProvider>
+  );
+});

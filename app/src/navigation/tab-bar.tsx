@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Shirt from 'lucide-react-native/icons/shirt';
+import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TabParams } from '../features/navigation/screen-params';
+import { Icon, type IconSource, Text, Touchable, createStyles, spacing } from '../ui';
+
+const TABS: Record<keyof TabParams, { label: string; icon: IconSource }> = {
+  Feed: { label: 'Feed', icon: House },
+  Discover: { label: 'Discover', icon: Compass },
+  Projects: { label: 'Projects', icon: Scissors },
+  Account: { label: 'Account', icon: CircleUser },
+  Dashboard: { label: 'Dashboard', icon: LayoutDashboard },
+  Catalogue: { label: 'Catalogue', icon: Shirt },
+  Clients: { label: 'Clients', icon: Users },
+  OwnStore: { label: 'Store', icon: Store },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
+      {state.routes.map((route, index) => {
+        const { label, icon } = TABS[route.name as keyof TabParams];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'text' : 'textSecondary';
+
+        function selectTab(): void {
+          // `useScrollToTop` listens for this event.
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.navigate(route.name);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <Icon source={icon} size={24} color={color} strokeWidth={isSelected ? 1.9 : 1.6} />
+            <Text
+              variant={isSelected ? 'microStrong' : 'micro'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 49, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Header, Screen } from '../../ui';
+
+export function EditProfileScreen(): ReactElement {
+  return (
+    <Screen>
+      <Header title="EditProfile" />
+    </Screen>
+  );
+}
