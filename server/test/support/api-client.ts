@@ -24,12 +24,12 @@ export function createApiClient(server, token) {
 }
 
 /** A `server` for `createApiClient` and the factories, backed by a dev API at `baseUrl`. */
-export function connectToApi(baseUrl) {
+export function connectToApi(baseUrl, fetchResponse = fetch) {
   const server = {
     baseUrl,
     async sendRequest({ method, url, headers, body }) {
       const isJsonRequest = body !== undefined && !(body instanceof FormData);
-      const response = await fetch(baseUrl + url, {
+      const response = await fetchResponse(baseUrl + url, {
         method,
         headers: { ...(isJsonRequest && { 'content-type': 'application/json' }), ...headers },
         body: isJsonRequest ? JSON.stringify(body) : body,

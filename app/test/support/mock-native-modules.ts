@@ -1,0 +1,10 @@
+// The mocks that these libraries ship for their native code.
+import { jest } from '@jest/globals';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,16 @@
+import { afterEach, beforeEach } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+import { releaseHeldResponses, resetNetwork } from './test-network';
+import { server } from './test-server';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  // Responses from the real server update the app outside `act`, as they do on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  resetNetwork();
+  await server.reset();
+});
+
+afterEach(releaseHeldResponses);

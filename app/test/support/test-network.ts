@@ -1,0 +1,62 @@
+const realFetch = globalThis.fetch;
+let interceptors = [];
+
+/** Every request that the app has started, as `GET /feed?cursor=…`. */
+export const requestLog = [];
+
+export function resetNetwork() {
+  interceptors = [];
+  requestLog.length = 0;
+  globalThis.fetch = (url, init = {}) => {
+    const { pathname, search } = new URL(url);
+    const request = `${init.method ?? 'GET'} ${pathname}${search}`;
+    requestLog.push(request);
+    const interceptor = interceptors.findLast(({ pattern }) => request.match(pattern));
+    const forward = () => realFetch(url, init);
+    return interceptor ? interceptor.handle(forward, init) : forward();
+  };
+}
+
+/** Handles the requests that match `pattern`, such as `'POST /orders'`. Returns `restore`. */
+export function interceptRequests(pattern, handle) {
+  const interceptor = { pattern, handle };
+  interceptors.push(interceptor);
+  return function restore() {
+    interceptors = interceptors.filter((other) => other !== interceptor);
+  };
+}
+
+/** The requests never reach the server. */
+export function failRequests(pattern) {
+  return interceptRequests(pattern, () => Promise.reject(new TypeError('Network request failed')));
+}
+
+/** The server applies the requests, but the app gets no response. */
+export function loseResponses(pattern) {
+  return interceptRequests(pattern, async (forward) => {
+    await forward();
+    throw new TypeError('Network request failed');
+  });
+}
+
+/** The server answers, but the app waits until the returned `release` is called or it times out. */
+export function holdResponses(pattern) {
+  const { promise: released, resolve } = Promise.withResolvers();
+  const restore = interceptRequests(pattern, async (forward, { signal }) => {
+    const aborted = new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+    const [response] = await Promise.race([Promise.all([forward(), released]), aborted]);
+    return response;
+  });
+  function release() {
+    restore();
+    resolve();
+  }
+  heldReleases.push(release);
+  return release;
+}
+
+const heldReleases = [];
+
+export function releaseHeldResponses() {
+  for (const release of heldReleases.splice(0)) release();
+}

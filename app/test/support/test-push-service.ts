@@ -1,0 +1,3 @@
+export function createTestPushService() {
+  return { getPermission: async () => 'denied' };
+}
