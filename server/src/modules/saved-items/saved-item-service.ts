@@ -73,20 +73,15 @@ export async function countSavedItems(
   kind: SavedItemKind,
 ): Promise<number> {
   const { posts, products, savedItems } = context.database;
-  const [from, listedFilter] =
-    kind === 'post'
-      ? [posts.collectionName, createListedPostFilter(user)]
-      : [products.collectionName, createListedProductFilter(user)];
-  const pipeline = [{ $match: listedFilter }, { $project: { _id: 1 } }];
-  const [result] = await savedItems
-    .aggregate<{ itemCount: number }>([
-      { $match: { userId: user._id, kind } },
-      { $lookup: { from, localField: 'targetId', foreignField: '_id', pipeline, as: 'target' } },
-      { $unwind: '$target' },
-      { $count: 'itemCount' },
-    ])
-    .toArray();
-  return result?.itemCount ?? 0;
+  const idFilter = {
+    _id: { $in: await savedItems.distinct('targetId', { userId: user._id, kind }) },
+  };
+  return kind === 'post'
+    ? posts.countDocuments({ ...createListedPostFilter(user), ...idFilter })
+    : products.countDocuments(
+        { ...createListedProductFilter(user), ...idFilter },
+        { hint: '_id_' },
+      );
 }
 
 async function assertVisiblePost(context: Context, postId: string): Promise<void> {

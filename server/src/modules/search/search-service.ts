@@ -29,8 +29,6 @@ async function selectIndexFilter<Schema extends Document>(
     .toSorted((left, right) => right.length - left.length)
     .slice(0, MAX_ESTIMATED_TOKEN_COUNT)
     .map(createPrefixFilter);
-  if (filters.length === 1) return filters[0];
-
   const matchCounts = await Promise.all(
     filters.map((filter) =>
       collection.countDocuments(filter as Filter<Schema>, { limit: MAX_ESTIMATED_MATCH_COUNT }),
@@ -45,14 +43,21 @@ async function findMatches<Schema extends Document>(
   tokens: string[],
   listedFilter: Filter<Schema>,
 ): Promise<Schema[]> {
+  // Common tokens can have no document in common, so only a query with several needs a bound.
+  const candidateStages =
+    tokens.length > 1
+      ? [{ $match: await selectIndexFilter(collection, tokens) }, { $limit: MAX_CANDIDATE_COUNT }]
+      : [];
   return collection
-    .aggregate<Schema>([
-      { $match: await selectIndexFilter(collection, tokens) },
-      { $limit: MAX_CANDIDATE_COUNT },
-      { $match: { $and: [listedFilter, ...tokens.map(createPrefixFilter)] } },
-      { $limit: LIMITS.pageSize },
-      { $unset: 'searchTokens' },
-    ])
+    .aggregate<Schema>(
+      [
+        ...candidateStages,
+        { $match: { $and: [listedFilter, ...tokens.map(createPrefixFilter)] } },
+        { $limit: LIMITS.pageSize },
+        { $unset: 'searchTokens' },
+      ],
+      { hint: { searchTokens: 1 } },
+    )
     .toArray();
 }
 
