@@ -18,12 +18,12 @@ import {
   setHoursAgo,
 } from './seed-context.ts';
 import { DETAIL_SUFFIX, uploadArtwork } from './seed-images.ts';
-import { removeDuplicates } from '../../src/persistence/ids.ts';
 import { createPost } from '../../src/modules/posts/post-service.ts';
 import { createProduct, deleteProduct } from '../../src/modules/products/product-service.ts';
 import { createStore } from '../../src/modules/stores/store-service.ts';
 import type { UserDocument } from '../../src/modules/users/user-collection.ts';
 import { findOrCreateUser, updateUser } from '../../src/modules/users/user-service.ts';
+import { removeDuplicates } from '../../src/persistence/ids.ts';
 
 const STORES = [
   MAISON_VERTE,

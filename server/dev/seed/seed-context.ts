@@ -1,12 +1,11 @@
-import { type Category, categorySchema } from '@toile/contract';
+import { type Category, addDays, categorySchema } from '@toile/contract';
 
 import type { AccountKey } from './data/accounts.ts';
 import type { UserDocument } from '../../src/modules/users/user-collection.ts';
 import type { DevContext } from '../dev-context.ts';
 import type { FakeClock } from '../fake-clock.ts';
 
-const HOUR_MS = 60 * 60 * 1000;
-export const HOURS_PER_DAY = 24;
+const HOURS_PER_DAY = 24;
 
 export interface SeedContext extends DevContext {
   clock: FakeClock;
@@ -17,14 +16,20 @@ export interface SeedContext extends DevContext {
   productIds: Map<string, string>;
   /** By the key of the post's first product. */
   postIds: Map<string, string>;
+  /** By account key: the set that the account's orders use. */
+  measurementSetIds: Map<string, string>;
 }
 
-export function setHoursAgo(context: SeedContext, hoursAgo: number): void {
-  context.clock.setTime(new Date(context.startTime.getTime() - hoursAgo * HOUR_MS));
+export function getTimeDaysAgo(context: SeedContext, daysAgo: number): Date {
+  return addDays(context.startTime, -daysAgo);
 }
 
 export function setDaysAgo(context: SeedContext, daysAgo: number): void {
-  setHoursAgo(context, daysAgo * HOURS_PER_DAY);
+  context.clock.setTime(getTimeDaysAgo(context, daysAgo));
+}
+
+export function setHoursAgo(context: SeedContext, hoursAgo: number): void {
+  setDaysAgo(context, hoursAgo / HOURS_PER_DAY);
 }
 
 export function requireValue<Value>(values: Map<string, Value>, key: string): Value {

@@ -1,5 +1,9 @@
 import { seedAccounts, seedCatalogue } from './seed-catalogue.ts';
 import type { SeedContext } from './seed-context.ts';
+import { seedConversations } from './seed-conversations.ts';
+import { seedCustomerAccount, seedMeasurementSets } from './seed-customers.ts';
+import { seedOrders } from './seed-orders.ts';
+import { seedClients, seedWithdrawals } from './seed-studio.ts';
 import { writeThroughStaging } from './staging-database.ts';
 import type { Database } from '../../src/persistence/database.ts';
 import { createDevContext } from '../dev-context.ts';
@@ -28,8 +32,15 @@ export async function seedDatabase(options: SeedOptions): Promise<void> {
       photoDirectory,
       productIds: new Map(),
       postIds: new Map(),
+      measurementSetIds: new Map(),
     };
     await seedAccounts(context);
     await seedCatalogue(context);
+    await seedMeasurementSets(context);
+    await seedOrders(context);
+    await seedWithdrawals(context);
+    await seedClients(context);
+    await seedCustomerAccount(context);
+    await seedConversations(context);
   });
 }
