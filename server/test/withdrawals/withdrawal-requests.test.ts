@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { listItems, prepareOrder, prepareReleasedOrder } from '../support/payment-helpers.ts';
+import { setUpTestServer } from '../support/test-server.ts';
+
+const server = setUpTestServer();
+
+test('a withdrawal within the balance is listed as requested, with its expected date', async () => {
+  const { designer } = await prepareOrder(server, { status: 'completed' });
+
+  await designer.post('/withdrawals', { amountMinor: 5000 });
+
+  expect(await listItems(designer, '/withdrawals')).toMatchObject([
+    { amountMinor: 5000, status: 'requested', expectedAt: '2040-02-15T00:00:00.000Z' },
+  ]);
+});
+
+test.each([
+  [9001, 'insufficient_balance'],
+  [999, 'withdrawal_below_minimum'],
+  [0, 'validation_failed'],
+  [-1000, 'validation_failed'],
+  [1000.5, 'validation_failed'],
+])('amountMinor %d of a balance of 9000 answers %s', async (amountMinor, expectedCode) => {
+  const { designer } = await prepareReleasedOrder(server);
+
+  expect((await designer.post('/withdrawals', { amountMinor })).error.code).toBe(expectedCode);
+});
+
+test.each([
+  ['USD', 1000],
+  ['NGN', 1000],
+  ['INR', 1000],
+  ['JPY', 10],
+  ['KWD', 10_000],
+])('the minimum in %s is %d', async (currency, minimumMinor) => {
+  const { designer } = await prepareReleasedOrder(server, { currency, priceMinor: 50_000 });
+
+  const belowResponse = await designer.post('/withdrawals', { amountMinor: minimumMinor - 1 });
+  const exactResponse = await designer.post('/withdrawals', { amountMinor: minimumMinor });
+
+  expect(belowResponse.error.code).toBe('withdrawal_below_minimum');
+  expect(exactResponse.body.status).toBe('requested');
+});
+
+test.each([
+  [4000, 'withdrawal_pending'],
+  [4001, 'insufficient_balance'],
+])('amountMinor %d while 5000 of 9000 is pending answers %s', async (amountMinor, expectedCode) => {
+  const { designer } = await prepareReleasedOrder(server);
+  await designer.post('/withdrawals', { amountMinor: 5000 });
+
+  expect((await designer.post('/withdrawals', { amountMinor })).error.code).toBe(expectedCode);
+});
+
+test.each([
+  [9000, 'payout_account_required'],
+  [9500, 'insufficient_balance'],
+])('amountMinor %d without a payout account answers %s', async (amountMinor, expectedCode) => {
+  const { designer } = await prepareReleasedOrder(server, { payoutAccount: undefined });
+
+  expect((await designer.post('/withdrawals', { amountMinor })).error.code).toBe(expectedCode);
+});
+
+test('answers payments_unavailable without a provider', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  server.context.paymentProvider = null;
+
+  expect((await designer.post('/withdrawals', { amountMinor: 5000 })).error.code).toBe(
+    'payments_unavailable',
+  );
+});
+
+test('one of two concurrent withdrawals of 60.00 from 90.00 is accepted', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+
+  const responses = await Promise.all(
+    [1, 2].map(() => designer.post('/withdrawals', { amountMinor: 6000 })),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
+});
+
+test('concurrent requests with one key return one withdrawal', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  const headers = { 'idempotency-key': randomUUID() };
+
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => designer.post('/withdrawals', { amountMinor: 6000 }, headers)),
+  );
+
+  expect(await listItems(designer, '/withdrawals')).toEqual([first.body]);
+  expect(second.body).toEqual(first.body);
+});
+
+test("another store's withdrawals are not listed", async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  const { designer: otherDesigner } = await prepareReleasedOrder(server);
+  await otherDesigner.post('/withdrawals', { amountMinor: 5000 });
+
+  expect(await listItems(designer, '/withdrawals')).toEqual([]);
+});
