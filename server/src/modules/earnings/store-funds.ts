@@ -38,7 +38,7 @@ export function sumAmounts(items: { amountMinor: number }[]): number {
 export function groupEarnings<Key>(
   context: Context,
   storeId: string,
-  keyExpression: Document,
+  keyExpression: Document | string,
 ): Promise<EarningsGroup<Key>[]> {
   const group = {
     _id: keyExpression,

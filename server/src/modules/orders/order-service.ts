@@ -78,6 +78,7 @@ export async function insertOrder(
     problemReports: [],
     hasOpenReport: false,
     completedAt: null,
+    completedMonth: null,
     receiptConfirmedAt: null,
     earningsReleaseAt: null,
     cancelledBy: null,

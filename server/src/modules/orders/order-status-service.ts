@@ -10,6 +10,7 @@ import {
   getNextStatuses,
   getSourceStatuses,
   toCalendarDate,
+  toCalendarMonth,
 } from '@toile/contract';
 import type { Filter, MatchKeysAndValues } from 'mongodb';
 
@@ -87,12 +88,14 @@ function describeCompletion(
   role: Role,
   completedAt: Date,
 ): Pick<Transition, 'filter' | 'changes'> {
+  const changes = { completedAt, completedMonth: toCalendarMonth(completedAt) };
   if (role === 'customer') {
-    const changes = { completedAt, receiptConfirmedAt: completedAt };
-    return { changes: { ...changes, earningsReleaseAt: completedAt } };
+    return {
+      changes: { ...changes, receiptConfirmedAt: completedAt, earningsReleaseAt: completedAt },
+    };
   }
   const earningsReleaseAt = calculateReportPeriodEnd(order.dueDate, completedAt);
-  return { filter: { hasOpenReport: false }, changes: { completedAt, earningsReleaseAt } };
+  return { filter: { hasOpenReport: false }, changes: { ...changes, earningsReleaseAt } };
 }
 
 function validateStatusChange(order: OrderDocument, change: StatusChange, time: Date): void {
