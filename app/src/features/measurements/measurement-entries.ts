@@ -1,0 +1,55 @@
+import {
+  MEASUREMENT_KEYS,
+  type MeasurementUnit,
+  type Measurements,
+  convertMeasurements,
+} from '@toile/contract';
+
+import { MEASUREMENT_LABELS } from './measurement-labels';
+
+export interface MeasurementEntry {
+  id: string;
+  name: string;
+  /** Undefined if the measurement was removed. */
+  value: number | undefined;
+  /** Undefined if the measurement was added. */
+  previousValue: number | undefined;
+}
+
+function mapValuesById(measurements: Measurements): Map<string, { name: string; value?: number }> {
+  const valuesById = new Map<string, { name: string; value?: number }>(
+    MEASUREMENT_KEYS.map((key) => [
+      key,
+      { name: MEASUREMENT_LABELS[key], value: measurements.values[key] },
+    ]),
+  );
+  measurements.customValues.forEach((customValue, index, customValues) => {
+    // Custom names need not be unique.
+    const occurrenceCount = customValues
+      .slice(0, index)
+      .filter(({ name }) => name === customValue.name).length;
+    valuesById.set(`custom.${occurrenceCount}.${customValue.name}`, customValue);
+  });
+  return valuesById;
+}
+
+/** Every standard and custom value of either argument, in `unit` and in display order. */
+export function listMeasurementEntries(
+  measurements: Measurements,
+  unit: MeasurementUnit,
+  previousMeasurements: Measurements = measurements,
+): MeasurementEntry[] {
+  const current = mapValuesById(convertMeasurements(measurements, unit));
+  // Converting through the current unit keeps rounding from showing as a change.
+  const previous = mapValuesById(
+    convertMeasurements(convertMeasurements(previousMeasurements, measurements.unit), unit),
+  );
+  return [...new Map([...previous, ...current])]
+    .map(([id, { name }]) => ({
+      id,
+      name,
+      value: current.get(id)?.value,
+      previousValue: previous.get(id)?.value,
+    }))
+    .filter(({ value, previousValue }) => value !== undefined || previousValue !== undefined);
+}
