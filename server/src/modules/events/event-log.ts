@@ -1,15 +1,10 @@
-import type { EventDocument, EventPayload } from './event-collection.ts';
+import type { EventDocument } from './event-collection.ts';
 import type { Database } from '../../persistence/database.ts';
 import { createId } from '../../persistence/ids.ts';
 
-/** Returns the event's id. */
-export async function publishEvent(database: Database, payload: EventPayload): Promise<string> {
-  const { insertedId } = await database.events.insertOne(
-    { _id: createId(), ...payload },
-    // A crash that loses an event also closes every cursor, and reopening one sends `resync`.
-    { writeConcern: { w: 1, journal: false } },
-  );
-  return insertedId;
+export async function publishEvents(database: Database, documents: EventDocument[]): Promise<void> {
+  // A crash that loses an event also closes every cursor, and reopening one sends `resync`.
+  await database.events.insertMany(documents, { writeConcern: { w: 1, journal: false } });
 }
 
 /**
@@ -22,7 +17,8 @@ export async function* tailEvents(
 ): AsyncGenerator<EventDocument[]> {
   // Ids from different processes are not ordered, so only a marker identifies the present. It also
   // keeps the collection from being empty, which would close a tailable cursor at once.
-  const markerId = await publishEvent(database, { kind: 'marker' });
+  const markerId = createId();
+  await publishEvents(database, [{ _id: markerId, kind: 'marker' }]);
   const cursor = database.events.find({}, { tailable: true, awaitData: true, signal });
   let hasReachedMarker = false;
   for await (const event of cursor) {

@@ -1,5 +1,9 @@
-import { publishEvent } from './event-log.ts';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+
+import type { EventDocument, EventPayload } from './event-collection.ts';
+import { publishEvents } from './event-log.ts';
 import type { Context } from '../../context.ts';
+import { createId } from '../../persistence/ids.ts';
 import type { Notification, Notifier, PushContent } from '../../providers/notifier.ts';
 import type { PushSender } from '../../providers/push-sender.ts';
 import { deletePushToken, listPushTokens } from '../auth/push-token-service.ts';
@@ -10,6 +14,8 @@ type NotifierContext = Pick<Context, 'database' | 'clock' | 'logger'>;
 export class EventNotifier implements Notifier {
   readonly #context: NotifierContext;
   readonly #pushSender: PushSender | null;
+  readonly #pendingEvents: EventDocument[] = [];
+  #pendingInsert: Promise<void> | null = null;
 
   /** `pushSender` is null if the operator has not configured push. */
   constructor(context: NotifierContext, pushSender: PushSender | null) {
@@ -24,8 +30,7 @@ export class EventNotifier implements Notifier {
         this.#context.logger.warn({ err: error }, 'sendPush failed'),
       );
     }
-    await publishEvent(
-      this.#context.database,
+    await this.#publishEvent(
       event.type === 'chat_message'
         ? { kind: 'message', userId, messageId: event.message.id }
         : { kind: 'event', userId, event },
@@ -33,7 +38,17 @@ export class EventNotifier implements Notifier {
   }
 
   async disconnectSessions(sessionIds: string[]): Promise<void> {
-    await publishEvent(this.#context.database, { kind: 'disconnect', sessionIds });
+    await this.#publishEvent({ kind: 'disconnect', sessionIds });
+  }
+
+  /** The events of one event loop turn, such as a message's two, share an insert and a read. */
+  #publishEvent(payload: EventPayload): Promise<void> {
+    this.#pendingEvents.push({ _id: createId(), ...payload });
+    this.#pendingInsert ??= waitForNextTurn().then(() => {
+      this.#pendingInsert = null;
+      return publishEvents(this.#context.database, this.#pendingEvents.splice(0));
+    });
+    return this.#pendingInsert;
   }
 
   async #pushToDevices(pushSender: PushSender, userId: string, push: PushContent): Promise<void> {
