@@ -11,9 +11,14 @@ import type { Router } from '../../http/router.ts';
 const CACHE_LIFETIME = 'max-age=31536000, immutable';
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const file = request.isMultipart() ? await request.file() : undefined;
-  if (file?.fieldname !== 'file') throw createFieldError('file', 'Expected a multipart file');
-  return file.toBuffer();
+  try {
+    const file = await request.file();
+    if (file?.fieldname === 'file') return await file.toBuffer();
+  } catch (error) {
+    // Any other error means a malformed or interrupted body, which is not a server failure.
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw error;
+  }
+  throw createFieldError('file', 'Expected a complete multipart file');
 }
 
 export function registerMediaRoutes(router: Router, context: Context): void {

@@ -3,11 +3,18 @@ import path from 'node:path';
 
 import { IMAGE_WIDTHS, type Image, LIMITS, type UploadPurpose } from '@toile/contract';
 
+import { createConcurrencyLimiter } from './concurrency-limiter.ts';
 import { type EncodedImage, encodeImage } from './image-encoder.ts';
 import { createMediaUrl, getMediaFilePath } from './media-url.ts';
 import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import type { UserDocument } from '../users/user-collection.ts';
+
+const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT'];
+/** A progressive JPEG is decoded whole, so the peak memory grows with each concurrent encoding. */
+const MAX_CONCURRENT_ENCODING_COUNT = 2;
+
+const runEncoding = createConcurrencyLimiter(MAX_CONCURRENT_ENCODING_COUNT);
 
 async function assertWithinQuota(context: Context, ownerId: string): Promise<void> {
   const [usage] = await context.database.uploads
@@ -41,9 +48,9 @@ async function writeFiles(
       await writeFile(filePath, content, { flush: true });
     }
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ENOSPC') throw error;
-    context.logger.error({ err: error }, 'The media directory is full');
     await deleteFiles(context, url);
+    if (!STORAGE_FULL_CODES.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+    context.logger.error({ err: error }, 'The media directory is full');
     throw new ApiError('storage_full', 'The media directory has no free space');
   }
 }
@@ -55,7 +62,7 @@ export async function storeUpload(
   content: Buffer,
 ): Promise<Image> {
   await assertWithinQuota(context, user._id);
-  const { files, ...properties } = await encodeImage(content);
+  const { files, ...properties } = await runEncoding(() => encodeImage(content));
   const image = { url: createMediaUrl(user, purpose), ...properties };
 
   await writeFiles(context, image.url, files);
