@@ -5,11 +5,6 @@ export function toCalendarDate(instant: Date): string {
   return instant.toISOString().slice(0, 10);
 }
 
-/** The UTC month of `instant` as `YYYY-MM`. */
-export function toCalendarMonth(instant: Date): string {
-  return instant.toISOString().slice(0, 7);
-}
-
 export function addDays(instant: Date, dayCount: number): Date {
   return new Date(instant.getTime() + dayCount * MILLISECONDS_PER_DAY);
 }

@@ -1,4 +1,4 @@
-import { type Balance, type Dashboard, toCalendarMonth } from '@toile/contract';
+import { type Balance, type Dashboard, toCalendarDate } from '@toile/contract';
 
 import {
   calculateStoreFunds,
@@ -19,7 +19,7 @@ const CHART_MONTH_COUNT = 12;
 function listChartMonths(time: Date): string[] {
   return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => {
     const monthIndex = time.getUTCMonth() - (CHART_MONTH_COUNT - 1) + index;
-    return toCalendarMonth(new Date(Date.UTC(time.getUTCFullYear(), monthIndex)));
+    return toCalendarDate(new Date(Date.UTC(time.getUTCFullYear(), monthIndex))).slice(0, 7);
   });
 }
 
@@ -28,7 +28,9 @@ export async function getDashboard(context: Context, user: UserDocument): Promis
   const storeId = requireStoreId(user);
   const [store, monthGroups, { withdrawnMinor }, recentOrders, product, post] = await Promise.all([
     requireOpenStore(context, storeId),
-    groupEarnings<string>(context, storeId, '$completedMonth'),
+    groupEarnings<string>(context, storeId, {
+      $dateToString: { date: '$completedAt', format: '%Y-%m' },
+    }),
     calculateWithdrawalTotals(context, storeId),
     orders
       .find({ storeId }, { sort: { createdAt: -1, _id: -1 }, limit: RECENT_ORDER_COUNT })

@@ -38,7 +38,7 @@ export function sumAmounts(items: { amountMinor: number }[]): number {
 export function groupEarnings<Key>(
   context: Context,
   storeId: string,
-  keyExpression: Document | string,
+  keyExpression: Document,
 ): Promise<EarningsGroup<Key>[]> {
   const group = {
     _id: keyExpression,
@@ -48,7 +48,8 @@ export function groupEarnings<Key>(
   return context.database.orders
     .aggregate<EarningsGroup<Key>>(
       [{ $match: { storeId, status: 'completed' } }, { $group: group }],
-      { hint: EARNINGS_INDEX_KEY },
+      // The groups fit in memory, and `$group` is several times slower when it may spill to disk.
+      { hint: EARNINGS_INDEX_KEY, allowDiskUse: false },
     )
     .toArray();
 }

@@ -65,8 +65,6 @@ export interface OrderDocument extends OrderSnapshot {
   /** Written with `problemReports`: an index cannot cover a query on an array's field. */
   hasOpenReport: boolean;
   completedAt: Date | null;
-  /** The UTC month of `completedAt` as `YYYY-MM`. Stored because date operators slow `$group`. */
-  completedMonth: string | null;
   receiptConfirmedAt: Date | null;
   earningsReleaseAt: Date | null;
   cancelledBy: Canceller | null;
@@ -80,7 +78,7 @@ export interface OrderDocument extends OrderSnapshot {
 export const EARNINGS_INDEX_KEY = {
   storeId: 1,
   status: 1,
-  completedMonth: 1,
+  completedAt: 1,
   earningsReleaseAt: 1,
   amountMinor: 1,
   feeMinor: 1,

@@ -78,7 +78,6 @@ export async function insertOrder(
     problemReports: [],
     hasOpenReport: false,
     completedAt: null,
-    completedMonth: null,
     receiptConfirmedAt: null,
     earningsReleaseAt: null,
     cancelledBy: null,

@@ -10,7 +10,6 @@ import {
   getNextStatuses,
   getSourceStatuses,
   toCalendarDate,
-  toCalendarMonth,
 } from '@toile/contract';
 import type { Filter, MatchKeysAndValues } from 'mongodb';
 
@@ -88,14 +87,12 @@ function describeCompletion(
   role: Role,
   completedAt: Date,
 ): Pick<Transition, 'filter' | 'changes'> {
-  const changes = { completedAt, completedMonth: toCalendarMonth(completedAt) };
   if (role === 'customer') {
-    return {
-      changes: { ...changes, receiptConfirmedAt: completedAt, earningsReleaseAt: completedAt },
-    };
+    const changes = { completedAt, receiptConfirmedAt: completedAt };
+    return { changes: { ...changes, earningsReleaseAt: completedAt } };
   }
   const earningsReleaseAt = calculateReportPeriodEnd(order.dueDate, completedAt);
-  return { filter: { hasOpenReport: false }, changes: { ...changes, earningsReleaseAt } };
+  return { filter: { hasOpenReport: false }, changes: { completedAt, earningsReleaseAt } };
 }
 
 function validateStatusChange(order: OrderDocument, change: StatusChange, time: Date): void {
