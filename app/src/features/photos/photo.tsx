@@ -9,9 +9,13 @@ interface PhotoProps {
   image: { url: string; thumbhash?: string | null } | undefined;
   /** In points. It also selects the file that is requested. */
   width: number;
+  /** The width that selects the file, for a photo that can be enlarged. */
+  sourceWidth?: number;
   aspectRatio?: number;
   radius?: number;
   contentFit?: 'cover' | 'contain';
+  /** Draws only the thumbhash, without requesting the file. */
+  isDeferred?: boolean;
   /** Omit for a photo that the adjacent text already names. */
   accessibilityLabel?: string;
 }
@@ -20,16 +24,18 @@ interface PhotoProps {
 export function Photo({
   image,
   width,
+  sourceWidth = width,
   aspectRatio = GARMENT_ASPECT_RATIO,
   radius = radii.image,
   contentFit = 'cover',
+  isDeferred,
   accessibilityLabel,
 }: PhotoProps): ReactElement {
   const getImageSource = useImageSource();
   const backgroundColor = useColors().surface;
   return (
     <Image
-      source={image && getImageSource(image.url, width)}
+      source={image && !isDeferred ? getImageSource(image.url, sourceWidth) : undefined}
       placeholder={image?.thumbhash ? { thumbhash: image.thumbhash } : undefined}
       recyclingKey={image?.url}
       contentFit={contentFit}

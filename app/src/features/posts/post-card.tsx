@@ -1,30 +1,115 @@
 import type { Post } from '@toile/contract';
-import { type ReactElement, memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactElement, type ReactNode, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, Text } from '../../ui';
+import { ProductTag } from './product-tag';
+import {
+  Column,
+  GARMENT_ASPECT_RATIO,
+  IconButton,
+  Row,
+  SkeletonBlock,
+  Text,
+  Touchable,
+  radii,
+  sizes,
+  spacing,
+} from '../../ui';
 import { CATEGORY_LABELS } from '../categories/category-labels';
 import { formatAge } from '../formatting/dates';
-import { Avatar } from '../photos/avatar';
-import { Photo } from '../photos/photo';
+import { useAppNavigation } from '../navigation/screen-params';
+import { PhotoCarousel } from '../photos/photo-carousel';
+import { SaveButton } from '../saves/save-button';
+import { useCurrentUser } from '../session/session-context';
+import { StoreRow } from '../stores/store-row';
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactElement {
-  const { width } = useWindowDimensions();
+interface PostCardProps {
+  post: Post;
+  /** On the store's own page, the store line opens the post. */
+  isOnStorePage?: boolean;
+  /** Replaces the product tag with content under the caption. */
+  productStrip?: ReactNode;
+}
+
+export const PostCard = memo(function PostCard({
+  post,
+  isOnStorePage,
+  productStrip,
+}: PostCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isOwnPost = useCurrentUser().storeId === post.storeId;
+
+  function openPost(): void {
+    navigation.navigate('PostDetail', { postId: post.id });
+  }
+
   return (
-    <Column gap="sm">
-      <Row gap="md" hasGutter>
-        <Avatar name={post.store.name} imageUrl={post.store.bannerUrl} size={36} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{post.store.name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${CATEGORY_LABELS[post.category]} · ${formatAge(post.createdAt)}`}
-          </Text>
+    <View style={styles.card}>
+      <Column hasGutter style={styles.storeLine}>
+        <StoreRow
+          store={post.store}
+          detail={`${CATEGORY_LABELS[post.category]} · ${formatAge(post.createdAt)}`}
+          onPress={isOnStorePage ? openPost : undefined}
+        />
+      </Column>
+      <View>
+        {/* The key resets the page when the list recycles this card for another post. */}
+        <PhotoCarousel
+          key={post.id}
+          images={post.images}
+          indicator="counter"
+          accessibilityHint="Opens the post"
+          onPressPhoto={openPost}
+        />
+        {!productStrip && <ProductTag products={post.products} />}
+      </View>
+      <Row align="flex-start" justify="flex-end" style={styles.footer}>
+        {post.caption ? (
+          <Touchable accessibilityHint="Opens the post" onPress={openPost} style={styles.caption}>
+            <Text numberOfLines={2}>{post.caption}</Text>
+          </Touchable>
+        ) : null}
+        {!isOwnPost && (
+          <IconButton
+            icon={MessageCircle}
+            label={`Chat with ${post.store.name}`}
+            onPress={() =>
+              navigation.navigate('ChatThread', { storeId: post.storeId, originPostId: post.id })
+            }
+          />
+        )}
+        <SaveButton item={post} />
+      </Row>
+      {productStrip}
+    </View>
+  );
+});
+
+export function PostCardSkeleton(): ReactElement {
+  return (
+    <View>
+      <Row hasGutter gap="md" style={styles.storeLine}>
+        <SkeletonBlock width={36} height={36} radius={radii.pill} />
+        <Column isFlexible gap="sm" justify="center" style={styles.skeletonStoreName}>
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock width="26%" height={10} />
         </Column>
       </Row>
-      <Photo image={post.images[0]} width={width} radius={0} />
-      <Column hasGutter>
-        <Text>{post.caption}</Text>
+      <SkeletonBlock aspectRatio={GARMENT_ASPECT_RATIO} radius={0} />
+      <Column gap="sm" style={styles.skeletonCaption}>
+        <SkeletonBlock width="75%" />
+        <SkeletonBlock width="48%" />
       </Column>
-    </Column>
+    </View>
   );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  storeLine: { paddingVertical: 6 },
+  footer: { paddingTop: 10, paddingLeft: spacing.gutter, paddingRight: 10 },
+  caption: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  skeletonStoreName: { height: sizes.touchTarget },
+  skeletonCaption: { padding: spacing.gutter },
 });

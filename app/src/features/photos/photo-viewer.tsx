@@ -1,0 +1,91 @@
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useState } from 'react';
+import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { calculatePageIndex, describePhotoPosition } from './photo-pages';
+import { ZoomablePhoto } from './zoomable-photo';
+import {
+  Header,
+  IconButton,
+  MOTION_DURATION_MS,
+  Portal,
+  createStyles,
+  sizes,
+  useHardwareBack,
+} from '../../ui';
+
+interface PhotoViewerProps {
+  images: { url: string; thumbhash?: string }[];
+  /** The photo to open on; null while the viewer is closed. */
+  index: number | null;
+  onClose: () => void;
+}
+
+function ViewerContent({
+  images,
+  index: initialIndex,
+  onClose,
+}: PhotoViewerProps & { index: number }): ReactElement {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+  useHardwareBack(true, onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Animated.View
+      role="dialog"
+      entering={FadeIn.duration(MOTION_DURATION_MS)}
+      onAccessibilityEscape={onClose}
+      style={styles.viewer}
+    >
+      <StatusBar style="auto" />
+      <Header
+        title={images.length > 1 ? `${pageIndex + 1} of ${images.length}` : undefined}
+        leading={<IconButton icon={X} label="Close" onPress={onClose} />}
+      />
+      <FlatList
+        horizontal
+        pagingEnabled
+        scrollEnabled={!isZoomed}
+        showsHorizontalScrollIndicator={false}
+        data={images}
+        keyExtractor={(_image, index) => String(index)}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_images, index) => ({ index, length: width, offset: width * index })}
+        onScroll={(event) => setPageIndex(calculatePageIndex(event, images.length))}
+        renderItem={({ item, index }) => (
+          <ZoomablePhoto
+            image={item}
+            width={width}
+            height={height - top - sizes.control - bottom}
+            accessibilityLabel={describePhotoPosition(index, images.length)}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+          />
+        )}
+      />
+    </Animated.View>
+  );
+}
+
+/** Uncropped photos over the whole screen, with swipe, pinch and double tap. */
+export function PhotoViewer({ index, ...props }: PhotoViewerProps): ReactElement | null {
+  if (index === null) return null;
+  return (
+    <Portal isModal>
+      <ViewerContent index={index} {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  viewer: { flex: 1, backgroundColor: colors.background },
+}));

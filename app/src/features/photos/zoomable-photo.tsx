@@ -1,0 +1,115 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Photo } from './photo';
+import { MOTION_DURATION_MS } from '../../ui';
+
+const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
+const MAX_TAP_DISTANCE = 10;
+
+interface Zoom {
+  scale: number;
+  /** The offset of the photo's centre from the centre of the page. */
+  x: number;
+  y: number;
+}
+
+/** Keeps the edges of `length` scaled by `scale` outside the page. */
+function clampOffset(offset: number, length: number, scale: number): number {
+  const maxOffset = (length * (scale - 1)) / 2;
+  return Math.min(Math.max(offset, -maxOffset), maxOffset);
+}
+
+interface ZoomablePhotoProps extends Pick<
+  ComponentProps<typeof Photo>,
+  'image' | 'width' | 'accessibilityLabel'
+> {
+  height: number;
+  /** While true, a drag moves the photo instead of turning the page. */
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+}
+
+/** One page of the viewer. A pinch or a double tap zooms around the fingers. */
+export function ZoomablePhoto({
+  height,
+  isZoomed,
+  onZoomChange,
+  ...photoProps
+}: ZoomablePhotoProps): ReactElement {
+  const { width } = photoProps;
+  const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
+
+  function clampZoom({ scale, x, y }: Zoom): Zoom {
+    return { scale, x: clampOffset(x, width, scale), y: clampOffset(y, height, scale) };
+  }
+
+  /** The zoom at `requestedScale` that leaves the point under (`focalX`, `focalY`) in position. */
+  function calculateZoom(requestedScale: number, focalX: number, focalY: number): Zoom {
+    const current = zoom.get();
+    const scale = Math.min(Math.max(requestedScale, 1), MAX_SCALE);
+    const ratio = scale / current.scale;
+    return clampZoom({
+      scale,
+      x: current.x * ratio + (focalX - width / 2) * (1 - ratio),
+      y: current.y * ratio + (focalY - height / 2) * (1 - ratio),
+    });
+  }
+
+  const pinchGesture = usePinchGesture({
+    runOnJS: true,
+    onActivate: () => onZoomChange(true),
+    onUpdate: ({ scaleChange, focalX, focalY }) =>
+      zoom.set(calculateZoom(zoom.get().scale * scaleChange, focalX, focalY)),
+    onDeactivate: () => onZoomChange(zoom.get().scale > 1),
+  });
+  const panGesture = usePanGesture({
+    runOnJS: true,
+    enabled: isZoomed,
+    maxPointers: 1,
+    onUpdate: ({ changeX, changeY }) => {
+      const { scale, x, y } = zoom.get();
+      zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }));
+    },
+  });
+  const doubleTapGesture = useTapGesture({
+    runOnJS: true,
+    numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: ({ x, y }) => {
+      const targetZoom = calculateZoom(isZoomed ? 1 : DOUBLE_TAP_SCALE, x, y);
+      zoom.set(withTiming({ ...targetZoom }, { duration: MOTION_DURATION_MS }));
+      onZoomChange(!isZoomed);
+    },
+  });
+  const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false} style={{ width, height, overflow: 'hidden' }}>
+        <Animated.View style={zoomStyle}>
+          <Photo
+            {...photoProps}
+            sourceWidth={width * MAX_SCALE}
+            aspectRatio={width / height}
+            radius={0}
+            contentFit="contain"
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
