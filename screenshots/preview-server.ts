@@ -1,13 +1,13 @@
-import { execFile } from 'node:child_process';
 import { hash, randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import fastifyStatic from '@fastify/static';
 import type { User } from '@toile/contract';
 
 import type { AccountName } from './scenario.ts';
+import { ROOT_DIRECTORY } from '../scripts/paths.ts';
+import { runExpo } from '../scripts/run-expo.ts';
 import { buildDevServer } from '../server/dev/build-dev-server.ts';
 import { type DevContext, createDevContext } from '../server/dev/dev-context.ts';
 import { LOCAL_MONGODB_URL } from '../server/dev/dev-settings.ts';
@@ -20,7 +20,6 @@ import { connectDatabase } from '../server/src/persistence/database.ts';
 import { applySchema } from '../server/src/persistence/schema.ts';
 import { systemClock } from '../server/src/providers/clock.ts';
 
-const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, '.data/screenshots/preview');
 const MEDIA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data/screenshots/media');
 /** One database for each checkout, since it refers to that checkout's media files. */
@@ -38,12 +37,9 @@ interface PreviewServerOptions {
   photoDirectory: string | undefined;
 }
 
-async function exportPreview(): Promise<void> {
-  await promisify(execFile)(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY],
-    { cwd: path.join(ROOT_DIRECTORY, 'app/dev') },
-  );
+function exportPreview(): Promise<void> {
+  const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
+  return runExpo(path.join(ROOT_DIRECTORY, 'app/dev'), args);
 }
 
 async function prepareAccount(context: DevContext, account: AccountName): Promise<User> {
