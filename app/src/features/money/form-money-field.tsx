@@ -1,0 +1,37 @@
+import { getCurrencySymbol, getDecimalCount } from '@toile/contract';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../ui';
+import { DEVICE_LOCALE } from '../formatting/numbers';
+import { FormTextField, type FormTextFieldProps } from '../forms/form-text-field';
+
+interface FormMoneyFieldProps<Values extends FieldValues, Output> extends Omit<
+  FormTextFieldProps<Values, Output>,
+  'leading' | 'formatText'
+> {
+  currency: string;
+}
+
+/** Holds the text as typed. Validate it with `createMoneyTextSchema`; prefill with `formatMoneyInput`. */
+export function FormMoneyField<Values extends FieldValues, Output>({
+  currency,
+  ...props
+}: FormMoneyFieldProps<Values, Output>): ReactElement {
+  return (
+    <FormTextField
+      inputMode={getDecimalCount(currency) === 0 ? 'numeric' : 'decimal'}
+      autoComplete="off"
+      enterKeyHint="done"
+      leading={
+        <Text color="textSecondary" style={props.isLarge && styles.largeSymbol}>
+          {getCurrencySymbol(currency, DEVICE_LOCALE)}
+        </Text>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ largeSymbol: { fontSize: 24, lineHeight: 30 } });

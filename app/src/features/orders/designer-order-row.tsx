@@ -1,0 +1,72 @@
+import type { Order } from '@toile/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isAwaitingShipment, isOrderActive } from './order-state';
+import { OrderStatusChip } from './order-status-chip';
+import { capitalizeText, describeOrderTiming } from './order-text';
+import { OrderTitle } from './order-title';
+import { Column, Row, Text, Touchable, createStyles, spacing } from '../../ui';
+import { countDaysUntil } from '../formatting/dates';
+import { useAppNavigation } from '../navigation/screen-params';
+import { Photo } from '../photos/photo';
+
+interface DesignerOrderRowProps {
+  order: Order;
+  /** Called by the chip of an active order. Pass the order on to a `StatusSheet`. */
+  onChangeStatus: (order: Order) => void;
+  /** False in a list of one customer's orders. */
+  hasCustomerName?: boolean;
+}
+
+/** It has no gutter of its own. */
+export function DesignerOrderRow({
+  order,
+  onChangeStatus,
+  hasCustomerName = true,
+}: DesignerOrderRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { text, isCritical } = describeOrderTiming(order);
+  const isDueSoon = isAwaitingShipment(order) && countDaysUntil(order.dueDate) <= 1;
+
+  return (
+    <Row gap="sm" style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('ProjectDetail', { orderId: order.id })}
+        style={styles.link}
+      >
+        <Photo image={order.product.image} width={52} />
+        <Column isFlexible>
+          <OrderTitle order={order} />
+          <Text
+            variant="caption"
+            color={isCritical || isDueSoon ? 'danger' : 'textSecondary'}
+            numberOfLines={3}
+          >
+            {hasCustomerName ? `${order.customer.displayName} · ${text}` : capitalizeText(text)}
+          </Text>
+        </Column>
+      </Touchable>
+      <View style={styles.chip}>
+        <OrderStatusChip
+          status={order.status}
+          onPress={isOrderActive(order) ? () => onChangeStatus(order) : undefined}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  // The padding contains the chip's hit slop, which Android clips at the parent's bounds.
+  chip: { maxWidth: '42%', paddingVertical: spacing.sm },
+}));
