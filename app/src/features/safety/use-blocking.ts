@@ -1,0 +1,65 @@
+import type { RouteName } from '@toile/contract';
+
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useDialogs, useToast } from '../../ui';
+import { useWriteGuard } from '../forms/use-write-guard';
+
+/** The routes whose responses depend on the caller's blocked users. */
+const BLOCK_DEPENDENT_ROUTES: readonly RouteName[] = [
+  'listBlockedUsers',
+  'getProfile',
+  'getStore',
+  'getPost',
+  'getProduct',
+  'listFeed',
+  'listProducts',
+  'listStorePosts',
+  'listStoreProducts',
+  'listStoreReviews',
+  'listSavedItems',
+  'listWishlistItems',
+  'search',
+  'getAccountSummary',
+  'listChannels',
+  'getChannel',
+  'openChannel',
+  'getBadges',
+];
+
+interface Blocking {
+  /** Asks for confirmation first. */
+  blockUser(userId: string, name: string): void;
+  unblockUser(userId: string, name: string): void;
+}
+
+export function useBlocking(): Blocking {
+  const { askConfirmation } = useDialogs();
+  const { runIfOnline, showError } = useWriteGuard();
+  const showToast = useToast();
+  const block = useApiMutation('blockUser', { invalidatedRoutes: BLOCK_DEPENDENT_ROUTES });
+  const unblock = useApiMutation('unblockUser', { invalidatedRoutes: BLOCK_DEPENDENT_ROUTES });
+
+  async function confirmBlock(userId: string, name: string): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: `Block ${name}?`,
+      description:
+        "Their posts and pieces leave your lists, and you can't message each other unless you have an open project together. You can undo this in Settings.",
+      confirmLabel: 'Block',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await block
+      .mutateAsync({ params: { userId } })
+      .then(() => showToast({ message: `Blocked ${name}` }), showError);
+  }
+
+  return {
+    blockUser: (userId, name) => runIfOnline(() => confirmBlock(userId, name)),
+    unblockUser: (userId, name) =>
+      runIfOnline(() =>
+        unblock
+          .mutateAsync({ params: { userId } })
+          .then(() => showToast({ message: `Unblocked ${name}` }), showError),
+      ),
+  };
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { Avatar } from '../../features/photos/avatar';
+import { useCurrentUser } from '../../features/session/session-context';
+import { Button, Column, Row, Text } from '../../ui';
+
+export function ProfileSummary(): ReactElement {
+  const navigation = useAppNavigation();
+  const { displayName, avatarUrl, email } = useCurrentUser();
+  return (
+    <Row gap="md">
+      <Avatar name={displayName} imageUrl={avatarUrl} size={56} />
+      <Column isFlexible>
+        <Text variant="headline" numberOfLines={2}>
+          {displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
+      </Column>
+      <Button
+        label="Edit"
+        accessibilityLabel="Edit profile"
+        variant="secondary"
+        isSmall
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </Row>
+  );
+}
