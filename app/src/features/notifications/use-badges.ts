@@ -1,0 +1,17 @@
+import type { Badges } from '@toile/contract';
+
+import { useApiQuery } from '../../api/use-api-query';
+
+const EMPTY_COUNTS = { unreadMessageCount: 0, unseenOrderCount: 0 };
+const EMPTY_BADGES: Badges = { customer: EMPTY_COUNTS, designer: EMPTY_COUNTS };
+
+/** The server's counts for both modes; zero until they have loaded. */
+export function useBadges(): Badges {
+  // Server events keep the counts current, so a further header or tab needs no request.
+  const { data } = useApiQuery(
+    'getBadges',
+    {},
+    { refetchOnMount: ({ state }) => state.isInvalidated },
+  );
+  return data ?? EMPTY_BADGES;
+}
