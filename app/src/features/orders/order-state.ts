@@ -30,3 +30,7 @@ export function getStatusChangeTime(order: Order): string {
 export function calculateEarningsMinor({ amountMinor, feeMinor }: Order): number {
   return amountMinor - feeMinor;
 }
+
+export function canCorrectMeasurements({ status }: Order): boolean {
+  return status === 'paid' || status === 'confirmed';
+}

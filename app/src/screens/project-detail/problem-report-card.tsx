@@ -1,0 +1,97 @@
+import type { ProblemReport } from '@toile/contract';
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactElement } from 'react';
+
+import { OpenReportActions } from './open-report-actions';
+import type { ProjectProps } from './project-props';
+import { formatLongDate, formatShortDate } from '../../features/formatting/dates';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { PROBLEM_KIND_LABELS } from '../../features/orders/order-text';
+import { PhotoStrip } from '../../features/photos/photo-strip';
+import {
+  Column,
+  Divider,
+  MenuRow,
+  Row,
+  StatusChip,
+  Text,
+  createStyles,
+  radii,
+  spacing,
+} from '../../ui';
+
+interface ProblemReportCardProps extends ProjectProps {
+  report: ProblemReport;
+}
+
+export function ProblemReportCard({ order, role, report }: ProblemReportCardProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { response, escalatedAt } = report;
+  const isOpen = report.status === 'open';
+  const isCustomer = role === 'customer';
+
+  return (
+    <Column gap="md" style={styles.card}>
+      <Row gap="sm" align="flex-start">
+        <Column isFlexible>
+          <Text role="heading" variant="subtitle">
+            {PROBLEM_KIND_LABELS[report.kind]}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {`Reported on ${formatLongDate(report.createdAt)}`}
+          </Text>
+        </Column>
+        <StatusChip label={isOpen ? 'Open' : 'Closed'} tone={isOpen ? 'danger' : 'neutral'} />
+      </Row>
+      <Text>{report.text}</Text>
+      <PhotoStrip images={report.images} />
+      {response && (
+        <Column gap="xs" style={styles.response}>
+          <Text variant="captionStrong">
+            {`${isCustomer ? order.store.name : 'You'} · ${formatShortDate(response.createdAt)}`}
+          </Text>
+          <Text>{response.text}</Text>
+        </Column>
+      )}
+      {isOpen && !response && (
+        <Text variant="caption" color="textSecondary">
+          {isCustomer
+            ? `Waiting for ${order.store.name} to answer.`
+            : "This project's earnings are on hold until the report is closed."}
+        </Text>
+      )}
+      {escalatedAt ? (
+        <Text variant="caption" color="textSecondary">
+          {`Sent to Toile support on ${formatLongDate(escalatedAt)}.`}
+        </Text>
+      ) : null}
+      {isOpen && <OpenReportActions order={order} role={role} report={report} />}
+      {isCustomer && report.kind === 'fit' && (
+        <Column style={styles.footer}>
+          <Divider />
+          <MenuRow
+            icon={Ruler}
+            label="Correct your saved measurements"
+            description="So that your next order fits."
+            onPress={() =>
+              navigation.navigate('MeasurementForm', { setId: order.measurementSetId })
+            }
+          />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  response: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.surface },
+  // Puts the row's own bottom border on the card's.
+  footer: { marginTop: spacing.xs, marginBottom: -spacing.lg - 1 },
+}));

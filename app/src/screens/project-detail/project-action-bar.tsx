@@ -1,0 +1,89 @@
+import { type Order, getNextStatuses } from '@toile/contract';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ProjectProps, getOtherPartyName } from './project-props';
+import { useConfirmedWrite } from './use-confirmed-write';
+import { useWriteGuard } from '../../features/forms/use-write-guard';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { findOpenReport, isOrderActive } from '../../features/orders/order-state';
+import { useStatusChange } from '../../features/orders/use-status-change';
+import { ActionBar, Button, IconButton, Row } from '../../ui';
+
+function ConfirmReceiptButton({ order }: { order: Order }): ReactElement {
+  const { showError } = useWriteGuard();
+  const confirmWrite = useConfirmedWrite();
+  const statusChange = useStatusChange();
+  const reportEffect = findOpenReport(order) ? ' and closes your problem report' : '';
+
+  function confirmReceipt(): void {
+    confirmWrite(
+      {
+        title: `Received ${order.product.name}?`,
+        description: `This releases your payment to ${order.store.name}${reportEffect}. Try it on first.`,
+        confirmLabel: 'Yes, I have it',
+        cancelLabel: 'Not yet',
+      },
+      () =>
+        statusChange.mutate(
+          { params: { id: order.id }, body: { status: 'completed' } },
+          { onError: showError },
+        ),
+    );
+  }
+
+  return (
+    <Button
+      label="Confirm receipt"
+      isPending={statusChange.isPending}
+      onPress={confirmReceipt}
+      style={styles.primaryButton}
+    />
+  );
+}
+
+interface ProjectActionBarProps extends ProjectProps {
+  onChangeStatus: () => void;
+}
+
+/** Chat, which shrinks to an icon while the user can advance the order. */
+export function ProjectActionBar({
+  order,
+  role,
+  onChangeStatus,
+}: ProjectActionBarProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isDesigner = role === 'designer';
+  const canAdvance = isDesigner
+    ? isOrderActive(order)
+    : getNextStatuses(role, order.status).includes('completed');
+  const chatProps = {
+    icon: MessageCircle,
+    label: `Chat with ${getOtherPartyName({ order, role })}`,
+    onPress: () =>
+      navigation.navigate('ChatThread', {
+        storeId: order.storeId,
+        customerId: isDesigner ? order.customerId : undefined,
+      }),
+  };
+
+  return (
+    <ActionBar>
+      {canAdvance ? (
+        <Row gap="md">
+          <IconButton variant="outlined" {...chatProps} />
+          {isDesigner ? (
+            <Button label="Update status" onPress={onChangeStatus} style={styles.primaryButton} />
+          ) : (
+            <ConfirmReceiptButton order={order} />
+          )}
+        </Row>
+      ) : (
+        <Button variant="secondary" {...chatProps} />
+      )}
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ primaryButton: { flex: 1 } });

@@ -1,0 +1,100 @@
+import { CONFIRMATION_PERIOD_DAYS, type Canceller } from '@toile/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Star from 'lucide-react-native/icons/star';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { type ProjectProps, getOtherPartyName } from './project-props';
+import { formatLongDate, formatTime } from '../../features/formatting/dates';
+import { formatAmount } from '../../features/formatting/numbers';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { canCorrectMeasurements, findOpenReport } from '../../features/orders/order-state';
+import { Button, Notice } from '../../ui';
+
+function describeCanceller(canceller: Canceller, project: ProjectProps): string {
+  if (canceller === 'timeout') return `Not confirmed within ${CONFIRMATION_PERIOD_DAYS} days`;
+  if (canceller === 'support') return 'Cancelled by Toile support';
+  return `Cancelled by ${canceller === project.role ? 'you' : getOtherPartyName(project)}`;
+}
+
+function describeRefund({ order, role }: ProjectProps): string {
+  const amount = formatAmount(order.amountMinor, order.currency);
+  const recipient = role === 'customer' ? 'your card' : order.customer.displayName;
+  return order.refundStatus === 'refunded'
+    ? `${amount} was refunded to ${recipient}.`
+    : `A refund of ${amount} to ${recipient} is pending.`;
+}
+
+function CustomerNotice({ order }: ProjectProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  if (order.confirmationDeadline) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Clock}
+        title={`Waiting for ${order.store.name}`}
+        description={`If they don't confirm by ${formatLongDate(order.confirmationDeadline)}, you get a full refund.`}
+      />
+    );
+  }
+  if (!order.isReviewInvited || findOpenReport(order)) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon={Star}
+      title="How did it turn out?"
+      description={`Your review helps others choose ${order.store.name}.`}
+    >
+      <Button
+        label="Write review"
+        isSmall
+        onPress={() => navigation.navigate('ReviewForm', { storeId: order.storeId })}
+      />
+    </Notice>
+  );
+}
+
+function DesignerNotice({ order }: ProjectProps): ReactElement {
+  const deadline = order.confirmationDeadline;
+  return (
+    <>
+      {deadline ? (
+        <Notice
+          tone="info"
+          icon={Clock}
+          title={`Confirm by ${formatLongDate(deadline)}, ${formatTime(deadline)}`}
+          description={`After ${CONFIRMATION_PERIOD_DAYS} days, an unconfirmed order is cancelled and refunded.`}
+        />
+      ) : null}
+      {canCorrectMeasurements(order) && order.replacedMeasurementSnapshots.length > 0 && (
+        <Notice
+          tone="accent"
+          icon={Ruler}
+          title={`${order.customer.displayName} corrected the measurements`}
+          description="Check what changed, below, before you cut."
+        />
+      )}
+    </>
+  );
+}
+
+/** What the order's current status asks of the user, if anything. */
+export function ProjectNotice(project: ProjectProps): ReactElement {
+  const { cancelledBy } = project.order;
+  if (cancelledBy) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Undo2}
+        title={describeCanceller(cancelledBy, project)}
+        description={describeRefund(project)}
+      />
+    );
+  }
+  return project.role === 'customer' ? (
+    <CustomerNotice {...project} />
+  ) : (
+    <DesignerNotice {...project} />
+  );
+}

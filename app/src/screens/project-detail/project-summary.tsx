@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ProjectProps, getOtherPartyName } from './project-props';
+import { formatAmount } from '../../features/formatting/numbers';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { isOrderActive } from '../../features/orders/order-state';
+import { OrderStatusChip } from '../../features/orders/order-status-chip';
+import { Photo } from '../../features/photos/photo';
+import { Column, Row, Text, Touchable, spacing } from '../../ui';
+
+export const SUMMARY_PHOTO_WIDTH = 76;
+
+interface ProjectSummaryProps extends ProjectProps {
+  onChangeStatus: () => void;
+}
+
+export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryProps): ReactElement {
+  const navigation = useAppNavigation();
+  const canChangeStatus = role === 'designer' && isOrderActive(order);
+  const amount = formatAmount(order.amountMinor, order.currency);
+  return (
+    <Row gap="md">
+      <Touchable
+        aria-label={role === 'customer' ? 'View the piece' : 'View the product'}
+        onPress={() => navigation.navigate('ProductDetail', { productId: order.productId })}
+      >
+        <Photo image={order.product.image} width={SUMMARY_PHOTO_WIDTH} />
+      </Touchable>
+      <Column isFlexible>
+        <Text role="heading" variant="title">
+          {order.product.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {`${getOtherPartyName({ order, role })} · ${amount}`}
+        </Text>
+        <View style={styles.chip}>
+          <OrderStatusChip
+            status={order.status}
+            onPress={canChangeStatus ? onChangeStatus : undefined}
+          />
+        </View>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { alignItems: 'flex-start', paddingVertical: spacing.sm },
+});
