@@ -1,0 +1,45 @@
+import type { ProductDetail } from '@toile/contract';
+import type { ReactElement } from 'react';
+
+import { useChangeWishlist, usePendingWishlistChanges } from './use-wishlist-changes';
+import { WishlistToggle } from './wishlist-toggle';
+import { type IconButtonVariant, useToast } from '../../ui';
+import { useAppNavigation } from '../navigation/screen-params';
+
+interface WishlistButtonProps {
+  product: ProductDetail;
+  variant?: IconButtonVariant;
+}
+
+export function WishlistButton({
+  product,
+  variant = 'floating',
+}: WishlistButtonProps): ReactElement {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const changeWishlist = useChangeWishlist();
+  const pendingChange = usePendingWishlistChanges()
+    .filter((change) => change.product.id === product.id)
+    .at(-1);
+  const { isInWishlist } = pendingChange ?? product;
+
+  function announceChange(): void {
+    showToast(
+      isInWishlist
+        ? { message: 'Removed from your wishlist' }
+        : {
+            message: 'Added to your wishlist',
+            action: { label: 'View', onPress: () => navigation.navigate('Wishlist') },
+          },
+    );
+  }
+
+  return (
+    <WishlistToggle
+      productName={product.name}
+      isInWishlist={isInWishlist}
+      variant={variant}
+      onPress={() => changeWishlist({ product, isInWishlist: !isInWishlist }, announceChange)}
+    />
+  );
+}
