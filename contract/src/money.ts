@@ -14,11 +14,17 @@ export interface Currency {
   code: string;
   name: string;
   decimalCount: number;
+  countries: string[];
 }
 
 export const CURRENCIES: readonly Currency[] = currencyCodes.data
   .filter(({ code }) => !NON_CIRCULATING_CODE_PATTERN.test(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency, decimalCount: digits }));
+  .map(({ code, currency, digits, countries }) => ({
+    code,
+    name: currency,
+    decimalCount: digits,
+    countries,
+  }));
 
 const currenciesByCode = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
 

@@ -28,6 +28,9 @@ export const CONFIRMATION_PERIOD_DAYS = 7;
 /** Problems can be reported until this many days after the later of completion and `dueDate`. */
 export const REPORT_PERIOD_DAYS = 14;
 
+/** How far ahead the designer may set `dueDate` on confirming. */
+export const MAX_DUE_DATE_DAYS = 365;
+
 const TRANSITIONS: Record<Role, Partial<Record<OrderStatus, readonly OrderStatus[]>>> = {
   designer: {
     paid: ['confirmed', 'cancelled'],

@@ -99,9 +99,11 @@ export const productRoutes = {
   listStoreProducts: {
     method: 'GET',
     path: '/stores/:id/products',
-    summary: "Lists a store's products.",
+    summary: "Lists a store's products, or those with a word that starts with `query`.",
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({
+      query: createTextSchema(0, LIMITS.searchQueryLength).optional(),
+    }),
     response: productPageSchema,
   },
   createProduct: {

@@ -31,3 +31,14 @@ export function createSearchTokens(...texts: string[]): string[] {
   const foldedText = foldText(texts.join(' ')).replace(APOSTROPHE_PATTERN, '');
   return removeDuplicates(foldedText.match(WORD_PATTERN) ?? []);
 }
+
+/** Matches documents that have a token starting with each word of `query`; all without a query. */
+export function createSearchFilter(query: string | undefined): {
+  searchTokens?: { $all: RegExp[] };
+} {
+  if (!query) return {};
+  // An empty $all matches nothing, which is right for a query without letters or digits.
+  return {
+    searchTokens: { $all: createSearchTokens(query).map((token) => new RegExp(`^${token}`)) },
+  };
+}

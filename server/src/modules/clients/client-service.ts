@@ -9,7 +9,7 @@ import type { Context } from '../../context.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
 import { type PageOrder, findPage } from '../../persistence/pagination.ts';
-import { createSearchTokens } from '../../persistence/search-tokens.ts';
+import { createSearchFilter } from '../../persistence/search-tokens.ts';
 import { deleteClientMeasurementSets } from '../measurement-sets/measurement-set-service.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 import { requireStoreId } from '../users/user-service.ts';
@@ -31,13 +31,9 @@ export async function listClients(
   user: UserDocument,
   { query, cursor }: { query?: string; cursor?: string },
 ): Promise<Page<Client>> {
-  // An empty $all matches nothing, which is right for a query without letters or digits.
-  const searchTokens = query
-    ? { $all: createSearchTokens(query).map((token) => new RegExp(`^${token}`)) }
-    : undefined;
   const { items, nextCursor } = await findPage(
     context.database.clients,
-    { storeId: requireStoreId(user), searchTokens },
+    { storeId: requireStoreId(user), ...createSearchFilter(query) },
     { cursor, order: NAME_ORDER },
   );
   return { items: items.map(await loadClientPresenter(context, user, items)), nextCursor };

@@ -1,5 +1,6 @@
 import {
   CONFIRMATION_PERIOD_DAYS,
+  MAX_DUE_DATE_DAYS,
   ORDER_PROGRESS_STATUSES,
   type Order,
   type OrderStatus,
@@ -25,8 +26,6 @@ import type { Context } from '../../context.ts';
 import { JOB_BATCH_SIZE } from '../../jobs/due-documents.ts';
 import { ignoreProviderFailure } from '../../providers/require-payment-provider.ts';
 import type { UserDocument } from '../users/user-collection.ts';
-
-const MAX_DUE_DATE_DAYS = 365;
 
 interface Transition {
   actor: Actor;

@@ -19,7 +19,7 @@ import type { Context } from '../../context.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId, removeDuplicates } from '../../persistence/ids.ts';
 import { NEWEST_FIRST, type PageOrder, findPage } from '../../persistence/pagination.ts';
-import { createSearchTokens } from '../../persistence/search-tokens.ts';
+import { createSearchFilter, createSearchTokens } from '../../persistence/search-tokens.ts';
 import { resolvePublicImages } from '../media/attachment-service.ts';
 import { removeProductFromPosts } from '../posts/post-service.ts';
 import { requireOpenStore } from '../stores/store-service.ts';
@@ -65,11 +65,17 @@ export async function getProduct(
 export async function listProducts(
   context: Context,
   user: UserDocument,
-  { storeId, category, sort, cursor }: ProductListQuery & { storeId?: string },
+  {
+    storeId,
+    query,
+    category,
+    sort,
+    cursor,
+  }: ProductListQuery & { storeId?: string; query?: string },
 ): Promise<Page<Product>> {
   const { items, nextCursor } = await findPage(
     context.database.products,
-    { ...createListedProductFilter(user), storeId, category },
+    { ...createListedProductFilter(user), ...createSearchFilter(query), storeId, category },
     { cursor, order: PAGE_ORDERS[sort], projection: { searchTokens: 0 } },
   );
   return { items: await presentProducts(context, user, items), nextCursor };
