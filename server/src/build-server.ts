@@ -12,6 +12,7 @@ import { handleError, handleUnknownRoute } from './http/error-handler.ts';
 import { registerJsonParser } from './http/json-parser.ts';
 import { registerRateLimits } from './http/rate-limits.ts';
 import { createRouter } from './http/router.ts';
+import { registerAccountDeletionRoutes } from './modules/account-deletion/account-deletion-routes.ts';
 import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
 import { registerChatRoutes } from './modules/chat/chat-routes.ts';
 import { registerCheckoutRoutes } from './modules/checkouts/checkout-routes.ts';
@@ -75,6 +76,7 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   await registerEventRoutes(server, context);
   const getRateLimitHooks = await registerRateLimits(server, context.settings.rateLimits);
   const router = createRouter(server, context, getRateLimitHooks);
+  registerAccountDeletionRoutes(router, context);
   registerAuthRoutes(router, context);
   registerChatRoutes(router, context);
   registerCheckoutRoutes(router, context);

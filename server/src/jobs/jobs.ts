@@ -1,4 +1,5 @@
 import type { Job } from './job-runner.ts';
+import { resumeAccountDeletions } from '../modules/account-deletion/account-deletion-service.ts';
 import { reconcileCheckouts } from '../modules/checkouts/checkout-reconciliation.ts';
 import { cancelUnconfirmedOrders } from '../modules/orders/order-status-service.ts';
 import { retryRefunds } from '../modules/orders/refund-service.ts';
@@ -9,4 +10,5 @@ export const JOBS: readonly Job[] = [
   cancelUnconfirmedOrders,
   retryRefunds,
   processWithdrawals,
+  resumeAccountDeletions,
 ];

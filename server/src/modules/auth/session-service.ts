@@ -53,7 +53,8 @@ export async function findCaller(context: Context, token: string): Promise<Calle
     ])
     .toArray();
   const user = session?.users[0];
-  if (!session || session.expiresAt <= now || !user || user.isSuspended) return null;
+  if (!session || session.expiresAt <= now || !user || user.isSuspended || user.isErasing)
+    return null;
 
   const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
   if (expiresAt.getTime() - session.expiresAt.getTime() > RENEWAL_INTERVAL_MS) {

@@ -5,7 +5,7 @@ import type { MatchKeysAndValues } from 'mongodb';
 import type { CheckoutDocument } from './checkout-collection.ts';
 import type { Context } from '../../context.ts';
 import { upsertPurchaseClient } from '../clients/purchase-client.ts';
-import type { OrderDocument } from '../orders/order-collection.ts';
+import { ERASED_CUSTOMER_DETAILS, type OrderDocument } from '../orders/order-collection.ts';
 import { notifyStatusChange } from '../orders/order-notifications.ts';
 import { insertOrder } from '../orders/order-service.ts';
 import { loadUserSummaries } from '../users/user-presenter.ts';
@@ -52,7 +52,8 @@ export async function declineCheckout(
 ): Promise<boolean> {
   const { modifiedCount } = await context.database.checkouts.updateOne(
     { _id: checkoutId, status: 'pending', approvedPaymentRef: null },
-    { $set: { status: 'declined', ...changes } },
+    // No order needs the details, and account deletion may have finished before the insert.
+    { $set: { status: 'declined', ...ERASED_CUSTOMER_DETAILS, ...changes } },
   );
   return modifiedCount === 1;
 }

@@ -29,7 +29,7 @@ async function assertWithinQuota(context: Context, ownerId: string): Promise<voi
   }
 }
 
-async function deleteFiles(context: Context, url: string): Promise<void> {
+export async function deleteFiles(context: Context, url: string): Promise<void> {
   for (const width of IMAGE_WIDTHS) {
     const filePath = path.join(context.settings.mediaDirectory, getMediaFilePath(url, width));
     await rm(filePath, { force: true });

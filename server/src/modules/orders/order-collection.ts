@@ -31,6 +31,12 @@ export interface OrderSnapshot {
   currency: string;
 }
 
+export const ERASED_CUSTOMER_DETAILS = {
+  measurementSnapshot: { label: '', unit: 'cm', values: {}, customValues: [] },
+  notes: '',
+  address: '',
+} satisfies Partial<OrderSnapshot>;
+
 export interface ProgressUpdateDocument extends IdempotencyFields {
   id: string;
   status: OrderStatus;

@@ -13,10 +13,14 @@ export interface UserDocument {
   isSuspended: boolean;
   /** Set while account deletion runs. */
   deletingAt?: Date;
+  /** Set once the deletion has passed its check and can no longer be refused. */
+  isErasing?: true;
+  /** Present with `deletingAt`: when resumeAccountDeletions takes over. */
+  nextAttemptAt?: Date;
   createdAt: Date;
 }
 
 export const userIndexes: IndexDescription[] = [
   { key: { authId: 1 }, unique: true },
-  { key: { deletingAt: 1 }, sparse: true },
+  { key: { nextAttemptAt: 1 }, sparse: true },
 ];
