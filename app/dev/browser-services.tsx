@@ -14,10 +14,11 @@ import type {
 } from '../src/services/device-services';
 import { pickPhotos } from '../src/services/phone/phone-photo-service';
 
-/** Removes the browser's own focus ring from fields, which draw theirs, and hides scroll bars. */
+/** As on a phone: no focus ring, no scroll bars, and multiline fields grow with their text. */
 const PHONE_STYLES = `
   :root { color-scheme: light dark; -webkit-font-smoothing: antialiased }
   input, textarea { outline: none }
+  textarea { field-sizing: content }
   * { scrollbar-width: none }`;
 
 function subscribeToWindow(eventNames: string[], listener: () => void): Unsubscribe {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { LIMITS } from './limits.ts';
 
 export const PLATFORM_FEE_PERCENT = 10;
-const MINIMUM_WITHDRAWAL_MAJOR = 10;
+export const MINIMUM_WITHDRAWAL_MAJOR = 10;
 
 /** ISO 4217 codes for metals, funds and accounting units, which no card can be charged in. */
 const NON_CIRCULATING_CODE_PATTERN =

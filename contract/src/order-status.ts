@@ -23,6 +23,9 @@ export const ACTIVE_ORDER_STATUSES: readonly OrderStatus[] = ORDER_STATUSES.filt
   (status) => !PAST_ORDER_STATUSES.includes(status),
 );
 
+/** The customer may correct the measurements until cutting starts. */
+export const CORRECTABLE_STATUSES: readonly OrderStatus[] = ['paid', 'confirmed'];
+
 /** An order that stays `paid` for this many days is cancelled and refunded. */
 export const CONFIRMATION_PERIOD_DAYS = 7;
 /** Problems can be reported until this many days after the later of completion and `dueDate`. */

@@ -29,3 +29,21 @@ export type RouteResponse<R extends Route> = R extends { response: infer Schema 
   : void;
 
 export type RouteTable = Record<string, Route>;
+
+interface PathInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | undefined>;
+}
+
+/** The path and query string of a request. `input` is the route's `RouteInput`. */
+export function buildRoutePath(route: Route, input: object): string {
+  const { params = {}, query = {} }: PathInput = input;
+  const path = route.path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const entries = Object.entries(query).filter(([, value]) => value !== undefined);
+  const queryString = new URLSearchParams(
+    entries.map(([key, value]): [string, string] => [key, String(value)]),
+  );
+  return entries.length > 0 ? `${path}?${queryString}` : path;
+}

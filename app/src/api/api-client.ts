@@ -5,6 +5,7 @@ import {
   type RouteName,
   type RouteResponse,
   type UploadPurpose,
+  buildRoutePath,
   errorResponseSchema,
   routes,
 } from '@toile/contract';
@@ -21,21 +22,6 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 interface RawResponse {
   status: number;
   body: string;
-}
-
-interface UntypedInput {
-  params?: Record<string, string>;
-  query?: Record<string, string | number | undefined>;
-  body?: unknown;
-}
-
-function buildPath(route: Route, { params = {}, query = {} }: UntypedInput): string {
-  const path = route.path.replace(/:(\w+)/g, (_match, name: string) =>
-    encodeURIComponent(params[name] ?? ''),
-  );
-  const entries = Object.entries(query).filter(([, value]) => value !== undefined);
-  const queryString = new URLSearchParams(entries.map(([key, value]) => [key, String(value)]));
-  return entries.length > 0 ? `${path}?${queryString}` : path;
 }
 
 function parseResponse<Result>({ status, body }: RawResponse): Result {
@@ -70,9 +56,9 @@ export class ApiClient {
     idempotencyKey?: string,
   ): Promise<ApiResponse<Name>> {
     const route: Route = routes[routeName];
-    const { body } = input as UntypedInput;
+    const { body } = input as { body?: unknown };
     return this.send(REQUEST_TIMEOUT_MS, async (signal) => {
-      const response = await fetch(this.services.apiUrl + buildPath(route, input as UntypedInput), {
+      const response = await fetch(this.services.apiUrl + buildRoutePath(route, input), {
         method: route.method,
         headers: {
           ...this.authorizationHeaders,
@@ -95,7 +81,7 @@ export class ApiClient {
     const fileUri = await photos.compressPhoto(photoUri).catch((error: unknown) => {
       throw new RequestError('unsupported_image', `compressPhoto failed: ${error}`);
     });
-    const url = apiUrl + buildPath(routes.uploadImage, { query: { purpose } });
+    const url = apiUrl + buildRoutePath(routes.uploadImage, { query: { purpose } });
     return this.send(UPLOAD_TIMEOUT_MS, (signal) =>
       photos.uploadFile({ url, fileUri, headers: this.authorizationHeaders, signal, onProgress }),
     );

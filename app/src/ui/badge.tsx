@@ -11,7 +11,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Hidden from screen readers: the control that carries it states the count in its label. */
+/** Hidden from screen readers: the control that carries it states the count in its value. */
 export function Badge({ count, style }: BadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;

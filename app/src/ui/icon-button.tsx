@@ -39,6 +39,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={badgeCount > 0 ? `${badgeCount} unread` : undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
       hitSlop={isSmall ? (sizes.touchTarget - SMALL_DISC_SIZE) / 2 : undefined}

@@ -17,6 +17,7 @@ export const systemRoutes = {
     method: 'GET',
     path: '/settings',
     summary: "Returns the operator's support contact and whether payments are configured.",
+    isPublic: true,
     response: z.object({
       supportEmail: z.string(),
       supportPhone: z.string().nullable(),

@@ -24,7 +24,15 @@ export class ExpoPushSender implements PushSender {
 
   async sendPush(pushToken: string, { title, body, target }: PushContent): Promise<PushResult> {
     const [ticket] = await this.#expo.sendPushNotificationsAsync([
-      { to: pushToken, title, body, data: target, sound: 'default', priority: 'high' },
+      {
+        to: pushToken,
+        title,
+        body,
+        data: target,
+        sound: 'default',
+        priority: 'high',
+        channelId: 'default',
+      },
     ]);
     if (!ticket) throw new Error('Expo returned no push ticket');
     if (ticket.status === 'error') return interpretFailure(ticket);

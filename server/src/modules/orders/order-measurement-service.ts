@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  CORRECTABLE_STATUSES,
   type MeasurementKey,
   type MeasurementSnapshot,
   type MeasurementValues,
   type Order,
-  type OrderStatus,
   findMissingMeasurementKeys,
 } from '@toile/contract';
 
@@ -15,9 +15,6 @@ import { requireOwnOrder, updateOrder } from './order-service.ts';
 import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import type { UserDocument } from '../users/user-collection.ts';
-
-const CORRECTABLE_STATUSES: readonly OrderStatus[] = ['paid', 'confirmed'];
-const MAX_CORRECTION_COUNT = 10;
 
 export function assertRequiredMeasurements(
   requiredKeys: readonly MeasurementKey[],
