@@ -16,6 +16,8 @@ import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 
+const MAX_CORRECTION_COUNT = 10;
+
 export function assertRequiredMeasurements(
   requiredKeys: readonly MeasurementKey[],
   values: MeasurementValues,
