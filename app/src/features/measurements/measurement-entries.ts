@@ -53,3 +53,12 @@ export function listMeasurementEntries(
     }))
     .filter(({ value, previousValue }) => value !== undefined || previousValue !== undefined);
 }
+
+export function listChangedEntries(
+  measurements: Measurements,
+  previousMeasurements: Measurements,
+): MeasurementEntry[] {
+  return listMeasurementEntries(measurements, measurements.unit, previousMeasurements).filter(
+    ({ value, previousValue }) => value !== previousValue,
+  );
+}

@@ -1,0 +1,127 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Card, CheckoutResult, OrderFields, ProductDetail } from '@toile/contract';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { CardSheet } from './card-sheet';
+import { type OrderDetails, useOrderForm } from './order-form';
+import { OrderFormSheet } from './order-form-sheet';
+import { calculateTotalMinor } from './order-summary';
+import { isOrderOutdated } from './payment-error-text';
+import { usePayment } from './use-payment';
+import { useSetSelection } from './use-set-selection';
+import { useApiQuery } from '../../api/use-api-query';
+import { playSuccessHaptic } from '../../ui';
+import { useDiscardGuard } from '../forms/use-discard-guard';
+import { useAppNavigation } from '../navigation/screen-params';
+import { usePushPrompt } from '../notifications/use-push-prompt';
+import { updateCachedOrder } from '../orders/order-cache';
+import { useCurrentUser } from '../session/session-context';
+import { useSwitchMode } from '../session/use-switch-mode';
+
+interface OrderSheetProps {
+  product: ProductDetail;
+  variantId: string | undefined;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface CheckoutProps extends OrderSheetProps {
+  onResult: (result: CheckoutResult) => void;
+}
+
+/** The order sheet, then the card sheet. Closing either keeps what was typed. */
+function Checkout({ product, variantId, isOpen, onClose, onResult }: CheckoutProps): ReactElement {
+  const payment = usePayment(product.id);
+  const { submittedFields } = payment;
+  const [restoredFields] = useState(submittedFields);
+  const selection = useSetSelection(product, isOpen, restoredFields?.measurementSetId);
+  const { selectedSet } = selection;
+  const needsLength = product.requiredMeasurementKeys.includes('length');
+  const form = useOrderForm(needsLength ? selectedSet : undefined, restoredFields);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty && !submittedFields);
+  /** Set from the order sheet's Pay until the user returns to that sheet. */
+  const [draft, setDraft] = useState<Omit<OrderFields, 'expectedAmountMinor'>>();
+
+  const { getFieldState, setValue } = form;
+  const addressQuery = useApiQuery('getLastAddress', {}, { enabled: isOpen });
+  const lastAddress = restoredFields ? undefined : addressQuery.data?.address;
+  useEffect(() => {
+    if (lastAddress && !getFieldState('address').isDirty) setValue('address', lastAddress);
+  }, [lastAddress, getFieldState, setValue]);
+
+  const expectedAmountMinor = calculateTotalMinor(product, variantId);
+  // A refetch of the product can remove the variant that the draft was made for.
+  const isDraftCurrent = draft && draft.variantId === variantId && !isOrderOutdated(payment.error);
+  const fields =
+    submittedFields ?? (isDraftCurrent ? { ...draft, expectedAmountMinor } : undefined);
+
+  function continueToCard(details: OrderDetails): void {
+    if (!selectedSet) return;
+    payment.clearError();
+    setDraft({ ...details, productId: product.id, variantId, measurementSetId: selectedSet.id });
+  }
+
+  function closeCardSheet(): void {
+    if (submittedFields) return onClose();
+    payment.clearError();
+    setDraft(undefined);
+  }
+
+  function payByCard(card: Card): void {
+    if (!fields) return;
+    payment.submitPayment({ fields, card }, (result) => {
+      allowLeaving();
+      onResult(result);
+    });
+  }
+
+  return (
+    <>
+      <OrderFormSheet
+        product={product}
+        variantId={variantId}
+        form={form}
+        selection={selection}
+        error={payment.error}
+        isOpen={isOpen && !fields && !payment.isPending}
+        onContinue={continueToCard}
+        onClose={onClose}
+      />
+      <CardSheet
+        product={product}
+        order={fields ?? { variantId, expectedAmountMinor }}
+        payment={payment}
+        isOpen={isOpen && (fields !== undefined || payment.isPending)}
+        onPay={payByCard}
+        onClose={closeCardSheet}
+      />
+    </>
+  );
+}
+
+export function OrderSheet(props: OrderSheetProps): ReactElement {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const offerNotifications = usePushPrompt();
+  const switchMode = useSwitchMode();
+  const { mode } = useCurrentUser();
+  // A new key discards the card and the form of a finished checkout.
+  const [checkoutCount, setCheckoutCount] = useState(0);
+
+  function showResult(result: CheckoutResult): void {
+    props.onClose();
+    setCheckoutCount((count) => count + 1);
+    if (result.status === 'approved') {
+      playSuccessHaptic();
+      updateCachedOrder(queryClient, result.order);
+      navigation.push('ProjectDetail', { orderId: result.order.id });
+    } else {
+      // Only customer mode has the Projects tab.
+      if (mode !== 'customer') switchMode('customer');
+      navigation.popTo('Tabs', { screen: 'Projects' });
+    }
+    void offerNotifications();
+  }
+
+  return <Checkout key={checkoutCount} {...props} onResult={showResult} />;
+}

@@ -1,0 +1,56 @@
+import type { MeasurementKey } from '@toile/contract';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { MeasurementField, type MeasurementFieldProps } from './measurement-field';
+import type { MeasurementForm } from './use-measurement-form';
+import { IconButton, type IconSource, Row, Text, sizes } from '../../ui';
+
+interface MeasurementRowProps extends Pick<
+  MeasurementFieldProps,
+  'label' | 'unit' | 'measurementKey' | 'hasFractionKeys' | 'onFocus'
+> {
+  control: MeasurementForm['control'];
+  name: `values.${MeasurementKey}` | `customValues.${number}.value`;
+  action: { icon: IconSource; label: string; onPress: () => void };
+}
+
+/** One line of the one-page form: a name, its field and an action. */
+export function MeasurementRow({
+  control,
+  name,
+  action,
+  ...fieldProps
+}: MeasurementRowProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <MeasurementField
+      {...fieldProps}
+      ref={ref}
+      value={value.text}
+      error={fieldState.error?.message}
+      onChangeText={(text) => onChange({ text })}
+      onBlur={onBlur}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+      before={
+        <Row isFlexible justify="space-between" style={styles.heading}>
+          <Text style={styles.label}>{fieldProps.label}</Text>
+          <IconButton {...action} color="textSecondary" style={styles.action} />
+        </Row>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: sizes.control },
+  label: { flexShrink: 1 },
+  action: { marginRight: -8 },
+});

@@ -1,0 +1,117 @@
+import type { Category, MeasurementKey } from '@toile/contract';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { FormBody } from '../../features/forms/form-body';
+import { MeasurementDiagram } from '../../features/measurements/measurement-diagram';
+import { MeasurementField } from '../../features/measurements/measurement-field';
+import { findMeasurementError } from '../../features/measurements/measurement-input';
+import { getInstructions } from '../../features/measurements/measurement-instructions';
+import { MEASUREMENT_LABELS } from '../../features/measurements/measurement-labels';
+import { MeasurementWarnings } from '../../features/measurements/measurement-warnings';
+import { UnitSwitch } from '../../features/measurements/unit-switch';
+import {
+  type MeasurementForm,
+  changeUnit,
+  replaceValues,
+  useDebouncedSnapshot,
+} from '../../features/measurements/use-measurement-form';
+import { Button, Column, Row, Text, spacing } from '../../ui';
+
+/** The header, the text, the field with its keys, a warning and the buttons. */
+const NON_DIAGRAM_HEIGHT = 530;
+const MIN_DIAGRAM_HEIGHT = 168;
+const MAX_DIAGRAM_HEIGHT = 400;
+
+interface MeasuringStepProps {
+  form: MeasurementForm;
+  measurementKey: MeasurementKey;
+  category: Category | undefined;
+  nextLabel: string;
+  onSkip: () => void;
+  onNext: () => void;
+}
+
+/** One instance serves every step, so that the keyboard stays open from one to the next. */
+export function MeasuringStep({
+  form,
+  measurementKey,
+  category,
+  nextLabel,
+  onSkip,
+  onNext,
+}: MeasuringStepProps): ReactElement {
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: `values.${measurementKey}` });
+  const unit = useWatch({ control, name: 'unit' });
+  const snapshot = useDebouncedSnapshot(form);
+  const availableHeight = useWindowDimensions().height - NON_DIAGRAM_HEIGHT;
+  const label = MEASUREMENT_LABELS[measurementKey];
+
+  function changeText(text: string): void {
+    form.clearErrors(field.name);
+    field.onChange({ text });
+  }
+
+  function submitStep(): void {
+    const message = findMeasurementError(
+      field.value.text,
+      unit,
+      'Enter a number, or skip this one',
+    );
+    if (message) form.setError(field.name, { message });
+    else onNext();
+  }
+
+  return (
+    <FormBody
+      footer={
+        <Row gap="md">
+          <Button label="Skip" variant="secondary" onPress={onSkip} />
+          <Button label={nextLabel} onPress={submitStep} style={styles.nextButton} />
+        </Row>
+      }
+    >
+      <Column gap="md">
+        <MeasurementDiagram
+          measurementKey={measurementKey}
+          category={category}
+          height={Math.min(MAX_DIAGRAM_HEIGHT, Math.max(MIN_DIAGRAM_HEIGHT, availableHeight))}
+        />
+        <Column accessible aria-live="polite">
+          <Text role="heading" variant="title">
+            {label}
+          </Text>
+          <Text color="textSecondary">{getInstructions(measurementKey, category)}</Text>
+        </Column>
+        <MeasurementField
+          measurementKey={measurementKey}
+          label={label}
+          isLarge
+          unit={unit}
+          value={field.value.text}
+          error={fieldState.error?.message}
+          onChangeText={changeText}
+          submitBehavior="submit"
+          onSubmitEditing={submitStep}
+          after={
+            <Column style={styles.unitSwitch}>
+              <UnitSwitch value={unit} onChange={(value) => changeUnit(form, value)} />
+            </Column>
+          }
+        />
+        <MeasurementWarnings
+          snapshot={snapshot}
+          lastKey={measurementKey}
+          onFix={(values) => replaceValues(form, values)}
+        />
+      </Column>
+    </FormBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextButton: { flex: 1 },
+  unitSwitch: { paddingTop: spacing.xs + 2 },
+});

@@ -1,0 +1,104 @@
+import type { Measurements, Order } from '@toile/contract';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { CorrectionSheet } from './correction-sheet';
+import { FormBody } from '../../features/forms/form-body';
+import { SubmitButton } from '../../features/forms/submit-button';
+import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { listChangedEntries } from '../../features/measurements/measurement-entries';
+import { MeasurementFields } from '../../features/measurements/measurement-fields';
+import {
+  type MeasurementFormValues,
+  hasMeasurementText,
+  parseFormValues,
+} from '../../features/measurements/measurement-form-values';
+import {
+  type MeasurementForm,
+  useMeasurementForm,
+} from '../../features/measurements/use-measurement-form';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { canCorrectMeasurements } from '../../features/orders/order-state';
+import { Photo } from '../../features/photos/photo';
+import { Button, Column, Notice, Row, Text } from '../../ui';
+
+function findDisabledReason(order: Order, formValues: MeasurementFormValues): string | undefined {
+  if (!canCorrectMeasurements(order)) return 'These measurements can no longer be changed.';
+  if (!hasMeasurementText(formValues)) return 'Keep at least one measurement.';
+  const changes = listChangedEntries(parseFormValues(formValues), order.measurementSnapshot);
+  return changes.length === 0 ? 'Change a measurement to continue.' : undefined;
+}
+
+interface ReviewButtonProps {
+  order: Order;
+  form: MeasurementForm;
+  onReview: (corrected: Measurements) => void;
+}
+
+function ReviewButton({ order, form, onReview }: ReviewButtonProps): ReactElement {
+  const formValues = useWatch({ control: form.control }) as MeasurementFormValues;
+  return (
+    <SubmitButton
+      label="Review changes"
+      disabledReason={findDisabledReason(order, formValues)}
+      onPress={form.handleSubmit(onReview)}
+    />
+  );
+}
+
+export function CorrectionForm({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
+  const { product, store, measurementSnapshot } = order;
+  const form = useMeasurementForm(measurementSnapshot, product.requiredMeasurementKeys);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const [corrected, setCorrected] = useState<Measurements>(measurementSnapshot);
+  const [isReviewing, setIsReviewing] = useState(false);
+
+  function reviewChanges({ unit, values, customValues }: Measurements): void {
+    setCorrected({ unit, values, customValues });
+    setIsReviewing(true);
+  }
+
+  function closeScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <FormBody footer={<ReviewButton order={order} form={form} onReview={reviewChanges} />}>
+      <Row gap="md">
+        <Photo image={product.image} width={48} />
+        <Column isFlexible>
+          <Text variant="bodyStrong">{product.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {`You can correct these until ${store.name} starts work.`}
+          </Text>
+        </Column>
+      </Row>
+      {!canCorrectMeasurements(order) && (
+        <Notice
+          tone="warning"
+          title={
+            order.status === 'cancelled' ? 'This project was cancelled' : 'Work has already started'
+          }
+          description="Message the designer about the change."
+        >
+          <Button
+            label="Message the designer"
+            variant="secondary"
+            isSmall
+            onPress={() => navigation.navigate('ChatThread', { storeId: store.id })}
+          />
+        </Notice>
+      )}
+      <MeasurementFields form={form} category={product.category} isUnitFixed />
+      <CorrectionSheet
+        order={order}
+        corrected={corrected}
+        isOpen={isReviewing}
+        onClose={() => setIsReviewing(false)}
+        onSent={closeScreen}
+      />
+    </FormBody>
+  );
+}
