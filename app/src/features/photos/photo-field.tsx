@@ -1,12 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
+import { AddPhotoTile, RemovePhotoButton } from './photo-controls';
 import { UploadPreview } from './upload-preview';
 import { usePhotoPicker } from './use-photo-picker';
 import type { PhotoUpload, PhotoUploads } from './use-photo-uploads';
@@ -16,8 +15,6 @@ import {
   Field,
   type FieldProps,
   GARMENT_ASPECT_RATIO,
-  Icon,
-  IconButton,
   type MenuAction,
   Row,
   Text,
@@ -106,28 +103,20 @@ export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps
                 </View>
               )}
             </Touchable>
-            <IconButton
-              icon={X}
+            <RemovePhotoButton
               label={`Remove photo ${index + 1}`}
-              variant="floatingSmall"
               onPress={() => removePhoto(photo.key)}
-              style={styles.removeButton}
             />
           </View>
         ))}
         {photos.length < maxCount && (
-          <Touchable
-            aria-label="Add photos"
+          <AddPhotoTile
+            label="Add photos"
             onPress={() =>
               openPhotoPicker({ maxCount: maxCount - photos.length, onPicked: addPhotos })
             }
-            style={[styles.addTile, size]}
-          >
-            <Icon source={ImagePlus} color="textSecondary" />
-            <Text variant="caption" color="textSecondary">
-              Add
-            </Text>
-          </Touchable>
+            {...size}
+          />
         )}
       </Row>
     </Field>
@@ -135,16 +124,6 @@ export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps
 }
 
 const useStyles = createStyles((colors) => ({
-  addTile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderRadius: radii.image,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.inputBorder,
-  },
-  removeButton: { position: 'absolute', top: 6, right: 6 },
   coverTag: {
     position: 'absolute',
     left: 6,

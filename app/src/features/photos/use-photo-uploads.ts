@@ -1,5 +1,5 @@
 import type { UploadPurpose } from '@toile/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useApiClient } from '../../api/api-context';
 import { useDeviceServices } from '../../services/device-services';
@@ -52,6 +52,9 @@ export function usePhotoUploads({
   );
   const [photos, setPhotos] = useState(initialPhotos);
   const queueRef = useRef(Promise.resolve());
+  // Removing a photo or leaving the form drops its key, so that it is not uploaded in vain.
+  const [queuedKeys] = useState(() => new Set<string>());
+  useEffect(() => () => queuedKeys.clear(), [queuedKeys]);
 
   function updatePhoto(updatedPhoto: PhotoUpload): void {
     setPhotos((current) =>
@@ -61,7 +64,9 @@ export function usePhotoUploads({
 
   function enqueueUpload(key: string, localUri: string): void {
     updatePhoto({ key, localUri, status: 'uploading', progress: 0 });
+    queuedKeys.add(key);
     queueRef.current = queueRef.current.then(async () => {
+      if (!queuedKeys.delete(key)) return;
       let isSettled = false;
       try {
         const { url } = await apiClient.uploadPhoto(localUri, purpose, (progress) => {
@@ -93,7 +98,10 @@ export function usePhotoUploads({
       for (const { key, localUri } of addedPhotos) enqueueUpload(key, localUri);
     },
     retryUpload: enqueueUpload,
-    removePhoto: (key) => setPhotos((current) => current.filter((photo) => photo.key !== key)),
+    removePhoto(key) {
+      queuedKeys.delete(key);
+      setPhotos((current) => current.filter((photo) => photo.key !== key));
+    },
     movePhoto: (key, targetIndex) =>
       setPhotos((current) => {
         const otherPhotos = current.filter((photo) => photo.key !== key);

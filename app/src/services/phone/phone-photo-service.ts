@@ -1,6 +1,9 @@
 import { File, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import {
+  type ImagePickerOptions,
+  type ImagePickerResult,
+  UIImagePickerPreferredAssetRepresentationMode,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -8,21 +11,40 @@ import {
 
 import type { PhotoPickResult, PhotoService, PhotoSource } from '../device-services';
 
-/** The system's library picker runs out of process and needs no permission; the camera does. */
-export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+/** These make both platforms convert HEIC, which the server cannot decode, to JPEG. */
+const PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  // At 1, Android copies the file's bytes instead of encoding an upright image.
+  quality: 0.95,
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+function toPickResult({ assets }: ImagePickerResult, maxCount: number): PhotoPickResult {
+  return { isPermitted: true, uris: (assets ?? []).slice(0, maxCount).map(({ uri }) => uri) };
+}
+
+async function takePhoto(): Promise<PhotoPickResult> {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) return { isPermitted: false };
+  try {
+    return toPickResult(await launchCameraAsync(PICKER_OPTIONS), 1);
+  } catch (error) {
+    // Before Android 10, launchCameraAsync also requests the storage permission.
+    if ((error as { code?: string }).code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
     return { isPermitted: false };
   }
-  const { assets } =
-    source === 'camera'
-      ? await launchCameraAsync({ mediaTypes: 'images' })
-      : await launchImageLibraryAsync({
-          mediaTypes: 'images',
-          allowsMultipleSelection: maxCount > 1,
-          selectionLimit: maxCount,
-          orderedSelection: true,
-        });
-  return { isPermitted: true, uris: (assets ?? []).slice(0, maxCount).map(({ uri }) => uri) };
+}
+
+/** The system's library picker runs out of process and needs no permission; the camera does. */
+export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult> {
+  if (source === 'camera') return takePhoto();
+  const result = await launchImageLibraryAsync({
+    ...PICKER_OPTIONS,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+  return toPickResult(result, maxCount);
 }
 
 export function createPhonePhotoService(
@@ -39,7 +61,9 @@ export function createPhonePhotoService(
         sessionType: 'foreground',
         headers,
         signal,
-        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+        // totalBytes is -1 while the request's length is unknown.
+        onProgress: ({ bytesSent, totalBytes }) =>
+          onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
       }),
     async clearImageCache() {
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
