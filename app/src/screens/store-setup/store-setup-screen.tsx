@@ -1,11 +1,108 @@
+import { PLATFORM_FEE_PERCENT } from '@toile/contract';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 
-import { Header, Screen } from '../../ui';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useApiQuery } from '../../api/use-api-query';
+import { FormBody } from '../../features/forms/form-body';
+import { SubmitButton } from '../../features/forms/submit-button';
+import { useAppForm } from '../../features/forms/use-app-form';
+import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import type { ScreenProps } from '../../features/navigation/screen-params';
+import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
+import { useCurrentUser, useSessionStore } from '../../features/session/session-context';
+import { PayoutAccountFields } from '../../features/store-form/payout-account-fields';
+import { StoreDetailFields } from '../../features/store-form/store-detail-fields';
+import { getSubmitError, showFieldError } from '../../features/store-form/store-field-errors';
+import {
+  EMPTY_PAYOUT_ACCOUNT,
+  PAYOUT_ACCOUNT_MESSAGES,
+  payoutAccountFormSchema,
+  type StoreFormValues,
+  storeDetailsSchema,
+} from '../../features/store-form/store-form-schema';
+import { Column, Divider, Header, Screen, Text, playSuccessHaptic } from '../../ui';
 
-export function StoreSetupScreen(): ReactElement {
+const schemaWithPayoutAccount = storeDetailsSchema.extend({
+  payoutAccount: payoutAccountFormSchema.optional(),
+});
+
+export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): ReactElement {
+  const user = useCurrentUser();
+  const sessionStore = useSessionStore();
+  const arePaymentsAvailable = useApiQuery('getSettings', {}).data?.arePaymentsAvailable ?? true;
+  const bannerUploads = usePhotoUploads({ purpose: 'banner', maxCount: 1 });
+  const form = useAppForm<StoreFormValues, StoreFormValues>({
+    schema: arePaymentsAvailable ? schemaWithPayoutAccount : storeDetailsSchema,
+    defaultValues: {
+      name: '',
+      bio: '',
+      categories: [],
+      // No default: a phone's locale is often not its owner's, and the choice becomes permanent.
+      currency: '',
+      deliveryArea: '',
+      payoutAccount: EMPTY_PAYOUT_ACCOUNT,
+    },
+    messages: PAYOUT_ACCOUNT_MESSAGES,
+  });
+  const { isDirty, errors } = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty || bannerUploads.isChanged);
+  const createStore = useApiMutation('createStore', {
+    invalidatedRoutes: ['getCurrentUser'],
+    onSuccess(store) {
+      playSuccessHaptic();
+      sessionStore.updateUser({ ...user, storeId: store.id });
+      sessionStore.setMode('designer');
+      allowLeaving();
+      navigation.popToTop();
+    },
+    onError: (error) => showFieldError(error, form.setError),
+  });
+
   return (
     <Screen>
-      <Header title="StoreSetup" />
+      <Header title="Store setup" />
+      <FormBody
+        footer={
+          <SubmitButton
+            label="Open store"
+            disabledReason={
+              errors.currency ? 'Choose a currency to continue.' : bannerUploads.disabledReason
+            }
+            isPending={createStore.isPending}
+            error={getSubmitError(createStore.error)}
+            onPress={form.handleSubmit((values) =>
+              createStore.mutate({ body: { ...values, bannerUrl: bannerUploads.imageUrls[0] } }),
+            )}
+          />
+        }
+      >
+        <Column gap="xs">
+          <Text role="heading" variant="display">
+            Open your store
+          </Text>
+          <Text color="textSecondary">
+            {`It's free to open, and Toile keeps ${PLATFORM_FEE_PERCENT}% of each sale. You can switch back to shopping at any time.`}
+          </Text>
+        </Column>
+        <StoreDetailFields
+          control={form.control}
+          bannerUploads={bannerUploads}
+          isCurrencyLocked={false}
+        />
+        {arePaymentsAvailable && (
+          <FormProvider {...form}>
+            <Divider />
+            <Column gap="xs">
+              <Text role="heading" variant="title">
+                Payout details
+              </Text>
+              <Text color="textSecondary">Where we send your earnings when you withdraw.</Text>
+            </Column>
+            <PayoutAccountFields />
+          </FormProvider>
+        )}
+      </FormBody>
     </Screen>
   );
 }

@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Currency } from '@toile/contract';
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { searchCurrencies } from './currency-search';
+import {
+  Column,
+  EmptyState,
+  Icon,
+  SearchField,
+  Text,
+  Touchable,
+  createStyles,
+  sizes,
+  spacing,
+} from '../../ui';
+import { DEVICE_LOCALE } from '../formatting/numbers';
+
+interface CurrencyPickerProps {
+  selectedCode: string;
+  onPick: (code: string) => void;
+}
+
+function CurrencyRow({
+  currency: { code, name },
+  selectedCode,
+  onPick,
+}: CurrencyPickerProps & { currency: Currency }): ReactElement {
+  const styles = useStyles();
+  const isSelected = code === selectedCode;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${name}, ${code}`}
+      aria-checked={isSelected}
+      onPress={() => onPick(code)}
+      style={styles.row}
+    >
+      <Text variant="captionStrong" color="textSecondary" style={styles.code}>
+        {code}
+      </Text>
+      <Text variant={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
+        {name}
+      </Text>
+      {isSelected && <Icon source={Check} size={20} />}
+    </Touchable>
+  );
+}
+
+/** The content of a full-height sheet. */
+export function CurrencyPicker(props: CurrencyPickerProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const deferredText = useDeferredValue(searchText);
+  const currencies = useMemo(() => searchCurrencies(deferredText, DEVICE_LOCALE), [deferredText]);
+  return (
+    <Column isFlexible gap="sm">
+      <Column hasGutter>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder="Search currencies"
+        />
+      </Column>
+      <FlashList
+        data={currencies}
+        keyExtractor={({ code }) => code}
+        renderItem={({ item }) => <CurrencyRow currency={item} {...props} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No currency found"
+            description="Try its three-letter code, such as EUR or NGN."
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    marginHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  code: { minWidth: 40 },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,58 @@
+import type { Client } from '@toile/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatShortDate } from '../../features/formatting/dates';
+import { formatCount } from '../../features/formatting/numbers';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { OrderStatusChip } from '../../features/orders/order-status-chip';
+import { Avatar } from '../../features/photos/avatar';
+import { Column, Icon, Text, Touchable, createStyles, spacing } from '../../ui';
+
+function describeClient({ source, orderCount, lastMeasuredAt }: Client): string {
+  if (source === 'purchase') return `Ordered · ${formatCount(orderCount, 'project')}`;
+  if (lastMeasuredAt) return `Added by you · measured ${formatShortDate(lastMeasuredAt)}`;
+  return 'Added by you · no measurements';
+}
+
+export function ClientRow({ client }: { client: Client }): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+      style={styles.row}
+    >
+      <Avatar name={client.name} imageUrl={client.avatarUrl} size={48} />
+      <Column isFlexible>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {client.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {describeClient(client)}
+        </Text>
+      </Column>
+      {client.activeOrderStatus ? (
+        <Column style={styles.chip}>
+          <OrderStatusChip status={client.activeOrderStatus} />
+        </Column>
+      ) : (
+        <Icon source={ChevronRight} size={18} color="textSecondary" />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  chip: { maxWidth: '36%' },
+}));
