@@ -1,11 +1,112 @@
+import { LIMITS, type Order, type ProblemKind, problemReportFieldsSchema } from '@toile/contract';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
-import { Header, Screen } from '../../ui';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { FormBody } from '../../features/forms/form-body';
+import { FormChoiceField } from '../../features/forms/form-choice-field';
+import { FormTextField } from '../../features/forms/form-text-field';
+import { SubmitButton } from '../../features/forms/submit-button';
+import { useAppForm } from '../../features/forms/use-app-form';
+import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { QueryView } from '../../features/loading/query-view';
+import { type ScreenProps, useAppNavigation } from '../../features/navigation/screen-params';
+import { ORDER_DEPENDENT_ROUTES } from '../../features/orders/order-cache';
+import { OrderFormHeading } from '../../features/orders/order-form-heading';
+import { isAwaitingShipment } from '../../features/orders/order-state';
+import { PROBLEM_KIND_LABELS } from '../../features/orders/order-text';
+import { useOrderQuery } from '../../features/orders/use-order-query';
+import { PhotoField } from '../../features/photos/photo-field';
+import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
+import { Header, Notice, Screen, SkeletonRows, playSuccessHaptic, useToast } from '../../ui';
 
-export function ProblemReportFormScreen(): ReactElement {
+const reportFormSchema = problemReportFieldsSchema.omit({ imageUrls: true });
+
+function listProblemKinds(order: Order): ProblemKind[] {
+  if (isAwaitingShipment(order)) return ['overdue', 'other'];
+  return order.receiptConfirmedAt ? ['fit', 'other'] : ['fit', 'not_received', 'other'];
+}
+
+function ProblemReportForm({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { control, formState, handleSubmit } = useAppForm({
+    schema: reportFormSchema,
+    defaultValues: { kind: undefined, text: '' },
+    messages: { kind: 'Choose what went wrong', text: 'Describe the problem' },
+  });
+  const uploads = usePhotoUploads({ purpose: 'order', maxCount: LIMITS.orderUpdateImageCount });
+  const allowLeaving = useDiscardGuard(formState.isDirty || uploads.isChanged);
+  const openReport = useApiMutation('openProblemReport', {
+    invalidatedRoutes: ORDER_DEPENDENT_ROUTES,
+    onSuccess() {
+      playSuccessHaptic();
+      showToast({ message: `Report sent to ${order.store.name}` });
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+  const kindOptions = listProblemKinds(order).map((kind) => ({
+    value: kind,
+    label: PROBLEM_KIND_LABELS[kind],
+  }));
+
+  return (
+    <FormBody
+      footer={
+        <SubmitButton
+          label="Send report"
+          disabledReason={uploads.disabledReason}
+          isPending={openReport.isPending}
+          error={openReport.error}
+          onPress={handleSubmit((fields) =>
+            openReport.mutate({
+              params: { id: order.id },
+              body: { ...fields, imageUrls: uploads.imageUrls },
+            }),
+          )}
+        />
+      }
+    >
+      <OrderFormHeading order={order} description={order.store.name} />
+      <FormChoiceField
+        control={control}
+        name="kind"
+        label="What went wrong?"
+        options={kindOptions}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label="Details"
+        placeholder="What happened, and what would put it right"
+        lengthLimit={LIMITS.problemReportTextLength}
+        multiline
+      />
+      <PhotoField label="Photos" isOptional uploads={uploads} />
+      <Notice
+        tone="neutral"
+        icon={ShieldCheck}
+        title="The designer answers first"
+        description="If you can't agree, Toile can step in. Payouts for this project pause while the report is open."
+      />
+    </FormBody>
+  );
+}
+
+export function ProblemReportFormScreen({ route }: ScreenProps<'ProblemReportForm'>): ReactElement {
+  const orderQuery = useOrderQuery(route.params.orderId);
   return (
     <Screen>
-      <Header title="ProblemReportForm" />
+      <Header title="Report a problem" />
+      <QueryView
+        query={orderQuery}
+        skeleton={<SkeletonRows />}
+        itemName="project"
+        hasBanner={false}
+      >
+        {(order) => <ProblemReportForm order={order} />}
+      </QueryView>
     </Screen>
   );
 }

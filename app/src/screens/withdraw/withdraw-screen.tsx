@@ -1,11 +1,67 @@
-import type { ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Header, Screen } from '../../ui';
+import { WithdrawalForm } from './withdrawal-form';
+import { WithdrawalHistory } from './withdrawal-history';
+import { invalidateRoutes } from '../../api/query-cache';
+import { useApiQuery } from '../../api/use-api-query';
+import { usePagedQuery } from '../../api/use-paged-query';
+import { QueryView } from '../../features/loading/query-view';
+import { Column, Header, Screen, SkeletonBlock, SkeletonRows, radii, spacing } from '../../ui';
+
+/** No event announces a payout's result, so the screen polls while one is pending. */
+const PAYOUT_POLL_INTERVAL_MS = 5000;
+
+function WithdrawSkeleton(): ReactElement {
+  return (
+    <>
+      <Column hasGutter gap="gutter" style={styles.skeleton}>
+        <SkeletonBlock height={124} radius={radii.card} />
+        <SkeletonBlock width="20%" />
+        <SkeletonBlock height={58} radius={radii.input} />
+      </Column>
+      <SkeletonRows />
+    </>
+  );
+}
 
 export function WithdrawScreen(): ReactElement {
+  const queryClient = useQueryClient();
+  const balanceQuery = useApiQuery(
+    'getBalance',
+    {},
+    {
+      refetchInterval: ({ state }) =>
+        state.data?.hasPendingWithdrawal ? PAYOUT_POLL_INTERVAL_MS : false,
+    },
+  );
+  const withdrawalsQuery = usePagedQuery('listWithdrawals', { query: {} });
+  const { refetch: refetchWithdrawals } = withdrawalsQuery;
+  // Refetching after each balance keeps the two consistent, also after the last poll.
+  useEffect(() => {
+    void refetchWithdrawals({ cancelRefetch: false });
+  }, [balanceQuery.dataUpdatedAt, refetchWithdrawals]);
+  // A rejected payout raises the balance, which the dashboard under this screen also shows.
+  useEffect(() => {
+    void invalidateRoutes(queryClient, ['getDashboard']);
+  }, [balanceQuery.data?.availableMinor, queryClient]);
+
   return (
     <Screen>
       <Header title="Withdraw" />
+      <QueryView query={balanceQuery} skeleton={<WithdrawSkeleton />}>
+        {(balance) => (
+          // A pending withdrawal also settles a request whose response was lost, so the form resets.
+          <WithdrawalForm key={String(balance.hasPendingWithdrawal)} balance={balance}>
+            <WithdrawalHistory query={withdrawalsQuery} />
+          </WithdrawalForm>
+        )}
+      </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,24 @@
+import type { Balance } from '@toile/contract';
+
+import { formatLongDate } from '../../features/formatting/dates';
+import { formatAmount } from '../../features/formatting/numbers';
+
+/** How much of the balance can be paid now, and when the rest can. */
+export function describeBalance(balance: Balance): string {
+  const { availableMinor, payableMinor, heldMinor, fullyPayableAt, currency } = balance;
+  if (availableMinor < 0) return 'A refund took your balance below zero. New earnings repay it.';
+  if (availableMinor === 0) return 'Each project you complete adds to your balance.';
+  if (payableMinor >= availableMinor) return 'All of it can be paid now.';
+
+  const hasPayablePart = payableMinor > 0;
+  const payableText = hasPayablePart && `${formatAmount(payableMinor, currency)} can be paid now.`;
+  const heldPartMinor = Math.min(heldMinor, availableMinor - payableMinor);
+  const heldText =
+    heldPartMinor > 0 &&
+    `${formatAmount(heldPartMinor, currency)} is on hold while a problem report is open.`;
+  const upcomingText =
+    fullyPayableAt &&
+    payableMinor + heldPartMinor < availableMinor &&
+    `${hasPayablePart || heldText ? 'The rest' : 'It'} can be paid from ${formatLongDate(fullyPayableAt)}.`;
+  return [payableText, heldText, upcomingText].filter(Boolean).join(' ');
+}
