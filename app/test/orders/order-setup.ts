@@ -1,0 +1,26 @@
+import {
+  createCustomer,
+  createDesigner,
+  createOrder,
+  requireSuccess,
+  server,
+} from '../support/test-server';
+
+/** An order for the Emerald wrap gown, at 100.00 by default, from Amara to Maison Verte. */
+export async function prepareOrder({ storeFields, ...orderFields } = {}) {
+  const [designer, customer] = await Promise.all([
+    createDesigner(server, { name: 'Maison Verte', ...storeFields }),
+    createCustomer(server),
+  ]);
+  const order = await createOrder(server, { designer, customer, ...orderFields });
+  return { designer, customer, order };
+}
+
+/** Like `prepareOrder`, shipped and with an open fit report. */
+export async function prepareReportedOrder() {
+  const scenario = await prepareOrder({ status: 'shipped' });
+  const body = { kind: 'fit', text: 'The waist is tight.' };
+  const reportsPath = `/orders/${scenario.order.id}/problem-reports`;
+  const report = await requireSuccess(scenario.customer.post(reportsPath, body));
+  return { ...scenario, reportPath: `${reportsPath}/${report.id}` };
+}

@@ -1,0 +1,164 @@
+import type { Order } from '@toile/contract';
+
+import type { Preview } from '../preview.ts';
+import type { Scenario } from '../scenario.ts';
+import { createQueryScenarios } from '../state-scenarios.ts';
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+async function openProject(preview: Preview, name: RegExp, filter = 'Active'): Promise<void> {
+  await preview.openTab('Projects');
+  await preview.findControl('radio', filter).click();
+  await preview.pressButton(name);
+  await preview.waitForText('Measurements used');
+}
+
+async function openReportForm(preview: Preview): Promise<void> {
+  await openProject(preview, /Kente A-line skirt/);
+  await preview.pressButton('Report a problem');
+  await preview.waitForText('What went wrong?');
+}
+
+/** A state of the customer's Project detail, reached by `act` from the project `name`. */
+function createDetailScenario(
+  state: string,
+  name: RegExp,
+  { filter, act }: { filter?: string; act?: (preview: Preview) => Promise<unknown> } = {},
+): Scenario {
+  return {
+    screen: 'project-detail',
+    state,
+    account: 'customer',
+    async show(preview) {
+      await openProject(preview, name, filter);
+      await act?.(preview);
+    },
+  };
+}
+
+function closeReports(order: Order): Order {
+  const problemReports = order.problemReports.map((report) => ({
+    ...report,
+    status: 'closed' as const,
+  }));
+  return { ...order, problemReports };
+}
+
+export const scenarios: Scenario[] = [
+  ...createQueryScenarios({
+    screen: 'projects',
+    account: 'customer',
+    routeName: 'listOrders',
+    openScreen: (preview) => preview.openTab('Projects'),
+    loadedText: 'Adire maxi gown',
+  }),
+  {
+    screen: 'projects',
+    state: 'past',
+    account: 'customer',
+    async show(preview) {
+      await preview.openTab('Projects');
+      await preview.findControl('radio', 'Past').click();
+      await preview.waitForText('Cancelled');
+    },
+  },
+  {
+    screen: 'projects',
+    state: 'confirming-payment',
+    account: 'customer',
+    setUp: (preview) =>
+      preview.editResponse('listCheckouts', (page) => ({
+        ...page,
+        items: page.items.map((checkout) => ({ ...checkout, status: 'pending' })),
+      })),
+    async show(preview) {
+      await preview.openTab('Projects');
+      await preview.waitForText('Confirming payment');
+    },
+  },
+  {
+    screen: 'projects',
+    state: 'empty',
+    account: 'customer',
+    async setUp(preview) {
+      await preview.replaceResponse('listOrders', EMPTY_PAGE);
+      await preview.replaceResponse('listCheckouts', EMPTY_PAGE);
+    },
+    async show(preview) {
+      await preview.openTab('Projects');
+      await preview.waitForText('No projects yet');
+    },
+  },
+
+  createDetailScenario('default', /Emerald wrap gown/),
+  createDetailScenario('details', /Emerald wrap gown/, {
+    act: (preview) => preview.scrollBy(2000),
+  }),
+  createDetailScenario('paid', /Adire maxi gown/),
+  createDetailScenario('corrected', /Camel wrap coat/, { act: (preview) => preview.scrollBy(300) }),
+  createDetailScenario('shipped', /Kente A-line skirt/),
+  createDetailScenario('completed', /White poplin shirt/, { filter: 'Past' }),
+  createDetailScenario('cancelled', /Blue stripe shirt/, { filter: 'Past' }),
+  createDetailScenario('problem-report', /Sage pleated skirt/),
+  createDetailScenario('offline', /Emerald wrap gown/, { act: (preview) => preview.goOffline() }),
+  createDetailScenario('cancel-confirmation', /Adire maxi gown/, {
+    act: (preview) => preview.pressButton('Cancel order'),
+  }),
+  createDetailScenario('receipt-confirmation', /Kente A-line skirt/, {
+    act: (preview) => preview.pressButton('Confirm receipt'),
+  }),
+  createDetailScenario('close-report-confirmation', /Sage pleated skirt/, {
+    act: (preview) => preview.pressButton('Close report'),
+  }),
+  createDetailScenario('escalation-confirmation', /Sage pleated skirt/, {
+    act: (preview) => preview.pressButton('Ask Toile to step in'),
+  }),
+  {
+    ...createDetailScenario('closed-report', /Sage pleated skirt/, {
+      act: (preview) => preview.findText('Closed').scrollIntoViewIfNeeded(),
+    }),
+    setUp: (preview) => preview.editResponse('getOrder', closeReports),
+  },
+  {
+    ...createDetailScenario('refresh-error', /Emerald wrap gown/, {
+      act: (preview) => preview.waitForText('Try again'),
+    }),
+    setUp: (preview) => preview.failRequests('getOrder', 'internal_error'),
+  },
+  {
+    screen: 'project-detail',
+    state: 'not-found',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('getOrder', 'not_found'),
+    async show(preview) {
+      await preview.openTab('Projects');
+      await preview.pressButton(/Emerald wrap gown/);
+      await preview.waitForText('No longer available');
+    },
+  },
+
+  { screen: 'problem-report-form', state: 'default', account: 'customer', show: openReportForm },
+  {
+    screen: 'problem-report-form',
+    state: 'errors',
+    account: 'customer',
+    async show(preview) {
+      await openReportForm(preview);
+      await preview.pressButton('Send report');
+      await preview.waitForText('Describe the problem');
+    },
+  },
+  {
+    screen: 'problem-report-form',
+    state: 'failure',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('openProblemReport'),
+    async show(preview) {
+      await openReportForm(preview);
+      await preview.findControl('radio', "It doesn't fit").click();
+      await preview.fillField('Details', 'The waistband is about an inch too tight.');
+      await preview.pressButton('Send report');
+      await preview.waitForText("Couldn't connect");
+    },
+  },
+];
