@@ -3,7 +3,7 @@ import { useDeviceServices } from '../../services/device-services';
 import { useToast } from '../../ui';
 
 interface SharedItem extends LinkTarget {
-  /** The name of the product, store or user, or the caption of the post. */
+  /** What the recipient reads above the link, such as a product's or a store's name. */
   title: string;
 }
 

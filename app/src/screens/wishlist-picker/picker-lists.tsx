@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Product } from '@toile/contract';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { WishlistSelection } from './use-wishlist-selection';
+import { type PagedQuery, usePagedQuery } from '../../api/use-paged-query';
+import { QueryView } from '../../features/loading/query-view';
+import {
+  PRODUCT_COLUMN_COUNT,
+  ProductGrid,
+  ProductGridCell,
+  ProductGridSkeleton,
+} from '../../features/products/product-grid';
+import { NoSearchResults } from '../../features/search/no-search-results';
+import { useSearchQuery } from '../../features/search/use-search-query';
+import { spacing } from '../../ui';
+
+export function NewestProducts(selection: WishlistSelection): ReactElement {
+  const productsQuery = usePagedQuery('listProducts', { query: { sort: 'newest' } });
+  return (
+    <ProductGrid
+      {...selection}
+      query={productsQuery}
+      emptyState={{
+        icon: Shirt,
+        title: 'No pieces yet',
+        description: 'New work from designers will appear here.',
+      }}
+    />
+  );
+}
+
+export function SavedProducts(selection: WishlistSelection): ReactElement {
+  const savedQuery = usePagedQuery('listSavedItems', { query: { kind: 'product' } });
+  return (
+    <ProductGrid
+      {...selection}
+      query={savedQuery as PagedQuery<Product>}
+      emptyState={{
+        icon: Bookmark,
+        title: 'No saved products',
+        description: 'Search, or choose from the newest pieces.',
+      }}
+    />
+  );
+}
+
+export function MatchingProducts({
+  query,
+  renderAction,
+  onPressProduct,
+}: WishlistSelection & { query: string }): ReactElement {
+  const searchQuery = useSearchQuery(query);
+  return (
+    <QueryView query={searchQuery} skeleton={<ProductGridSkeleton />}>
+      {({ products }) =>
+        products.length === 0 ? (
+          <NoSearchResults />
+        ) : (
+          <FlashList
+            data={products}
+            numColumns={PRODUCT_COLUMN_COUNT}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => (
+              <ProductGridCell
+                index={index}
+                product={item}
+                action={renderAction(item)}
+                onPress={() => onPressProduct(item)}
+              />
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.matches}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ matches: { paddingBottom: spacing.lg } });
