@@ -18,6 +18,16 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'feed',
+    state: 'save-failed',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('unsaveItem'),
+    async show(preview) {
+      await preview.pressButton('Remove post from saved');
+      await preview.waitForText(/^Couldn't connect/);
+    },
+  },
+  {
+    screen: 'feed',
     state: 'timeout',
     account: 'customer',
     setUp: (preview) => preview.holdRequests('listFeed'),

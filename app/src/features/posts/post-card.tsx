@@ -1,8 +1,9 @@
 import type { Post } from '@toile/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactElement, type ReactNode, memo } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProductStrip } from './product-strip';
 import { ProductTag } from './product-tag';
 import {
   Column,
@@ -28,14 +29,14 @@ interface PostCardProps {
   post: Post;
   /** On the store's own page, the store line opens the post. */
   isOnStorePage?: boolean;
-  /** Replaces the product tag with content under the caption. */
-  productStrip?: ReactNode;
+  /** Lists every product under the caption, instead of tagging the first on the photo. */
+  hasProductStrip?: boolean;
 }
 
 export const PostCard = memo(function PostCard({
   post,
   isOnStorePage,
-  productStrip,
+  hasProductStrip,
 }: PostCardProps): ReactElement {
   const navigation = useAppNavigation();
   const isOwnPost = useCurrentUser().storeId === post.storeId;
@@ -62,7 +63,7 @@ export const PostCard = memo(function PostCard({
           accessibilityHint="Opens the post"
           onPressPhoto={openPost}
         />
-        {!productStrip && <ProductTag products={post.products} />}
+        {!hasProductStrip && <ProductTag products={post.products} />}
       </View>
       <Row align="flex-start" justify="flex-end" style={styles.footer}>
         {post.caption ? (
@@ -81,7 +82,7 @@ export const PostCard = memo(function PostCard({
         )}
         <SaveButton item={post} />
       </Row>
-      {productStrip}
+      {hasProductStrip && <ProductStrip key={post.id} products={post.products} />}
     </View>
   );
 });

@@ -1,0 +1,126 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentProps, type ReactElement, type ReactNode, useId, useState } from 'react';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useIsOnline } from '../../api/connectivity';
+import {
+  FloatingHeader,
+  MOTION_DURATION_MS,
+  Text,
+  createStyles,
+  sizes,
+  spacing,
+  useColors,
+} from '../../ui';
+import { RefreshBanner } from '../loading/refresh-banner';
+
+/** The back button and its margins. */
+const TITLE_INSET = spacing.md + sizes.touchTarget + spacing.sm;
+
+function useHeaderHeight(): number {
+  return useSafeAreaInsets().top + sizes.control;
+}
+
+/** Pass `onScroll` to the content that starts with a cover of `coverHeight`. */
+export function useCoverScroll(coverHeight: number): {
+  isPastCover: boolean;
+  onScroll: NonNullable<ScrollViewProps['onScroll']>;
+} {
+  const threshold = coverHeight - useHeaderHeight();
+  const [isPastCover, setIsPastCover] = useState(false);
+  return {
+    isPastCover,
+    onScroll: ({ nativeEvent }) => setIsPastCover(nativeEvent.contentOffset.y > threshold),
+  };
+}
+
+/** Darkens the top of any photograph enough for a light status bar. */
+function StatusBarScrim(): ReactElement {
+  const gradientId = useId();
+  const { photoScrim } = useColors();
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <StatusBar style="light" />}
+      <Svg aria-hidden width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={photoScrim} stopOpacity={0.62} />
+            <Stop offset="0.4" stopColor={photoScrim} stopOpacity={0.4} />
+            <Stop offset="0.75" stopColor={photoScrim} stopOpacity={0.1} />
+            <Stop offset="1" stopColor={photoScrim} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </>
+  );
+}
+
+interface CoverHeaderProps {
+  /** Shown once the cover has scrolled away. */
+  title: string;
+  query: ComponentProps<typeof RefreshBanner>['query'];
+  isPastCover: boolean;
+  /** False if the cover is a plain surface, on which the status bar is legible. */
+  hasPhoto?: boolean;
+  /** At most two `floating` icon buttons. */
+  children: ReactNode;
+}
+
+/**
+ * Floats over a cover and turns opaque once that has scrolled away. While it carries the refresh
+ * banner it is opaque and takes its own space. Render it before the content.
+ */
+export function CoverHeader({
+  title,
+  query,
+  isPastCover,
+  hasPhoto = true,
+  children,
+}: CoverHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const height = useHeaderHeight();
+  const hasBanner = !useIsOnline() || query.isRefetchError;
+  const isOpaque = isPastCover || hasBanner;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isOpaque ? 1 : 0, { duration: MOTION_DURATION_MS }),
+  }));
+
+  return (
+    <View style={[styles.header, !hasBanner && styles.overlay]}>
+      <View aria-hidden style={{ height, pointerEvents: isOpaque ? 'auto' : 'none' }}>
+        {hasPhoto && !isOpaque && <StatusBarScrim />}
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.bar, { paddingTop: top }, fadeStyle]}
+        >
+          {isOpaque && (
+            <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          )}
+        </Animated.View>
+      </View>
+      <RefreshBanner query={query} />
+      <FloatingHeader>{children}</FloatingHeader>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { zIndex: 1, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
+  bar: {
+    justifyContent: 'center',
+    paddingLeft: TITLE_INSET,
+    paddingRight: TITLE_INSET + sizes.touchTarget + spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,111 @@
+import type { Store } from '@toile/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import Images from 'lucide-react-native/icons/images';
+import Shirt from 'lucide-react-native/icons/shirt';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement, ReactNode } from 'react';
+
+import { StoreProfile } from './store-profile';
+import type { StoreItem, StorePage, StoreTab } from './use-store-page';
+import { type EmptyStateProps, type Option, SkeletonRows, TabStrip } from '../../ui';
+import { PagedList, type PagedListProps } from '../loading/paged-list';
+import { useAppNavigation } from '../navigation/screen-params';
+import { PostCard, PostCardSkeleton } from '../posts/post-card';
+import {
+  PRODUCT_COLUMN_COUNT,
+  ProductGridCell,
+  ProductGridSkeleton,
+} from '../products/product-grid';
+import { ReviewSummary } from '../reviews/review-summary';
+import { StoreReview } from '../reviews/store-review';
+import { useCurrentUser } from '../session/session-context';
+
+const TAB_OPTIONS: Option<StoreTab>[] = [
+  { value: 'products', label: 'Products' },
+  { value: 'posts', label: 'Posts' },
+  { value: 'reviews', label: 'Reviews' },
+];
+
+const SKELETONS: Record<StoreTab, ReactElement> = {
+  products: <ProductGridSkeleton />,
+  posts: <PostCardSkeleton />,
+  reviews: <SkeletonRows leading="avatar" />,
+};
+
+function renderStoreItem({ item, index }: { item: StoreItem; index: number }): ReactElement {
+  if ('caption' in item) return <PostCard post={item} isOnStorePage />;
+  if ('rating' in item) return <StoreReview review={item} />;
+  return <ProductGridCell product={item} index={index} />;
+}
+
+function useEmptyState(store: Store, tab: StoreTab): EmptyStateProps {
+  const navigation = useAppNavigation();
+  const isOwnStore = useCurrentUser().id === store.ownerId;
+
+  if (tab === 'reviews') {
+    const description = 'Customers can leave one when their project is complete.';
+    return { icon: Star, title: 'No reviews yet', description };
+  }
+  if (store.isBlocked) {
+    const description = 'Unblock it from the menu above to see its work again.';
+    return { icon: Ban, title: 'You blocked this store', description };
+  }
+  if (tab === 'posts') {
+    const addPost = { label: 'Add post', onPress: () => navigation.navigate('PostForm', {}) };
+    return {
+      icon: Images,
+      title: 'No posts yet',
+      description: `New work from ${isOwnStore ? 'your studio' : store.name} will appear here.`,
+      action: isOwnStore ? addPost : undefined,
+    };
+  }
+  return isOwnStore
+    ? {
+        icon: Shirt,
+        title: 'No products yet',
+        description: 'Add a product so that customers can order from you.',
+        action: { label: 'Add product', onPress: () => navigation.navigate('ProductForm', {}) },
+      }
+    : {
+        icon: Shirt,
+        title: 'No pieces yet',
+        description: 'Chat to ask what they can make for you.',
+      };
+}
+
+interface StoreContentProps extends Pick<PagedListProps<StoreItem>, 'onScroll'> {
+  store: Store;
+  page: StorePage;
+  bannerHeight: number;
+  /** Between the profile and the tabs. */
+  children?: ReactNode;
+}
+
+/** A store's profile and tabs. All tabs share one list, so a change keeps the scroll position. */
+export function StoreContent({
+  store,
+  page: { listQuery, tab, setTab },
+  bannerHeight,
+  onScroll,
+  children,
+}: StoreContentProps): ReactElement {
+  return (
+    <PagedList
+      query={listQuery}
+      hasBanner={false}
+      header={
+        <>
+          <StoreProfile store={store} bannerHeight={bannerHeight} />
+          {children}
+          <TabStrip options={TAB_OPTIONS} value={tab} onChange={setTab} />
+          {tab === 'reviews' && <ReviewSummary store={store} />}
+        </>
+      }
+      numColumns={tab === 'products' ? PRODUCT_COLUMN_COUNT : 1}
+      renderItem={renderStoreItem}
+      skeleton={SKELETONS[tab]}
+      emptyState={useEmptyState(store, tab)}
+      onScroll={onScroll}
+    />
+  );
+}

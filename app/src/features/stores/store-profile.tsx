@@ -1,0 +1,101 @@
+import type { Store } from '@toile/contract';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { StoreBanner } from './store-banner';
+import { Button, Column, Icon, Row, SkeletonBlock, Text, spacing } from '../../ui';
+import { CATEGORY_LABELS } from '../categories/category-labels';
+import { useAppNavigation } from '../navigation/screen-params';
+import { ProductGridSkeleton } from '../products/product-grid';
+import { RatingLabel } from '../reviews/rating-label';
+import { useCurrentUser } from '../session/session-context';
+
+function StoreAction({ store }: { store: Store }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const isOwnStore = useCurrentUser().id === store.ownerId;
+  if (store.isBlocked) return null;
+  return isOwnStore ? (
+    <Button
+      label="Edit"
+      accessibilityLabel="Edit store"
+      icon={Pencil}
+      variant="secondary"
+      isSmall
+      onPress={() => navigation.navigate('StoreEdit')}
+    />
+  ) : (
+    <Button
+      label="Chat"
+      icon={MessageCircle}
+      variant="secondary"
+      isSmall
+      onPress={() => navigation.navigate('ChatThread', { storeId: store.id })}
+    />
+  );
+}
+
+interface StoreProfileProps {
+  store: Store;
+  bannerHeight: number;
+}
+
+export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactElement {
+  const categories = store.categories.map((category) => CATEGORY_LABELS[category]).join(', ');
+  return (
+    <>
+      <StoreBanner store={store} height={bannerHeight} />
+      <Column hasGutter gap="sm" style={styles.details}>
+        <Row gap="md">
+          <Column isFlexible>
+            <Text role="heading" variant="title">
+              {store.name}
+            </Text>
+            <Row isWrapping style={styles.facts}>
+              <RatingLabel rating={store} />
+              {categories ? (
+                <Text variant="caption" color="textSecondary" style={styles.wrappingText}>
+                  {categories}
+                </Text>
+              ) : null}
+            </Row>
+          </Column>
+          <StoreAction store={store} />
+        </Row>
+        {store.bio ? <Text color="textSecondary">{store.bio}</Text> : null}
+        {store.deliveryArea ? (
+          <Row accessible aria-label={`Delivery area: ${store.deliveryArea}`} gap="sm">
+            <Icon source={Truck} size={17} />
+            <Text variant="caption" style={styles.wrappingText}>
+              {store.deliveryArea}
+            </Text>
+          </Row>
+        ) : null}
+      </Column>
+    </>
+  );
+}
+
+export function StoreSkeleton({ bannerHeight }: { bannerHeight: number }): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={bannerHeight} radius={0} />
+      <Column gap="lg" style={styles.skeletonText}>
+        <SkeletonBlock width="55%" height={22} />
+        <SkeletonBlock width="35%" />
+        <SkeletonBlock width="90%" />
+        <SkeletonBlock width="70%" />
+      </Column>
+      <ProductGridSkeleton />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  facts: { columnGap: spacing.md },
+  wrappingText: { flexShrink: 1 },
+  skeletonText: { padding: spacing.gutter },
+});

@@ -1,0 +1,57 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatCount } from '../../features/formatting/numbers';
+import { RATINGS } from '../../features/reviews/star-row';
+import { Field, Icon, Row, Touchable, playSelectionHaptic, sizes } from '../../ui';
+
+const RATING_NAMES = ['Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
+
+interface RatingFieldProps {
+  /** 0 until a star is chosen. */
+  value: number;
+  error: string | undefined;
+  onChange: (rating: number) => void;
+}
+
+export function RatingField({ value, error, onChange }: RatingFieldProps): ReactElement {
+  const emptyColor = error ? 'danger' : 'inputBorder';
+  return (
+    <Field label="Your rating" hint={RATING_NAMES[value - 1] ?? 'Tap a star'} error={error}>
+      <Row role="radiogroup" aria-label="Your rating" style={styles.stars}>
+        {RATINGS.map((rating) => (
+          <Touchable
+            key={rating}
+            role="radio"
+            aria-label={formatCount(rating, 'star')}
+            aria-checked={rating === value}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(rating);
+            }}
+            style={styles.star}
+          >
+            <Icon
+              source={Star}
+              size={38}
+              strokeWidth={1.1}
+              color={rating <= value ? 'accent' : emptyColor}
+              isFilled={rating <= value}
+            />
+          </Touchable>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  stars: { marginLeft: -8 },
+  star: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.control,
+    height: sizes.touchTarget,
+  },
+});

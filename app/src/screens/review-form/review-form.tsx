@@ -1,0 +1,93 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { LIMITS, type Review, reviewFieldsSchema } from '@toile/contract';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { RatingField } from './rating-field';
+import { setCachedResponse } from '../../api/query-cache';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useApiQuery } from '../../api/use-api-query';
+import { FormBody } from '../../features/forms/form-body';
+import { FormTextField } from '../../features/forms/form-text-field';
+import { SubmitButton } from '../../features/forms/submit-button';
+import { useAppForm } from '../../features/forms/use-app-form';
+import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { useAppNavigation } from '../../features/navigation/screen-params';
+import { Avatar } from '../../features/photos/avatar';
+import { REVIEW_DEPENDENT_ROUTES } from '../../features/reviews/review-cache';
+import { Column, Row, Text, playSuccessHaptic } from '../../ui';
+
+interface ReviewFormProps {
+  storeId: string;
+  /** The review that saving replaces. */
+  review: Review | null;
+}
+
+export function ReviewForm({ storeId, review }: ReviewFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const params = { id: storeId };
+  const store = useApiQuery('getStore', { params }, { enabled: !review }).data ?? review?.store;
+  const { control, formState, handleSubmit } = useAppForm({
+    schema: reviewFieldsSchema,
+    defaultValues: { rating: review?.rating ?? 0, text: review?.text ?? '' },
+    messages: { rating: 'Choose a rating' },
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const saveReview = useApiMutation('saveReview', {
+    invalidatedRoutes: REVIEW_DEPENDENT_ROUTES,
+    onSuccess(savedReview) {
+      playSuccessHaptic();
+      allowLeaving();
+      navigation.goBack();
+      const ownReview = { review: savedReview, canReview: true };
+      setCachedResponse(queryClient, 'getOwnReview', { params }, ownReview);
+    },
+  });
+
+  return (
+    <FormBody
+      footer={
+        <SubmitButton
+          label={review ? 'Save changes' : 'Post review'}
+          isPending={saveReview.isPending}
+          error={saveReview.error}
+          onPress={handleSubmit((body) => saveReview.mutate({ params, body }))}
+        />
+      }
+    >
+      <Row gap="lg">
+        <Avatar name={store?.name ?? ''} imageUrl={store?.bannerUrl ?? null} size={56} />
+        <Column isFlexible>
+          <Text role="heading" variant="title">
+            {store?.name ?? 'This store'}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {review ? 'This replaces your earlier review.' : 'Shown on the store with your name.'}
+          </Text>
+        </Column>
+      </Row>
+      <Controller
+        control={control}
+        name="rating"
+        render={({ field, fieldState }) => (
+          <RatingField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label="Your review"
+        isOptional
+        placeholder="How was the fit, the cloth and the service?"
+        lengthLimit={LIMITS.reviewTextLength}
+        autoComplete="off"
+        multiline
+      />
+    </FormBody>
+  );
+}

@@ -1,0 +1,114 @@
+import type { Preview } from '../preview.ts';
+import type { Scenario } from '../scenario.ts';
+import { createQueryScenarios } from '../state-scenarios.ts';
+
+const STORE = { screen: 'store', account: 'customer' } as const;
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+function openStore(preview: Preview): Promise<void> {
+  return preview.pressButton('Maison Verte');
+}
+
+async function openReviews(preview: Preview): Promise<void> {
+  await openStore(preview);
+  await preview.openTab('Reviews');
+}
+
+export const scenarios: Scenario[] = [
+  ...createQueryScenarios({
+    ...STORE,
+    routeName: 'getStore',
+    openScreen: openStore,
+    loadedText: 'United States and Canada',
+  }),
+  {
+    ...STORE,
+    state: 'posts',
+    async show(preview) {
+      await openStore(preview);
+      await preview.openTab('Posts');
+      await preview.waitForText('1/3');
+    },
+  },
+  {
+    ...STORE,
+    state: 'reviews',
+    async show(preview) {
+      await openReviews(preview);
+      await preview.waitForText('Edit your review');
+      await preview.scrollBy(330);
+    },
+  },
+  {
+    ...STORE,
+    state: 'reviews-without-order',
+    account: 'newCustomer',
+    async show(preview) {
+      await openReviews(preview);
+      await preview.waitForText(/^You can write a review once/);
+    },
+  },
+  {
+    ...STORE,
+    state: 'empty',
+    async setUp(preview) {
+      await preview.replaceResponse('listStoreProducts', EMPTY_PAGE);
+      await preview.editResponse('getStore', (store) => ({
+        ...store,
+        bannerUrl: null,
+        ratingSum: 0,
+        ratingCount: 0,
+      }));
+    },
+    async show(preview) {
+      await openStore(preview);
+      await preview.waitForText('No pieces yet');
+    },
+  },
+  {
+    ...STORE,
+    state: 'blocked',
+    async setUp(preview) {
+      await preview.replaceResponse('listStoreProducts', EMPTY_PAGE);
+      await preview.editResponse('getStore', (store) => ({ ...store, isBlocked: true }));
+    },
+    async show(preview) {
+      await openStore(preview);
+      await preview.waitForText('You blocked this store');
+    },
+  },
+  {
+    ...STORE,
+    state: 'menu',
+    async show(preview) {
+      await openStore(preview);
+      await preview.pressButton('More options');
+      await preview.waitForText('Share');
+    },
+  },
+  {
+    ...STORE,
+    state: 'not-found',
+    setUp: (preview) => preview.failRequests('getStore', 'not_found'),
+    async show(preview) {
+      await openStore(preview);
+      await preview.waitForText('This store was removed.');
+    },
+  },
+  ...createQueryScenarios({
+    screen: 'own-store',
+    account: 'designer',
+    routeName: 'getStore',
+    openScreen: (preview) => preview.openTab('Store'),
+    loadedText: 'United States and Canada',
+  }),
+  {
+    screen: 'own-store',
+    state: 'empty',
+    account: 'newDesigner',
+    async show(preview) {
+      await preview.openTab('Store');
+      await preview.waitForText('No products yet');
+    },
+  },
+];
