@@ -6,6 +6,7 @@ import { ProductHeading } from './product-heading';
 import { useProductPreview } from './use-product-preview';
 import { hasErrorCode } from '../../api/request-error';
 import { useApiQuery } from '../../api/use-api-query';
+import { OrderSheet } from '../../features/checkout/order-sheet';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { CoverFallback } from '../../features/photos/cover-fallback';
 import { GalleryPage, GalleryPageSkeleton } from '../../features/photos/gallery-page';
@@ -65,6 +66,14 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
           if (productQuery.isError) void productQuery.refetch();
         }}
       />
+      {detail && (
+        <OrderSheet
+          product={detail}
+          variantId={variant?.id}
+          isOpen={isOrdering}
+          onClose={() => setIsOrdering(false)}
+        />
+      )}
     </Screen>
   );
 }
