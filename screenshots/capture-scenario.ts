@@ -48,7 +48,13 @@ export async function captureScenario(
   scenario: Scenario,
 ): Promise<void> {
   const name = getScenarioName(scenario);
-  const page = await browser.newPage({ viewport, deviceScaleFactor: 2, locale: 'en-US' });
+  const page = await browser.newPage({
+    viewport,
+    deviceScaleFactor: 2,
+    locale: 'en-US',
+    // The API serves the preview here, and its Content-Security-Policy allows no script.
+    bypassCSP: true,
+  });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`${name}: ${error.stack}`));
   const preview = new Preview(page);

@@ -13,7 +13,7 @@ export * from './order-status.ts';
 export * from './route-table.ts';
 export * from './route.ts';
 export * from './schemas.ts';
-export type { ParseResult } from './typed-number.ts';
+export * from './typed-number.ts';
 export * from './routes/account-deletion.ts';
 export * from './routes/auth.ts';
 export * from './routes/chat.ts';

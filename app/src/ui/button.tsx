@@ -54,7 +54,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       hitSlop={isSmall ? spacing.xs : undefined}
       style={[
         styles.button,

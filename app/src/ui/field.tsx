@@ -6,6 +6,8 @@ import { createStyles, radii, sizes, spacing } from './theme';
 
 export interface FieldProps {
   label: string;
+  /** For a control whose name is already displayed next to it. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   isOptional?: boolean;
   hint?: string;
   /** Replaces the hint. */
@@ -20,6 +22,7 @@ interface FieldFrameProps extends FieldProps {
 /** The label, counter, hint and error around any form control. */
 export function Field({
   label,
+  isLabelHidden,
   isOptional,
   hint,
   error,
@@ -29,25 +32,27 @@ export function Field({
   const styles = useFieldStyles();
   return (
     <Column style={styles.field}>
-      <Row gap="sm" justify="space-between">
-        <Text variant="captionStrong" style={styles.label}>
-          {label}
-          {isOptional && (
-            <Text variant="caption" color="textSecondary">
-              {' (optional)'}
+      {!isLabelHidden && (
+        <Row gap="sm" justify="space-between">
+          <Text variant="captionStrong" style={styles.label}>
+            {label}
+            {isOptional && (
+              <Text variant="caption" color="textSecondary">
+                {' (optional)'}
+              </Text>
+            )}
+          </Text>
+          {counter && (
+            <Text
+              variant="caption"
+              color={counter.count > counter.limit ? 'danger' : 'textSecondary'}
+              isTabular
+            >
+              {`${counter.count}/${counter.limit}`}
             </Text>
           )}
-        </Text>
-        {counter && (
-          <Text
-            variant="caption"
-            color={counter.count > counter.limit ? 'danger' : 'textSecondary'}
-            isTabular
-          >
-            {`${counter.count}/${counter.limit}`}
-          </Text>
-        )}
-      </Row>
+        </Row>
+      )}
       {children}
       {error ? (
         <Text role="alert" aria-live="polite" variant="caption" color="danger">

@@ -41,7 +41,7 @@ export function IconButton({
       aria-label={label}
       aria-valuetext={badgeCount > 0 ? `${badgeCount} unread` : undefined}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       hitSlop={isSmall ? (sizes.touchTarget - SMALL_DISC_SIZE) / 2 : undefined}
       style={[styles.button, styles[variant], style]}
     >

@@ -54,7 +54,7 @@ export function MenuRow({
       aria-valuetext={value}
       accessibilityHint={contentProps.description}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.row, isDisabled && styles.disabled]}
     >
       <RowContent {...contentProps} />

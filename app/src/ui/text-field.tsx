@@ -21,6 +21,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({
   label,
+  isLabelHidden,
   isOptional,
   hint,
   error,
@@ -40,7 +41,14 @@ export function TextField({
   const counter = lengthLimit ? { count: inputProps.value.length, limit: lengthLimit } : undefined;
 
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error} counter={counter}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+      counter={counter}
+    >
       <View
         style={[
           fieldStyles.box,

@@ -10,18 +10,20 @@ const FIELD_MESSAGE_HEIGHT = 40;
 interface FormBodyProps {
   /** Usually a `SubmitButton`. */
   footer: ReactNode;
+  /** The height of controls under the focused field that must also clear the keyboard. */
+  accessoryHeight?: number;
   children: ReactNode;
 }
 
 /** Scrolling fields and a pinned footer. The focused field and the footer stay above the keyboard. */
-export function FormBody({ footer, children }: FormBodyProps): ReactElement {
+export function FormBody({ footer, accessoryHeight = 0, children }: FormBodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the home indicator, so the footer needs no padding for it.
   const coveredPadding = useBottomPadding() - spacing.md;
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - coveredPadding + FIELD_MESSAGE_HEIGHT}
+        bottomOffset={footerHeight - coveredPadding + FIELD_MESSAGE_HEIGHT + accessoryHeight}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
