@@ -9,6 +9,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 
 import { getCacheStorageKey } from './api/cache-persistence';
 import { connectQueryManagers } from './api/connectivity';
+import { PendingLinkProvider } from './features/links/pending-link-provider';
 import { SessionStoreContext } from './features/session/session-context';
 import { SessionStore } from './features/session/session-store';
 import { RootNavigator } from './navigation/root-navigator';
@@ -37,13 +38,15 @@ export function createApp(services: DeviceServices): ComponentType {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardQueryCache}>
-              <DeviceServicesContext value={services}>
-                <SessionStoreContext value={sessionStore}>
-                  <RootNavigator />
-                </SessionStoreContext>
-              </DeviceServicesContext>
-            </ErrorBoundary>
+            <DeviceServicesContext value={services}>
+              <PendingLinkProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardQueryCache}>
+                  <SessionStoreContext value={sessionStore}>
+                    <RootNavigator />
+                  </SessionStoreContext>
+                </ErrorBoundary>
+              </PendingLinkProvider>
+            </DeviceServicesContext>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -3,7 +3,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 
-import { PendingLinkProvider } from '../features/links/pending-link-provider';
 import { useSessionStore } from '../features/session/session-context';
 import { SessionProvider } from '../features/session/session-provider';
 import { OverlayProvider, useColors, useIsDarkScheme } from '../ui';
@@ -17,16 +16,14 @@ export const RootNavigator = observer(function RootNavigator(): ReactElement | n
   if (!isRestored) return null;
 
   return (
-    <PendingLinkProvider>
-      <SessionProvider key={session?.token} session={session}>
-        <NavigationContainer
-          theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
-          documentTitle={{ enabled: false }}
-          onReady={hideSplashScreen}
-        >
-          <OverlayProvider>{session ? <SignedInApp /> : <SignedOutNavigator />}</OverlayProvider>
-        </NavigationContainer>
-      </SessionProvider>
-    </PendingLinkProvider>
+    <SessionProvider key={session?.token} session={session}>
+      <NavigationContainer
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+        documentTitle={{ enabled: false }}
+        onReady={hideSplashScreen}
+      >
+        <OverlayProvider>{session ? <SignedInApp /> : <SignedOutNavigator />}</OverlayProvider>
+      </NavigationContainer>
+    </SessionProvider>
   );
 });

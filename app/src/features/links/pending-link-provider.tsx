@@ -14,8 +14,8 @@ export function usePendingLink(): PendingLinkState {
 }
 
 /**
- * Holds the last valid link until `useDeepLinks` opens it. It must outlive sessions: a link then
- * survives sign-in, and the launch link is read once rather than once for each account.
+ * Holds the last valid link until `useDeepLinks` opens it. It must outlive sessions and crashes: a
+ * link then survives sign-in, and the launch link is read only once.
  */
 export function PendingLinkProvider({ children }: { children: ReactNode }): ReactElement {
   const { system } = useDeviceServices();
