@@ -69,7 +69,7 @@ export const scenarios: Scenario[] = [
     setUp: (preview) =>
       preview.editResponse('listCheckouts', (page) => ({
         ...page,
-        items: page.items.map((checkout) => ({ ...checkout, status: 'pending' })),
+        items: page.items.map((checkout) => ({ ...checkout, status: 'pending' as const })),
       })),
     async show(preview) {
       await preview.openTab('Projects');

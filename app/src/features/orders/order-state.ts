@@ -1,5 +1,6 @@
 import {
   ACTIVE_ORDER_STATUSES,
+  CORRECTABLE_STATUSES,
   type Order,
   type OrderStatus,
   type ProblemReport,
@@ -32,5 +33,5 @@ export function calculateEarningsMinor({ amountMinor, feeMinor }: Order): number
 }
 
 export function canCorrectMeasurements({ status }: Order): boolean {
-  return status === 'paid' || status === 'confirmed';
+  return CORRECTABLE_STATUSES.includes(status);
 }

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  MAX_DUE_DATE_DAYS,
   type Order,
   type OrderStatus,
   getNextStatuses,
@@ -19,8 +20,6 @@ import { FormTextField } from '../forms/form-text-field';
 import { SubmitButton } from '../forms/submit-button';
 import { useAppForm } from '../forms/use-app-form';
 import { MeasurementWarnings } from '../measurements/measurement-warnings';
-
-const MAX_DUE_DATE_DAYS = 365;
 
 const statusFormSchema = statusChangeSchema.refine(
   ({ status, dueDate }) =>

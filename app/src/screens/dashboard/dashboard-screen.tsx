@@ -10,6 +10,7 @@ import { ScreenScrollView } from '../../features/loading/screen-scroll-view';
 import { useRefreshControl } from '../../features/loading/use-refresh-control';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
+import { useRefetchOnFocus } from '../../features/navigation/use-refetch-on-focus';
 import { DesignerOrderRow } from '../../features/orders/designer-order-row';
 import { StatusSheet } from '../../features/orders/status-sheet';
 import { Button, Column, Row, Text } from '../../ui';
@@ -43,6 +44,7 @@ function RecentProjects({ orders }: { orders: Order[] }): ReactElement {
 export function DashboardScreen(): ReactElement {
   const dashboardQuery = useApiQuery('getDashboard', {});
   const refreshControl = useRefreshControl(dashboardQuery.refetch);
+  useRefetchOnFocus(dashboardQuery.refetch);
   return (
     <TabScreen title="Dashboard">
       <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>

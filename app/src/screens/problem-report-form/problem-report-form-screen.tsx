@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { FormBody } from '../../features/forms/form-body';
 import { FormChoiceField } from '../../features/forms/form-choice-field';
+import { FormSkeleton } from '../../features/forms/form-skeleton';
 import { FormTextField } from '../../features/forms/form-text-field';
 import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
-import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { useCloseForm } from '../../features/forms/use-close-form';
 import { QueryView } from '../../features/loading/query-view';
-import { type ScreenProps, useAppNavigation } from '../../features/navigation/screen-params';
+import type { ScreenProps } from '../../features/navigation/screen-params';
 import { ORDER_DEPENDENT_ROUTES } from '../../features/orders/order-cache';
 import { OrderFormHeading } from '../../features/orders/order-form-heading';
 import { isAwaitingShipment } from '../../features/orders/order-state';
@@ -18,7 +19,7 @@ import { PROBLEM_KIND_LABELS } from '../../features/orders/order-text';
 import { useOrderQuery } from '../../features/orders/use-order-query';
 import { PhotoField } from '../../features/photos/photo-field';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
-import { Header, Notice, Screen, SkeletonRows, playSuccessHaptic, useToast } from '../../ui';
+import { Header, Notice, Screen, useToast } from '../../ui';
 
 const reportFormSchema = problemReportFieldsSchema.omit({ imageUrls: true });
 
@@ -28,7 +29,6 @@ function listProblemKinds(order: Order): ProblemKind[] {
 }
 
 function ProblemReportForm({ order }: { order: Order }): ReactElement {
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const { control, formState, handleSubmit } = useAppForm({
     schema: reportFormSchema,
@@ -36,14 +36,12 @@ function ProblemReportForm({ order }: { order: Order }): ReactElement {
     messages: { kind: 'Choose what went wrong', text: 'Describe the problem' },
   });
   const uploads = usePhotoUploads({ purpose: 'order', maxCount: LIMITS.orderUpdateImageCount });
-  const allowLeaving = useDiscardGuard(formState.isDirty || uploads.isChanged);
+  const closeForm = useCloseForm(formState.isDirty || uploads.isChanged);
   const openReport = useApiMutation('openProblemReport', {
     invalidatedRoutes: ORDER_DEPENDENT_ROUTES,
     onSuccess() {
-      playSuccessHaptic();
       showToast({ message: `Report sent to ${order.store.name}` });
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     },
   });
   const kindOptions = listProblemKinds(order).map((kind) => ({
@@ -101,7 +99,7 @@ export function ProblemReportFormScreen({ route }: ScreenProps<'ProblemReportFor
       <Header title="Report a problem" />
       <QueryView
         query={orderQuery}
-        skeleton={<SkeletonRows />}
+        skeleton={<FormSkeleton />}
         itemName="project"
         hasBanner={false}
       >

@@ -6,23 +6,23 @@ import { z } from 'zod';
 
 import { useApiMutation } from '../../api/use-api-mutation';
 import { FormBody } from '../../features/forms/form-body';
+import { FormSkeleton } from '../../features/forms/form-skeleton';
 import { FormTextField } from '../../features/forms/form-text-field';
 import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
-import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { useCloseForm } from '../../features/forms/use-close-form';
 import { QueryView } from '../../features/loading/query-view';
-import { type ScreenProps, useAppNavigation } from '../../features/navigation/screen-params';
+import type { ScreenProps } from '../../features/navigation/screen-params';
 import { ORDER_DEPENDENT_ROUTES, updateCachedOrder } from '../../features/orders/order-cache';
 import { OrderFormHeading } from '../../features/orders/order-form-heading';
 import { useOrderQuery } from '../../features/orders/use-order-query';
 import { PhotoField } from '../../features/photos/photo-field';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
-import { Header, Screen, SkeletonRows, playSuccessHaptic } from '../../ui';
+import { Header, Screen } from '../../ui';
 
 const noteSchema = z.object({ text: progressUpdateFieldsSchema.shape.text.unwrap() });
 
 function ProgressUpdateForm({ order }: { order: Order }): ReactElement {
-  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const { control, handleSubmit } = useAppForm({
     schema: noteSchema,
@@ -31,14 +31,12 @@ function ProgressUpdateForm({ order }: { order: Order }): ReactElement {
   const uploads = usePhotoUploads({ purpose: 'order', maxCount: LIMITS.orderUpdateImageCount });
   const hasText = useWatch({ control, name: 'text', compute: (text) => text.trim() !== '' });
   const hasContent = hasText || uploads.isChanged;
-  const allowLeaving = useDiscardGuard(hasContent);
+  const closeForm = useCloseForm(hasContent);
   const addUpdate = useApiMutation('addProgressUpdate', {
     invalidatedRoutes: ORDER_DEPENDENT_ROUTES,
     onSuccess(updatedOrder) {
-      playSuccessHaptic();
       updateCachedOrder(queryClient, updatedOrder);
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     },
   });
 
@@ -85,7 +83,7 @@ export function ProgressUpdateFormScreen({
       <Header title="Progress update" />
       <QueryView
         query={orderQuery}
-        skeleton={<SkeletonRows />}
+        skeleton={<FormSkeleton />}
         itemName="project"
         hasBanner={false}
       >

@@ -20,6 +20,13 @@ export function MeasurementsSection({ order, role }: ProjectProps): ReactElement
   const isDesigner = role === 'designer';
   const isCorrectable = !isDesigner && canCorrectMeasurements(order);
 
+  if (Object.keys(snapshot.values).length + snapshot.customValues.length === 0) {
+    return (
+      <Section title="Measurements used">
+        <Text color="textSecondary">Erased when the customer deleted their account.</Text>
+      </Section>
+    );
+  }
   return (
     <Section
       title="Measurements used"

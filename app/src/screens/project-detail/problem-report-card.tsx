@@ -44,7 +44,7 @@ export function ProblemReportCard({ order, role, report }: ProblemReportCardProp
         </Column>
         <StatusChip label={isOpen ? 'Open' : 'Closed'} tone={isOpen ? 'danger' : 'neutral'} />
       </Row>
-      <Text>{report.text}</Text>
+      {report.text ? <Text>{report.text}</Text> : null}
       <PhotoStrip images={report.images} />
       {response && (
         <Column gap="xs" style={styles.response}>

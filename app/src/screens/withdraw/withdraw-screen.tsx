@@ -1,10 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { WithdrawalForm } from './withdrawal-form';
 import { WithdrawalHistory } from './withdrawal-history';
-import { invalidateRoutes } from '../../api/query-cache';
 import { useApiQuery } from '../../api/use-api-query';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { QueryView } from '../../features/loading/query-view';
@@ -27,7 +25,6 @@ function WithdrawSkeleton(): ReactElement {
 }
 
 export function WithdrawScreen(): ReactElement {
-  const queryClient = useQueryClient();
   const balanceQuery = useApiQuery(
     'getBalance',
     {},
@@ -42,10 +39,6 @@ export function WithdrawScreen(): ReactElement {
   useEffect(() => {
     void refetchWithdrawals({ cancelRefetch: false });
   }, [balanceQuery.dataUpdatedAt, refetchWithdrawals]);
-  // A rejected payout raises the balance, which the dashboard under this screen also shows.
-  useEffect(() => {
-    void invalidateRoutes(queryClient, ['getDashboard']);
-  }, [balanceQuery.data?.availableMinor, queryClient]);
 
   return (
     <Screen>

@@ -2,17 +2,15 @@ import type { RejectionReason, Withdrawal, WithdrawalStatus } from '@toile/contr
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OFFLINE_TITLE, describeError } from '../../api/error-text';
 import type { PagedQuery } from '../../api/use-paged-query';
 import { countDaysUntil, formatLongDate } from '../../features/formatting/dates';
 import { formatAmount } from '../../features/formatting/numbers';
+import { SectionFallback } from '../../features/loading/section-fallback';
 import {
   Button,
   Column,
   Row,
   Section,
-  Skeleton,
-  SkeletonBlock,
   StatusChip,
   Text,
   type Tone,
@@ -69,29 +67,12 @@ interface HistoryProps {
 }
 
 function HistoryFooter({ query }: HistoryProps): ReactElement | null {
-  if (query.isLoadingError || query.isFetchNextPageError) {
-    const retry = query.isLoadingError ? query.refetch : query.fetchNextPage;
-    return (
-      <Column gap="sm" align="flex-start">
-        <Text color="textSecondary">{describeError(query.error).title}</Text>
-        <Button label="Try again" variant="secondary" isSmall onPress={retry} />
-      </Column>
-    );
-  }
-  if (!query.data) {
-    return query.isPaused ? (
-      <Text color="textSecondary">{OFFLINE_TITLE}</Text>
-    ) : (
-      <Skeleton>
-        <SkeletonBlock height={40} />
-      </Skeleton>
-    );
-  }
+  if (!query.data) return <SectionFallback query={query} />;
   if (query.data.length === 0) return <Text color="textSecondary">No withdrawals yet.</Text>;
   if (!query.hasNextPage) return null;
   return (
     <Button
-      label="Show earlier"
+      label={query.isFetchNextPageError ? "Couldn't load more. Try again" : 'Show earlier'}
       variant="secondary"
       isSmall
       isPending={query.isFetchingNextPage}
