@@ -7,13 +7,13 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
+import { EXPO_CLI_PATH, ROOT_DIRECTORY } from './paths.ts';
+import { printInstructions } from './print-instructions.ts';
 import { devEnvironment } from '../server/dev/dev-environment.ts';
 import { seedDatabase } from '../server/dev/seed/seed-database.ts';
 import { connectDatabase } from '../server/src/persistence/database.ts';
 import { applySchema } from '../server/src/persistence/schema.ts';
 import { exitWithError } from '../server/src/run-server.ts';
-import { EXPO_CLI_PATH, ROOT_DIRECTORY } from './paths.ts';
-import { printInstructions } from './print-instructions.ts';
 
 const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
 const POLL_INTERVAL_MS = 200;
