@@ -1,3 +1,5 @@
+import { normalizeTypedNumber } from '@toile/contract';
+
 const MAX_CARD_DIGIT_COUNT = 19;
 const CENTURY = 2000;
 
@@ -23,7 +25,7 @@ const CARD_BRANDS: CardBrand[] = [
 ];
 
 export function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
+  return normalizeTypedNumber(text).replace(/\D/g, '');
 }
 
 export function findCardBrand(numberText: string): CardBrand | undefined {
@@ -48,7 +50,7 @@ export function hasValidLuhnChecksum(digits: string): boolean {
 
 /** "04 / 29", from "0429", "429", "4/29" or "04/2029". */
 export function formatExpiry(text: string): string {
-  const paddedText = text.replace(/^(?=[2-9]|1\D)/, '0');
+  const paddedText = normalizeTypedNumber(text).replace(/^(?=[2-9]|1\D)/, '0');
   const digits = extractDigits(paddedText);
   // "202" is kept, as it may be the start of a four-digit year.
   const year = digits.slice(2).replace(/^20(\d\d).*|^((?!20)\d\d).*/, '$1$2');

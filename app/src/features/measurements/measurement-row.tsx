@@ -32,6 +32,7 @@ export function MeasurementRow({
     <MeasurementField
       {...fieldProps}
       ref={ref}
+      isLabelHidden
       value={value.text}
       error={fieldState.error?.message}
       onChangeText={(text) => onChange({ text })}

@@ -6,11 +6,9 @@ import { MEASUREMENT_SET_ROUTES, cacheSavedSet } from './measurement-set-cache';
 import { type MeasurementForm, useMeasurementForm } from './use-measurement-form';
 import { listCachedItems } from '../../api/query-cache';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { playSuccessHaptic } from '../../ui';
 import { formatMonthAndYear } from '../formatting/dates';
 import { DEVICE_LOCALE } from '../formatting/numbers';
-import { useDiscardGuard } from '../forms/use-discard-guard';
-import { useAppNavigation } from '../navigation/screen-params';
+import { useCloseForm } from '../forms/use-close-form';
 
 function createEmptySnapshot(queryClient: QueryClient, clientId?: string): MeasurementSnapshot {
   const [existingSet] = listCachedItems(queryClient, ['listMeasurementSets']);
@@ -29,27 +27,21 @@ export interface SetEditor {
   /** Goes back once the set is saved. */
   saveSet(snapshot: MeasurementSnapshot): void;
   /** Goes back without asking about edits. */
-  closeScreen(): void;
+  closeForm(): void;
 }
 
 /** The state of a screen that edits `set`, or creates a set for the user or for `clientId`. */
 export function useSetEditor(set: MeasurementSet | undefined, clientId?: string): SetEditor {
-  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const [emptySnapshot] = useState(() => createEmptySnapshot(queryClient, clientId));
   const form = useMeasurementForm(set ?? emptySnapshot);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-
-  function closeScreen(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const closeForm = useCloseForm(form.formState.isDirty);
 
   const mutationOptions = {
     invalidatedRoutes: MEASUREMENT_SET_ROUTES,
     onSuccess(savedSet: MeasurementSet): void {
       cacheSavedSet(queryClient, savedSet);
-      playSuccessHaptic();
+      closeForm();
     },
   };
   const createSet = useApiMutation('createMeasurementSet', mutationOptions);
@@ -57,11 +49,9 @@ export function useSetEditor(set: MeasurementSet | undefined, clientId?: string)
   const { isPending, error } = set ? updateSet : createSet;
 
   function saveSet(snapshot: MeasurementSnapshot): void {
-    // A callback passed to `mutate` is skipped if the user has already left the screen.
-    const callbacks = { onSuccess: closeScreen };
-    if (set) updateSet.mutate({ params: { id: set.id }, body: snapshot }, callbacks);
-    else createSet.mutate({ body: { ...snapshot, clientId } }, callbacks);
+    if (set) updateSet.mutate({ params: { id: set.id }, body: snapshot });
+    else createSet.mutate({ body: { ...snapshot, clientId } });
   }
 
-  return { form, isSaving: isPending, saveError: error, saveSet, closeScreen };
+  return { form, isSaving: isPending, saveError: error, saveSet, closeForm };
 }

@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FormBody } from '../../features/forms/form-body';
+import { FRACTION_KEYS_HEIGHT } from '../../features/measurements/fraction-keys';
 import { MeasurementDiagram } from '../../features/measurements/measurement-diagram';
 import { MeasurementField } from '../../features/measurements/measurement-field';
 import { findMeasurementError } from '../../features/measurements/measurement-input';
@@ -66,6 +67,7 @@ export function MeasuringStep({
 
   return (
     <FormBody
+      accessoryHeight={unit === 'in' ? FRACTION_KEYS_HEIGHT : 0}
       footer={
         <Row gap="md">
           <Button label="Skip" variant="secondary" onPress={onSkip} />
@@ -88,6 +90,7 @@ export function MeasuringStep({
         <MeasurementField
           measurementKey={measurementKey}
           label={label}
+          isLabelHidden
           isLarge
           unit={unit}
           value={field.value.text}

@@ -5,7 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { CorrectionSheet } from './correction-sheet';
 import { FormBody } from '../../features/forms/form-body';
 import { SubmitButton } from '../../features/forms/submit-button';
-import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { useCloseForm } from '../../features/forms/use-close-form';
+import { FRACTION_KEYS_HEIGHT } from '../../features/measurements/fraction-keys';
 import { listChangedEntries } from '../../features/measurements/measurement-entries';
 import { MeasurementFields } from '../../features/measurements/measurement-fields';
 import {
@@ -50,7 +51,7 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
   const { product, store, measurementSnapshot } = order;
   const form = useMeasurementForm(measurementSnapshot, product.requiredMeasurementKeys);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const closeForm = useCloseForm(form.formState.isDirty);
   const [corrected, setCorrected] = useState<Measurements>(measurementSnapshot);
   const [isReviewing, setIsReviewing] = useState(false);
 
@@ -59,13 +60,11 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
     setIsReviewing(true);
   }
 
-  function closeScreen(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
   return (
-    <FormBody footer={<ReviewButton order={order} form={form} onReview={reviewChanges} />}>
+    <FormBody
+      accessoryHeight={FRACTION_KEYS_HEIGHT}
+      footer={<ReviewButton order={order} form={form} onReview={reviewChanges} />}
+    >
       <Row gap="md">
         <Photo image={product.image} width={48} />
         <Column isFlexible>
@@ -97,7 +96,7 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
         corrected={corrected}
         isOpen={isReviewing}
         onClose={() => setIsReviewing(false)}
-        onSent={closeScreen}
+        onSent={closeForm}
       />
     </FormBody>
   );

@@ -20,7 +20,7 @@ import {
 } from '../../features/measurements/measurement-set-cache';
 import { MeasurementWarnings } from '../../features/measurements/measurement-warnings';
 import { ORDER_DEPENDENT_ROUTES, updateCachedOrder } from '../../features/orders/order-cache';
-import { Card, Icon, Row, Sheet, SwitchRow, Text, playSuccessHaptic, useToast } from '../../ui';
+import { Card, Icon, Row, Sheet, SwitchRow, Text, useToast } from '../../ui';
 
 function ChangeList({ order, corrected }: { order: Order; corrected: Measurements }): ReactElement {
   const formatValue = (value: number | undefined): string =>
@@ -88,7 +88,6 @@ export function CorrectionSheet({
       updateSet.mutate({ params: { id: savedSet.id }, body: mergeChanges(savedSet, changes) });
     }
     updateCachedOrder(queryClient, correctedOrder);
-    playSuccessHaptic();
     showToast({ message: `Correction sent to ${order.store.name}` });
     onSent();
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DeleteSetButton } from './delete-set-button';
 import { FormBody } from '../../features/forms/form-body';
+import { FRACTION_KEYS_HEIGHT } from '../../features/measurements/fraction-keys';
 import { MeasurementFields } from '../../features/measurements/measurement-fields';
 import { MeasurementSetLoader } from '../../features/measurements/measurement-set-loader';
 import { SaveSetButton, SetNameField } from '../../features/measurements/set-editor-parts';
@@ -20,9 +21,9 @@ function SetForm({ set, clientId }: SetFormProps): ReactElement {
   return (
     <Screen>
       <Header title={set ? 'Edit measurements' : 'New measurements'}>
-        {set && <DeleteSetButton set={set} onDeleted={editor.closeScreen} />}
+        {set && <DeleteSetButton set={set} onDeleted={editor.closeForm} />}
       </Header>
-      <FormBody footer={<SaveSetButton editor={editor} />}>
+      <FormBody accessoryHeight={FRACTION_KEYS_HEIGHT} footer={<SaveSetButton editor={editor} />}>
         <SetNameField editor={editor} />
         <MeasurementFields form={editor.form} />
       </FormBody>
