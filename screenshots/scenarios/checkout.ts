@@ -13,6 +13,7 @@ function createScenario(
     state,
     account: 'customer',
     async show(preview) {
+      await preview.pressButton('Maison Verte');
       await preview.pressButton('Emerald wrap gown');
       await preview.pressButton('Order');
       await show(preview);

@@ -1,7 +1,11 @@
 import { expect, test } from '@jest/globals';
 
 import { cardFormSchema } from '../../src/features/checkout/card-form-schema';
-import { findCardBrand, formatCardNumber, formatExpiry } from '../../src/features/checkout/card-text';
+import {
+  findCardBrand,
+  formatCardNumber,
+  formatExpiry,
+} from '../../src/features/checkout/card-text';
 
 test.each([
   ['4242', '4242'],

@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { launchApp } from '../support/launch-app';
 import { failRequests, requestLog } from '../support/test-network';
@@ -18,6 +19,7 @@ import {
   pressHardwareBack,
 } from '../support/user-actions';
 
+const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 const ADULT_VALUES = { chest: 92, waist: 74, hips: 99, shoulder: 39, height: 168 };
 
 async function openMeasurements(customer) {
@@ -134,6 +136,18 @@ describe('the one-page form', () => {
     expect((await saveSet(customer)).customValues).toEqual([{ name: 'Thigh', value: 56 }]);
   });
 
+  test('a set with 20 custom measurements takes no more', async () => {
+    const customValues = Array.from({ length: 20 }, (_, index) => ({
+      name: `Dart ${index}`,
+      value: 9,
+    }));
+
+    await openSavedSet({ customValues });
+
+    expect(await screen.findByText('A set holds up to 20 custom measurements.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add a measurement' })).not.toBeOnTheScreen();
+  });
+
   test('a failed save keeps the typed values', async () => {
     await openSavedSet();
     await fillField('Neck', '34');
@@ -187,15 +201,28 @@ describe('guided measuring', () => {
     expect(screen.getByLabelText('Waist')).toHaveDisplayValue('29 ½');
   });
 
-  test('the hardware back button returns to the previous step with its value', async () => {
+  test('the back arrow returns to the previous step with its value', async () => {
     await openNewSet('Guide me', 'cm');
     await fillField('Chest', '92');
     await pressButton('Next: Waist');
 
-    await pressHardwareBack();
+    await pressButton('Previous step');
 
     expect(await screen.findByLabelText('Chest')).toHaveDisplayValue('92');
   });
+
+  testOnAndroid(
+    'the hardware back button returns to the previous step with its value',
+    async () => {
+      await openNewSet('Guide me', 'cm');
+      await fillField('Chest', '92');
+      await pressButton('Next: Waist');
+
+      await pressHardwareBack();
+
+      expect(await screen.findByLabelText('Chest')).toHaveDisplayValue('92');
+    },
+  );
 
   test('leaving with a typed value asks first', async () => {
     await openNewSet('Guide me', 'cm');

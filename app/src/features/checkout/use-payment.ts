@@ -5,6 +5,7 @@ import { useApiClient } from '../../api/api-context';
 import { invalidateRoutes } from '../../api/query-cache';
 import { hasErrorCode, isOutcomeUnknown } from '../../api/request-error';
 import { useDeviceServices } from '../../services/device-services';
+import { useToast } from '../../ui';
 import { ORDER_DEPENDENT_ROUTES } from '../orders/order-cache';
 
 /** A submitted order without a definite result. It never holds the card. */
@@ -46,6 +47,7 @@ function isDefiniteFailure(error: Error, isRetry: boolean): boolean {
 export function usePayment(productId: string): Payment {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
+  const showToast = useToast();
   const { createUuid } = useDeviceServices();
   const queryKey = ['paymentAttempt', productId];
   const { data: attempt } = useQuery<PaymentAttempt | null>({ queryKey, queryFn: skipToken });
@@ -61,8 +63,8 @@ export function usePayment(productId: string): Payment {
         if (!isDefiniteFailure(error, Boolean(earlierAttempt))) throw error;
         queryClient.setQueryData(queryKey, null);
         const refetch = invalidateRoutes(queryClient, ['getProduct', 'listMeasurementSets']);
-        // The error then appears together with the new total.
-        if (hasErrorCode(error, 'price_changed')) await refetch;
+        // The error then appears together with the new total, or with the product's removal.
+        if (hasErrorCode(error, 'price_changed', 'not_found')) await refetch;
         throw error;
       });
   }
@@ -71,6 +73,10 @@ export function usePayment(productId: string): Payment {
     mutationKey: queryKey,
     mutationFn: sendOrder,
     onSuccess: () => void queryClient.setQueryData(queryKey, null),
+    onError(error) {
+      // A removed product takes its screen and the sheets with it.
+      if (hasErrorCode(error, 'not_found')) showToast({ message: "You haven't been charged." });
+    },
     onSettled: () =>
       void invalidateRoutes(queryClient, [
         ...ORDER_DEPENDENT_ROUTES,
