@@ -8,6 +8,7 @@ import type { NetworkMonitor } from '../services/device-services';
 export function connectQueryManagers(network: NetworkMonitor): void {
   onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state === 'active'),
     );
@@ -17,4 +18,8 @@ export function connectQueryManagers(network: NetworkMonitor): void {
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }

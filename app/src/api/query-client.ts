@@ -1,14 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { enforceMemoryLimits } from './cache-limits';
 import { hasErrorCode } from './request-error';
 
 const RETRY_DELAY_MS = 300;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
-        // An evicted query would also leave the persisted cache.
+        // An evicted query also leaves the persisted cache, so eviction is by count, not by age.
         gcTime: Infinity,
         retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'network_error'),
         retryDelay: RETRY_DELAY_MS,
@@ -21,4 +22,6 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
+  enforceMemoryLimits(queryClient.getQueryCache());
+  return queryClient;
 }

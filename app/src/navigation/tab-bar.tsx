@@ -10,8 +10,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../features/formatting/numbers';
 import type { TabParams } from '../features/navigation/screen-params';
-import { Icon, type IconSource, Text, Touchable, createStyles, spacing } from '../ui';
+import { useBadges } from '../features/notifications/use-badges';
+import { Badge, Icon, type IconSource, Text, Touchable, createStyles, spacing } from '../ui';
 
 const TABS: Record<keyof TabParams, { label: string; icon: IconSource }> = {
   Feed: { label: 'Feed', icon: House },
@@ -26,13 +28,20 @@ const TABS: Record<keyof TabParams, { label: string; icon: IconSource }> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { customer, designer } = useBadges();
+  const badgeCounts: Partial<Record<keyof TabParams, number>> = {
+    Projects: customer.unseenOrderCount,
+    Dashboard: designer.unseenOrderCount,
+  };
   return (
     <View
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >
       {state.routes.map((route, index) => {
-        const { label, icon } = TABS[route.name as keyof TabParams];
+        const tabName = route.name as keyof TabParams;
+        const { label, icon } = TABS[tabName];
+        const badgeCount = badgeCounts[tabName] ?? 0;
         const isSelected = index === state.index;
         const color = isSelected ? 'text' : 'textSecondary';
 
@@ -47,6 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             aria-label={label}
+            aria-valuetext={badgeCount > 0 ? formatCount(badgeCount, 'updated project') : undefined}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}
@@ -60,6 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {label}
             </Text>
+            <Badge count={badgeCount} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -75,4 +86,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 49, paddingTop: spacing.sm },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
 }));

@@ -1,12 +1,40 @@
 const realFetch = globalThis.fetch;
+const RealWebSocket = globalThis.WebSocket;
 let interceptors = [];
+let areSocketsRefused = false;
 
 /** Every request that the app has started, as `GET /feed?cursor=…`. */
 export const requestLog = [];
 
+/** Every socket that the app has created. Its `eventTypes` lists what it has received. */
+export const socketLog = [];
+
+class LoggedWebSocket extends RealWebSocket {
+  eventTypes = [];
+
+  constructor(url) {
+    // The server rejects the handshake on an unknown path.
+    super(areSocketsRefused ? `${url}-refused` : url);
+    socketLog.push(this);
+    this.addEventListener('message', ({ data }) => this.eventTypes.push(JSON.parse(data).type));
+  }
+}
+
+/** Closes the app's socket and refuses new ones, so that no event arrives. Returns `restore`. */
+export function dropSockets() {
+  areSocketsRefused = true;
+  for (const socket of socketLog) socket.close();
+  return function restore() {
+    areSocketsRefused = false;
+  };
+}
+
 export function resetNetwork() {
   interceptors = [];
+  areSocketsRefused = false;
   requestLog.length = 0;
+  socketLog.length = 0;
+  globalThis.WebSocket = LoggedWebSocket;
   globalThis.fetch = (url, init = {}) => {
     const { pathname, search } = new URL(url);
     const request = `${init.method ?? 'GET'} ${pathname}${search}`;

@@ -3,14 +3,19 @@ import type { ReactElement } from 'react';
 
 import { IconButton, type IconButtonVariant } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
+import { useBadges } from '../notifications/use-badges';
+import { useCurrentUser } from '../session/session-context';
 
 export function InboxButton({ variant }: { variant?: IconButtonVariant }): ReactElement {
   const navigation = useAppNavigation();
+  const { mode } = useCurrentUser();
+  const { unreadMessageCount } = useBadges()[mode];
   return (
     <IconButton
       icon={MessageCircle}
       label="Inbox"
       variant={variant}
+      badgeCount={unreadMessageCount}
       onPress={() => navigation.navigate('Inbox')}
     />
   );

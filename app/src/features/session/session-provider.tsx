@@ -1,12 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { SessionContext, useSessionStore } from './session-context';
 import type { Session } from './session-store';
 import { ApiClient } from '../../api/api-client';
 import { ApiContext } from '../../api/api-context';
-import { createPersistOptions } from '../../api/cache-persistence';
+import { PersistedCacheProvider, getCacheStorageKey } from '../../api/cache-persistence';
 import { createQueryClient } from '../../api/query-client';
 import { useDeviceServices } from '../../services/device-services';
 
@@ -28,24 +27,19 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   const [apiClient] = useState(
     () => new ApiClient(services, token, () => token && void sessionStore.endSession(token)),
   );
-  const [persistOptions] = useState(
-    () =>
-      session &&
-      createPersistOptions(
-        services.storage,
-        session.user.id,
-        () => sessionStore.session?.token === token,
-      ),
-  );
   useEffect(() => () => void queryClient.cancelQueries(), [queryClient]);
 
   return (
     <SessionContext value={session}>
       <ApiContext value={apiClient}>
-        {persistOptions ? (
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        {session ? (
+          <PersistedCacheProvider
+            queryClient={queryClient}
+            storage={sessionStore.createSessionStorage(session.token)}
+            storageKey={getCacheStorageKey(session.user.id)}
+          >
             {children}
-          </PersistQueryClientProvider>
+          </PersistedCacheProvider>
         ) : (
           <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
         )}

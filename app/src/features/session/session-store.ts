@@ -2,7 +2,8 @@ import { type Role, type User, userSchema } from '@toile/contract';
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 
 import { getCacheStorageKey } from '../../api/cache-persistence';
-import type { DeviceServices } from '../../services/device-services';
+import type { DeviceServices, KeyValueStorage } from '../../services/device-services';
+import { getOutboxStorageKey } from '../chat/outbox-store';
 
 const TOKEN_KEY = 'session.token';
 const USER_KEY = 'session.user';
@@ -51,15 +52,29 @@ export class SessionStore {
   /** Erases the account's data from the phone, unless `token` is of an earlier session. */
   async endSession(token: string): Promise<void> {
     if (this.session?.token !== token) return;
-    const { secureStorage, storage, photos } = this.services;
-    const cacheKey = getCacheStorageKey(this.session.user.id);
+    const { secureStorage, storage, photos, push } = this.services;
+    const userId = this.session.user.id;
     this.session = null;
     await Promise.all([
       secureStorage.removeItem(TOKEN_KEY),
       storage.removeItem(USER_KEY),
-      storage.removeItem(cacheKey),
+      storage.removeItem(getCacheStorageKey(userId)),
+      storage.removeItem(getOutboxStorageKey(userId)),
       photos.clearImageCache(),
+      push.clearNotifications(),
     ]);
+  }
+
+  /** Ignores writes once the session of `token` has ended, so none restores what was erased. */
+  createSessionStorage(token: string): KeyValueStorage {
+    const { storage } = this.services;
+    return {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      setItem: async (key, value) => {
+        if (this.session?.token === token) await storage.setItem(key, value);
+      },
+    };
   }
 
   private replaceUser(user: User): void {

@@ -1,0 +1,50 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { RouteName, ServerEvent } from '@toile/contract';
+
+import { createRouteFilter, invalidateRoutes } from '../../api/query-cache';
+import { addCachedMessages } from '../chat/message-cache';
+import { ORDER_DEPENDENT_ROUTES } from '../orders/order-cache';
+
+const INBOX_ROUTES: readonly RouteName[] = ['getBadges', 'listChannels'];
+/** An order also settles a checkout, and an open one lifts a block in its channel. */
+const ORDER_ROUTES: readonly RouteName[] = [
+  ...ORDER_DEPENDENT_ROUTES,
+  'listCheckouts',
+  'getBadges',
+  'getChannel',
+];
+const EVENT_DEPENDENT_ROUTES = [...INBOX_ROUTES, ...ORDER_ROUTES, 'listMessages'] as const;
+
+/** Invalidation alone would reuse a first request in flight, which may predate the event. */
+async function refetchRoutes(
+  queryClient: QueryClient,
+  routeNames: readonly RouteName[],
+): Promise<void> {
+  await queryClient.cancelQueries(createRouteFilter(routeNames));
+  await invalidateRoutes(queryClient, routeNames);
+}
+
+/** Brings the cache up to date with `event`. Applying one twice or out of order is harmless. */
+export async function applyServerEvent(
+  queryClient: QueryClient,
+  event: ServerEvent,
+): Promise<void> {
+  switch (event.type) {
+    case 'authenticated':
+      // Events sent before this connection are lost. A launch has requests in flight; keep them.
+      return queryClient.invalidateQueries(createRouteFilter(EVENT_DEPENDENT_ROUTES), {
+        cancelRefetch: false,
+      });
+    case 'resync':
+      return refetchRoutes(queryClient, EVENT_DEPENDENT_ROUTES);
+    case 'chat_message':
+      addCachedMessages(queryClient, event.channelId, [event.message]);
+      return refetchRoutes(queryClient, INBOX_ROUTES);
+    case 'channel_read':
+      return refetchRoutes(queryClient, [...INBOX_ROUTES, 'getChannel']);
+    case 'order_status_changed':
+    case 'order_updated':
+    case 'checkout_declined':
+      return refetchRoutes(queryClient, ORDER_ROUTES);
+  }
+}
