@@ -1,11 +1,93 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Header, Screen } from '../../ui';
+import { Composer } from './composer';
+import { MessageList } from './message-list';
+import { ThreadHeader } from './thread-header';
+import { ClosedNotice, UnavailableNotice, UnavailableState } from './thread-notices';
+import { ThreadSkeleton } from './thread-skeleton';
+import { useChannelQuery } from './use-channel-query';
+import { useMessagesQuery } from './use-messages';
+import { useIsOnline } from '../../api/connectivity';
+import { hasErrorCode, isOutcomeUnknown } from '../../api/request-error';
+import { QueryFallback } from '../../features/loading/query-fallback';
+import { RefreshBanner } from '../../features/loading/refresh-banner';
+import type { ScreenProps } from '../../features/navigation/screen-params';
+import { useServerConnection } from '../../features/notifications/server-connection';
+import { Column, Header, Screen, createStyles, spacing, useBottomPadding } from '../../ui';
 
-export function ChatThreadScreen(): ReactElement {
+export function ChatThreadScreen(props: ScreenProps<'ChatThread'>): ReactElement {
+  const styles = useStyles();
+  const bottomPadding = useBottomPadding();
+  const isOnline = useIsOnline();
+  const connection = useServerConnection();
+  const channelQuery = useChannelQuery(props);
+  const channel = hasErrorCode(channelQuery.error, 'not_found') ? undefined : channelQuery.data;
+  const messagesQuery = useMessagesQuery(channel?.id);
+  const messages = channel && messagesQuery.data;
+
+  const blockingQuery = channel ? messagesQuery : channelQuery;
+  const { error } = blockingQuery;
+  const isUnavailable = isOnline && (connection.isUnreachable || isOutcomeUnknown(error));
+  const hasFooter = channel !== undefined || error === null || isUnavailable;
+
+  function retry(): void {
+    connection.reconnect();
+    void blockingQuery.refetch();
+  }
+
   return (
     <Screen>
-      <Header title="ChatThread" />
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home indicator, so the composer needs no padding for it.
+        keyboardVerticalOffset={spacing.sm - bottomPadding}
+        style={styles.container}
+      >
+        {channel ? (
+          <ThreadHeader channel={channel} messages={messages ?? []} />
+        ) : (
+          <Header title="Chat" />
+        )}
+        {messages && !isOnline && <RefreshBanner query={messagesQuery} />}
+        {channel && messages ? (
+          <MessageList key={channel.id} channel={channel} messages={messages} />
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fallback}>
+            {isUnavailable ? (
+              <UnavailableState error={error} onRetry={retry} />
+            ) : (
+              <QueryFallback
+                query={blockingQuery}
+                skeleton={<ThreadSkeleton />}
+                itemName="conversation"
+              />
+            )}
+          </ScrollView>
+        )}
+        {hasFooter && (
+          <Column gap="sm" style={[styles.footer, { paddingBottom: bottomPadding }]}>
+            {messages && isUnavailable && <UnavailableNotice error={error} onRetry={retry} />}
+            {channel?.canSend === false ? (
+              <ClosedNotice channel={channel} />
+            ) : (
+              <Composer channelId={channel?.id} isDisabled={isUnavailable} />
+            )}
+          </Column>
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1 },
+  fallback: { flexGrow: 1 },
+  footer: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+}));

@@ -1,0 +1,147 @@
+import type { ChannelDetail, Image, Message } from '@toile/contract';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
+
+import { type MessageActions, MessageRow } from './message-row';
+import { type ThreadRow, createThreadRows } from './thread-rows';
+import { type EarlierMessages, useEarlierMessages } from './use-messages';
+import { useReadMarks } from './use-read-marks';
+import { getChannelPeer } from '../../features/chat/channel-peer';
+import { useOutbox } from '../../features/chat/outbox-provider';
+import { useWriteGuard } from '../../features/forms/use-write-guard';
+import { PhotoViewer } from '../../features/photos/photo-viewer';
+import { useSafetyActions } from '../../features/safety/use-safety-actions';
+import { useCurrentUser } from '../../features/session/session-context';
+import { Button, Column, EmptyState, Text, spacing, useColors, useDialogs } from '../../ui';
+
+const INITIAL_ROW_COUNT = 20;
+/** A new message scrolls into view only if the user is within this many points of the end. */
+const SCROLL_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+function EarlierMessagesStatus({ status, loadPage }: EarlierMessages): ReactElement {
+  const colors = useColors();
+  return (
+    <Column gap="sm" align="center" style={styles.earlierStatus}>
+      {status === 'pending' && (
+        <ActivityIndicator aria-label="Loading earlier messages" color={colors.textSecondary} />
+      )}
+      {status === 'error' && (
+        <>
+          <Text color="textSecondary">{"Earlier messages couldn't load"}</Text>
+          <Button label="Try again" variant="secondary" isSmall onPress={loadPage} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+function EmptyThread({ channel }: { channel: ChannelDetail }): ReactElement {
+  const { name } = getChannelPeer(channel);
+  return (
+    <ScrollView keyboardDismissMode="interactive" contentContainerStyle={styles.emptyThread}>
+      <EmptyState
+        icon={MessageCircle}
+        title="Start the conversation"
+        description={
+          channel.role === 'customer'
+            ? `Ask ${name} about fabric, fit or timing, or share a photo of what you have in mind.`
+            : `Ask ${name} about their project, or share a photo from the studio.`
+        }
+      />
+    </ScrollView>
+  );
+}
+
+interface MessageListProps {
+  channel: ChannelDetail;
+  messages: Message[];
+}
+
+/** Inverted, so that neither an earlier page nor the keyboard moves the visible messages. */
+export const MessageList = observer(function MessageList({
+  channel,
+  messages,
+}: MessageListProps): ReactElement {
+  const outbox = useOutbox();
+  const userId = useCurrentUser().id;
+  const { askConfirmation, showMenu } = useDialogs();
+  const { runIfOnline } = useWriteGuard();
+  const getSafetyActions = useSafetyActions();
+  const earlierMessages = useEarlierMessages(channel.id, messages);
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const [viewedImage, setViewedImage] = useState<Image | null>(null);
+  useReadMarks(channel, messages);
+
+  // A message whose response was lost turns up among the stored ones.
+  useEffect(() => outbox.removeMessages(messages), [outbox, messages]);
+
+  const unsentMessages = outbox.messages.filter(({ channelId }) => channelId === channel.id);
+  const sendingId = unsentMessages
+    .filter(({ status }) => status === 'sending')
+    .at(-1)?.clientMessageId;
+  useEffect(() => {
+    if (sendingId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [sendingId]);
+
+  const peer = getChannelPeer(channel);
+  const actions: MessageActions = {
+    openPhoto: ({ image }) => setViewedImage(image),
+    openMenu: ({ id }) =>
+      showMenu({
+        title: `Message from ${peer.name}`,
+        actions: getSafetyActions({
+          kind: 'message',
+          targetId: id,
+          authorId: peer.userId,
+          authorName: peer.name,
+          isBlocked: channel.isBlocked,
+        }),
+      }),
+    retryMessage: (message) => runIfOnline(() => outbox.retryMessage(message)),
+    async deleteMessage(message) {
+      const isConfirmed = await askConfirmation({
+        title: 'Delete this message?',
+        description: "It hasn't been sent, and you can't get it back.",
+        confirmLabel: 'Delete message',
+        isDestructive: true,
+      });
+      if (isConfirmed) outbox.removeMessages([message]);
+    },
+  };
+
+  const rows = createThreadRows({ channel, userId, messages, unsentMessages });
+  if (rows.length === 0) return <EmptyThread channel={channel} />;
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        aria-label="Messages"
+        inverted
+        data={rows}
+        keyExtractor={({ message }) => message.clientMessageId}
+        renderItem={({ item }) => <MessageRow row={item} peerName={peer.name} actions={actions} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        ListFooterComponent={<EarlierMessagesStatus {...earlierMessages} />}
+        onEndReached={earlierMessages.status === 'error' ? undefined : earlierMessages.loadPage}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={SCROLL_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.list}
+      />
+      <PhotoViewer
+        images={viewedImage ? [viewedImage] : []}
+        index={viewedImage ? 0 : null}
+        onClose={() => setViewedImage(null)}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.xs },
+  earlierStatus: { paddingVertical: spacing.sm },
+  emptyThread: { flexGrow: 1 },
+});

@@ -1,0 +1,90 @@
+import type { Channel, Message } from '@toile/contract';
+
+import type { UnsentMessage } from '../../features/chat/outbox-store';
+import {
+  countDaysUntil,
+  formatLongDate,
+  formatShortDate,
+  formatTime,
+  parseDate,
+} from '../../features/formatting/dates';
+
+/** A longer pause starts a new run of messages. */
+const RUN_INTERVAL_MS = 15 * 60_000;
+
+export interface ThreadRow {
+  message: Message | UnsentMessage;
+  isOwn: boolean;
+  /** Shown above the first message of a day. */
+  dayLabel: string | null;
+  /** False if the next message continues this sender's run. */
+  isEndOfRun: boolean;
+  /** The time or the delivery state, under a message that the server has stored. */
+  caption: string | null;
+}
+
+export function isUnsent(message: Message | UnsentMessage): message is UnsentMessage {
+  return 'status' in message;
+}
+
+function formatDay(instant: string): string {
+  const dayCount = countDaysUntil(instant);
+  if (dayCount === 0) return 'Today';
+  return dayCount === -1 ? 'Yesterday' : formatLongDate(instant);
+}
+
+function isSameDay(first: string, second: string): boolean {
+  return parseDate(first).toDateString() === parseDate(second).toDateString();
+}
+
+function describeDelivery(message: Message, channel: Channel): string {
+  const { peerReadSequenceNumber, peerReadAt } = channel;
+  if (peerReadAt === null || peerReadSequenceNumber < message.sequenceNumber) {
+    return `Sent ${formatTime(message.createdAt)}`;
+  }
+  const isSeenThatDay = isSameDay(peerReadAt, message.createdAt);
+  return `Seen ${isSeenThatDay ? formatTime(peerReadAt) : formatShortDate(peerReadAt)}`;
+}
+
+interface Thread {
+  channel: Channel;
+  userId: string;
+  messages: Message[];
+  unsentMessages: UnsentMessage[];
+}
+
+/** Newest first, for an inverted list. */
+export function createThreadRows({
+  channel,
+  userId,
+  messages,
+  unsentMessages,
+}: Thread): ThreadRow[] {
+  const sentIds = new Set(messages.map(({ clientMessageId }) => clientMessageId));
+  const allMessages = [
+    ...messages,
+    ...unsentMessages.filter(({ clientMessageId }) => !sentIds.has(clientMessageId)),
+  ];
+  const isOwnMessage = (message: Message | UnsentMessage): boolean =>
+    isUnsent(message) || message.senderId === userId;
+
+  const rows = allMessages.map((message, index): ThreadRow => {
+    const { createdAt } = message;
+    const previous = allMessages[index - 1];
+    const next = allMessages[index + 1];
+    const isOwn = isOwnMessage(message);
+    const isEndOfRun =
+      !next ||
+      isOwnMessage(next) !== isOwn ||
+      Date.parse(next.createdAt) - Date.parse(createdAt) > RUN_INTERVAL_MS;
+
+    function getCaption(): string | null {
+      if (isUnsent(message) || !isEndOfRun) return null;
+      return isOwn && !next ? describeDelivery(message, channel) : formatTime(createdAt);
+    }
+    const isStartOfDay = !previous || !isSameDay(previous.createdAt, createdAt);
+    const dayLabel = isStartOfDay ? formatDay(createdAt) : null;
+    return { message, isOwn, dayLabel, isEndOfRun, caption: getCaption() };
+  });
+  return rows.reverse();
+}
