@@ -7,7 +7,7 @@ const MAX_PAGE_COUNT = 5;
 const MAX_FEED_PAGE_COUNT = 2;
 
 /** What must be available offline. However much else is browsed, these are evicted last. */
-const OFFLINE_QUERY_NAMES: readonly unknown[] = [
+const OFFLINE_ROUTES: readonly unknown[] = [
   'listFeed',
   'listOrders',
   'listCheckouts',
@@ -18,8 +18,10 @@ const OFFLINE_QUERY_NAMES: readonly unknown[] = [
   'getDashboard',
   'getAccountSummary',
   'getBadges',
-  'recentSearches',
-] satisfies (RouteName | 'recentSearches')[];
+] satisfies RouteName[];
+
+/** Data that exists only on the phone, and so cannot be fetched again. */
+const LOCAL_QUERY_NAMES: readonly unknown[] = ['recentSearches', 'paymentAttempt'];
 
 interface CachedQuery {
   queryKey: QueryKey;
@@ -32,7 +34,8 @@ export function isSearchQuery([, input]: QueryKey): boolean {
 }
 
 export function isOfflineQuery({ queryKey }: CachedQuery): boolean {
-  return OFFLINE_QUERY_NAMES.includes(queryKey[0]) && !isSearchQuery(queryKey);
+  if (LOCAL_QUERY_NAMES.includes(queryKey[0])) return true;
+  return OFFLINE_ROUTES.includes(queryKey[0]) && !isSearchQuery(queryKey);
 }
 
 /** The queries most worth keeping come first. */
