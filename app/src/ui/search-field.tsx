@@ -20,7 +20,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, props.value === '' && styles.emptyPill]}>
       <Icon source={Search} size={19} color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -56,6 +56,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  emptyPill: { paddingRight: 14 },
   input: {
     flex: 1,
     alignSelf: 'stretch',

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { IconButton, type IconButtonVariant } from '../../ui';
+import { IconButton, type IconButtonVariant, useColors } from '../../ui';
 
 interface WishlistToggleProps {
   productName: string;
@@ -16,13 +16,15 @@ export function WishlistToggle({
   isInWishlist,
   ...buttonProps
 }: WishlistToggleProps): ReactElement {
+  const colors = useColors();
   return (
     <IconButton
       icon={isInWishlist ? Check : Plus}
       label={
         isInWishlist ? `Remove ${productName} from wishlist` : `Add ${productName} to wishlist`
       }
-      color={isInWishlist ? 'accent' : 'text'}
+      color={isInWishlist ? 'background' : 'text'}
+      style={isInWishlist && { backgroundColor: colors.accent }}
       {...buttonProps}
     />
   );

@@ -29,7 +29,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
         <EmptyState
           icon={Search}
           title="Find your next piece"
-          description="Search for a garment, a fabric or a designer."
+          description="Try a garment, fabric or designer."
         />
       </ScreenScrollView>
     );

@@ -86,7 +86,7 @@ function VisibleWishlist({ profile, isOwnProfile }: ProfileWishlistProps): React
         icon: Gift,
         title: 'Nothing here yet',
         description: isOwnProfile
-          ? 'Pieces you add to your wishlist appear here.'
+          ? 'The pieces you add will appear here.'
           : `${profile.displayName} has not added any pieces.`,
         action: isOwnProfile
           ? { label: 'Add pieces', onPress: () => navigation.navigate('WishlistPicker') }

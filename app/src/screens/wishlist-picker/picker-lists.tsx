@@ -42,7 +42,7 @@ export function SavedProducts(selection: WishlistSelection): ReactElement {
       emptyState={{
         icon: Bookmark,
         title: 'No saved products',
-        description: 'Search, or choose from the newest pieces.',
+        description: 'Search, or browse the newest pieces.',
       }}
     />
   );

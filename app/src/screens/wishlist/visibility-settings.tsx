@@ -13,10 +13,8 @@ import { useCurrentUser } from '../../features/session/session-context';
 import { Column, MenuRow, SwitchRow, playSelectionHaptic } from '../../ui';
 
 function describeVisibility(isPublic: boolean | undefined): string {
-  if (isPublic === undefined) return 'Checking who can see it…';
-  return isPublic
-    ? 'Anyone on Toile can see it on your profile.'
-    : 'Your wishlist is private. Only you can see it.';
+  if (isPublic === undefined) return 'This setting has not loaded yet.';
+  return isPublic ? 'Anyone on Toile can see it on your profile.' : 'Private: only you can see it.';
 }
 
 export function VisibilitySettings(): ReactElement {

@@ -48,7 +48,7 @@ export function WishlistScreen({ navigation }: ScreenProps<'Wishlist'>): ReactEl
         emptyState={{
           icon: Gift,
           title: 'Your wishlist is empty',
-          description: 'Tap + on a piece you would love to have made.',
+          description: 'Tap + on any piece that you would love to have made for you.',
           action: { label: 'Add pieces', onPress: openPicker },
         }}
       />
