@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useImageSource } from './use-image-source';
 import { GARMENT_ASPECT_RATIO, MOTION_DURATION_MS, radii, useColors } from '../../ui';
@@ -33,9 +33,12 @@ export function Photo({
 }: PhotoProps): ReactElement {
   const getImageSource = useImageSource();
   const backgroundColor = useColors().surface;
+  const { uri, headers } = image && !isDeferred ? getImageSource(image.url, sourceWidth) : {};
+  // expo-image can request a source with `headers` again whenever its identity changes.
+  const source = useMemo(() => (uri ? { uri, headers } : undefined), [uri, headers]);
   return (
     <Image
-      source={image && !isDeferred ? getImageSource(image.url, sourceWidth) : undefined}
+      source={source}
       placeholder={image?.thumbhash ? { thumbhash: image.thumbhash } : undefined}
       recyclingKey={image?.url}
       contentFit={contentFit}

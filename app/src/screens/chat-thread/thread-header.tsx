@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getChannelPeer } from '../../features/chat/channel-peer';
@@ -63,6 +64,8 @@ interface ThreadHeaderProps {
 export function ThreadHeader({ channel, messages }: ThreadHeaderProps): ReactElement {
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
+  // On a small phone the origin post would take a third of what the keyboard leaves for messages.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { showMenu } = useDialogs();
   const getSafetyActions = useSafetyActions();
   const peer = getChannelPeer(channel);
@@ -117,7 +120,7 @@ export function ThreadHeader({ channel, messages }: ThreadHeaderProps): ReactEle
         <IconButton icon={Ellipsis} label="More options" onPress={openMenu} />
       </Row>
       <Divider />
-      {channel.originPost && (
+      {channel.originPost && !isKeyboardVisible && (
         <>
           <OriginPost post={channel.originPost} />
           <Divider />
