@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 
 import { useCurrentUser } from './session-context';
 import { useSwitchMode } from './use-switch-mode';
-import { useApiQuery } from '../../api/use-api-query';
 import { Badge, Card, Column, Icon, Row, Text, Touchable, playSelectionHaptic } from '../../ui';
 import { formatCount } from '../formatting/numbers';
 import { useAppNavigation } from '../navigation/screen-params';
+import { useBadges } from '../notifications/use-badges';
 
 const MODE_ICONS = { customer: ShoppingBag, designer: Scissors };
 const MODE_DESCRIPTIONS: Record<Role, string> = {
@@ -23,8 +23,8 @@ export function ModeSwitchCard(): ReactElement {
   const { mode, storeId } = useCurrentUser();
   const switchMode = useSwitchMode();
   const targetMode = mode === 'customer' ? 'designer' : 'customer';
-  const badges = useApiQuery('getBadges', {}).data?.[targetMode];
-  const badgeCount = badges ? badges.unreadMessageCount + badges.unseenOrderCount : 0;
+  const { unreadMessageCount, unseenOrderCount } = useBadges()[targetMode];
+  const badgeCount = unreadMessageCount + unseenOrderCount;
   const label = `Switch to ${targetMode}`;
   const description =
     storeId === null ? 'Open a store and take orders' : MODE_DESCRIPTIONS[targetMode];

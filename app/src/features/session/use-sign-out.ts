@@ -1,0 +1,48 @@
+import { useSession, useSessionStore } from './session-context';
+import { hasErrorCode } from '../../api/request-error';
+import { useApiMutation } from '../../api/use-api-mutation';
+import { useDialogs } from '../../ui';
+
+interface SignOut {
+  /** Asks for confirmation, revokes the token and erases the account's data from the phone. */
+  signOut(): Promise<void>;
+  isPending: boolean;
+}
+
+export function useSignOut(): SignOut {
+  const sessionStore = useSessionStore();
+  const { token } = useSession();
+  const { askConfirmation } = useDialogs();
+
+  async function offerLocalSignOut(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: "Couldn't reach Toile",
+      description:
+        "You can sign out on this phone anyway. Your data is removed from it, but notifications may still arrive because Toile won't know that you left.",
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    });
+    if (isConfirmed) await sessionStore.endSession(token);
+  }
+
+  const deleteSession = useApiMutation('deleteSession', {
+    onSuccess: () => sessionStore.endSession(token),
+    onError(error) {
+      // On a 401, the API client has already ended the session.
+      if (!hasErrorCode(error, 'unauthenticated')) void offerLocalSignOut();
+    },
+  });
+
+  async function signOut(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: 'Sign out?',
+      description:
+        "Your data stays in your account and is removed from this phone. You'll need a new code to sign in again.",
+      confirmLabel: 'Sign out',
+    });
+    if (isConfirmed) deleteSession.mutate({});
+  }
+
+  return { signOut, isPending: deleteSession.isPending };
+}
