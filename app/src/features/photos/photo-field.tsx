@@ -56,7 +56,8 @@ export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps
   const { photos, maxCount, addPhotos, retryUpload, removePhoto, movePhoto } = uploads;
 
   const gapsWidth = 2 * spacing.gutter + (COLUMN_COUNT - 1) * spacing.sm;
-  const width = Math.floor((useWindowDimensions().width - gapsWidth) / COLUMN_COUNT);
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.floor((windowWidth - gapsWidth) / COLUMN_COUNT);
   const size = { width, height: width / GARMENT_ASPECT_RATIO };
 
   function showPhotoMenu(key: string, index: number): void {
@@ -115,7 +116,8 @@ export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps
             onPress={() =>
               openPhotoPicker({ maxCount: maxCount - photos.length, onPicked: addPhotos })
             }
-            {...size}
+            width={hasCover && photos.length === 0 ? windowWidth - 2 * spacing.gutter : width}
+            height={size.height}
           />
         )}
       </Row>

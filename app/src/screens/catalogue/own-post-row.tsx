@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getPostTitle } from './post-title';
-import { CATEGORY_LABELS } from '../../features/categories/category-labels';
 import { formatShortDate } from '../../features/formatting/dates';
 import { formatCount } from '../../features/formatting/numbers';
 import { Photo } from '../../features/photos/photo';
@@ -44,7 +43,7 @@ export function OwnPostRow({ post, onEdit, onShowMenu }: OwnPostRowProps): React
             </Row>
           ) : (
             <Text variant="caption" color="textSecondary">
-              {`${CATEGORY_LABELS[post.category]} · ${formatCount(productCount, 'product')} · ${formatShortDate(post.createdAt)}`}
+              {`${formatCount(productCount, 'product')} · ${formatShortDate(post.createdAt)}`}
             </Text>
           )}
         </Column>

@@ -1,5 +1,6 @@
 import type { Client } from '@toile/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { NextPageButton } from './next-page-button';
 import { usePagedQuery } from '../../api/use-paged-query';
@@ -27,6 +28,7 @@ export function ClientMeasurements({ client }: { client: Client }): ReactElement
           accessibilityLabel="Add measurements"
           variant="plain"
           isSmall
+          style={styles.addButton}
           onPress={() => navigation.navigate('MeasurementForm', { clientId })}
         />
       }
@@ -48,3 +50,5 @@ export function ClientMeasurements({ client }: { client: Client }): ReactElement
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { justifyContent: 'flex-end' } });

@@ -7,10 +7,11 @@ import { StyleSheet } from 'react-native';
 import { ClientRow } from './client-row';
 import { useIsOnline } from '../../api/connectivity';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { DebouncedSearchField } from '../../features/forms/debounced-search-field';
+import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { PagedList } from '../../features/loading/paged-list';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
+import { SearchBody } from '../../features/search/search-body';
 import { Column, IconButton, SkeletonRows, spacing } from '../../ui';
 
 const NO_MATCH_STATE = {
@@ -36,7 +37,7 @@ export function ClientsScreen(): ReactElement {
   const noClientsState = {
     icon: Users,
     title: 'No clients yet',
-    description: 'Customers appear here when they order. You can also add people you measure.',
+    description: 'Customers appear here when they order, along with anyone you add.',
     action: { label: 'Add your first client', onPress: addClient },
   };
   return (
@@ -47,12 +48,16 @@ export function ClientsScreen(): ReactElement {
       <Column hasGutter style={styles.search}>
         <DebouncedSearchField placeholder="Search by name" onSearch={setSearchText} />
       </Column>
-      <PagedList
-        query={clientsQuery}
-        renderItem={({ item }) => <ClientRow client={item} />}
-        skeleton={<SkeletonRows leading="avatar" />}
-        emptyState={searchText || clientsQuery.isPlaceholderData ? NO_MATCH_STATE : noClientsState}
-      />
+      <SearchBody>
+        <PagedList
+          query={clientsQuery}
+          renderItem={({ item }) => <ClientRow client={item} />}
+          skeleton={<SkeletonRows leading="avatar" />}
+          emptyState={
+            searchText || clientsQuery.isPlaceholderData ? NO_MATCH_STATE : noClientsState
+          }
+        />
+      </SearchBody>
     </TabScreen>
   );
 }

@@ -52,10 +52,10 @@ export function PayoutAccountFormScreen(): ReactElement {
             tone="neutral"
             icon={Landmark}
             title={`Account ending ${currentLast4}`}
-            description="Your earnings go here now. New details replace it."
+            description="New details replace this account."
           />
         ) : (
-          <Text color="textSecondary">Tell us where to send your earnings when you withdraw.</Text>
+          <Text color="textSecondary">Tell us where to send your earnings.</Text>
         )}
         <FormProvider {...form}>
           <PayoutAccountFields />

@@ -100,13 +100,13 @@ export function PostForm({ post }: { post?: Post }): ReactElement {
         lengthLimit={LIMITS.postCaptionLength}
         multiline
       />
+      <ProductsField selectedProducts={products} onToggle={toggleProduct} />
       <FormChoiceField
         control={control}
         name="category"
         label="Category"
         options={CATEGORY_OPTIONS}
       />
-      <ProductsField selectedProducts={products} onToggle={toggleProduct} />
     </FormBody>
   );
 }

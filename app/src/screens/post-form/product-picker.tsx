@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ProductCheckbox, type ProductSelection } from './product-checkbox';
 import { useIsOnline } from '../../api/connectivity';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { DebouncedSearchField } from '../../features/forms/debounced-search-field';
+import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { PagedList } from '../../features/loading/paged-list';
 import { useOwnStoreId } from '../../features/session/session-context';
 import { Column, SkeletonRows } from '../../ui';

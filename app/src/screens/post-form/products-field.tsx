@@ -49,7 +49,7 @@ export function ProductsField(selection: ProductSelection): ReactElement {
           tone="neutral"
           icon={Shirt}
           title="You have no products yet"
-          description="Every post shows something to order. Add a product, and this post will be here when you return."
+          description="Every post needs one. Add it now, and this post will be here when you return."
         >
           {addButton}
         </Notice>

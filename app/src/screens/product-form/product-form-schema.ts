@@ -4,6 +4,7 @@ import {
   type Product,
   type ProductFields,
   formatMoneyInput,
+  normalizeTypedNumber,
   productFieldsSchema,
   variantFieldsSchema,
 } from '@toile/contract';

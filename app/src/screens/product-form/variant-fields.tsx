@@ -25,7 +25,7 @@ export function VariantFields({ control, currency }: VariantFieldsProps): ReactE
     >
       <Column gap="md">
         <Text variant="caption" color="textSecondary">
-          Customers choose one when they order. Each can cost extra.
+          Customers choose one. Each can cost extra.
         </Text>
         {fields.map(({ id }, index) => (
           <Card key={id} style={styles.card}>

@@ -61,7 +61,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
 
   return (
     <Screen>
-      <Header title="Store setup" />
+      <Header />
       <FormBody
         footer={
           <SubmitButton
@@ -82,7 +82,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
             Open your store
           </Text>
           <Text color="textSecondary">
-            {`It's free to open, and Toile keeps ${PLATFORM_FEE_PERCENT}% of each sale. You can switch back to shopping at any time.`}
+            {`Opening is free, and Toile keeps ${PLATFORM_FEE_PERCENT}% of each sale. You can still shop as a customer.`}
           </Text>
         </Column>
         <StoreDetailFields
@@ -97,7 +97,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
               <Text role="heading" variant="title">
                 Payout details
               </Text>
-              <Text color="textSecondary">Where we send your earnings when you withdraw.</Text>
+              <Text color="textSecondary">Where we send your earnings.</Text>
             </Column>
             <PayoutAccountFields />
           </FormProvider>
