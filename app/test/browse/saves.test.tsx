@@ -15,7 +15,7 @@ import { DeviceServicesContext } from '../../src/services/device-services';
 import { OverlayProvider } from '../../src/ui';
 import { launchApp } from '../support/launch-app';
 import { createTestDevice } from '../support/test-device';
-import { failRequests, holdResponses, requestLog } from '../support/test-network';
+import { failRequests, holdResponses, loseResponses, requestLog } from '../support/test-network';
 import {
   createCustomer,
   createDesigner,
@@ -98,6 +98,19 @@ test('a failed save is rolled back with a message', async () => {
 
   expect(await screen.findByText(/^Couldn't connect/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: SAVE_POST })).toBeOnTheScreen();
+});
+
+test('a save whose response is lost ends in the state of the server', async () => {
+  await launchFeed();
+  loseResponses('PUT /saved-items');
+
+  await pressButton(SAVE_POST);
+  await screen.findByText(/^Couldn't connect/);
+
+  await waitFor(() =>
+    expect(requestLog.filter((request) => request === 'GET /feed')).toHaveLength(2),
+  );
+  expect(await screen.findByRole('button', { name: UNSAVE_POST })).toBeOnTheScreen();
 });
 
 test('rapid taps reach the server in order', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -78,7 +79,9 @@ function ViewerContent({
 
 /** Uncropped photos over the whole screen, with swipe, pinch and double tap. */
 export function PhotoViewer({ index, ...props }: PhotoViewerProps): ReactElement | null {
-  if (index === null) return null;
+  // A link or a notification can open another screen while the viewer is open.
+  const isFocused = useIsFocused();
+  if (index === null || !isFocused) return null;
   return (
     <Portal isModal>
       <ViewerContent index={index} {...props} />

@@ -41,3 +41,14 @@ export async function setCachedSavedState(
   await Promise.allSettled(fetchingQueries.map(({ promise }) => promise));
   updateQueries(queryClient, targetId, isSaved);
 }
+
+/** Refetches the queries that would be wrong if the server did apply `isSaved` to `targetId`. */
+export function invalidateSavedState(
+  queryClient: QueryClient,
+  targetId: string,
+  isSaved: boolean,
+): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ state }) => replaceSavedState(state.data, targetId, isSaved) !== state.data,
+  });
+}

@@ -2,9 +2,10 @@ import { notifyManager, useMutation, useQueryClient } from '@tanstack/react-quer
 import type { SavedItemKind } from '@toile/contract';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { setCachedSavedState } from './saved-state-cache';
+import { invalidateSavedState, setCachedSavedState } from './saved-state-cache';
 import { useApiClient } from '../../api/api-context';
 import { invalidateRoutes } from '../../api/query-cache';
+import { isOutcomeUnknown } from '../../api/request-error';
 import { useWriteGuard } from '../forms/use-write-guard';
 
 /** The state that the latest unfinished mutation for `targetId` requests, from any screen. */
@@ -41,7 +42,10 @@ export function useSavedState(
     mutationFn: (shouldSave: boolean) =>
       apiClient.request(shouldSave ? 'saveItem' : 'unsaveItem', { params: { kind, targetId } }),
     onSuccess: (_response, shouldSave) => setCachedSavedState(queryClient, targetId, shouldSave),
-    onError: showError,
+    onError(error, shouldSave) {
+      showError(error);
+      if (isOutcomeUnknown(error)) void invalidateSavedState(queryClient, targetId, shouldSave);
+    },
     onSettled: () => void invalidateRoutes(queryClient, ['listSavedItems', 'getAccountSummary']),
   });
 

@@ -22,6 +22,8 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
   const [isOrdering, setIsOrdering] = useState(false);
   const detail = productQuery.data;
   const product = detail ?? preview;
+  // Otherwise a later background refetch would open the sheet unprompted.
+  if (isOrdering && !detail && productQuery.isError) setIsOrdering(false);
 
   if (!product || hasErrorCode(productQuery.error, 'not_found')) {
     const skeleton = <GalleryPageSkeleton />;
