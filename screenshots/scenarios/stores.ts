@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
     account: 'newCustomer',
     async show(preview) {
       await openReviews(preview);
-      await preview.waitForText(/^You can write a review once/);
+      await preview.waitForText('Complete a project here to write a review.');
     },
   },
   {

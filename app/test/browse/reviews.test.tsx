@@ -75,7 +75,7 @@ test('the store explains that a review needs a completed project', async () => {
 
   await openStoreReviews();
 
-  expect(await screen.findByText(/^You can write a review once/)).toBeOnTheScreen();
+  expect(await screen.findByText('Complete a project here to write a review.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Write review' })).toBeNull();
 });
 

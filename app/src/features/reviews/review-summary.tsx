@@ -56,7 +56,7 @@ function ReviewPrompt({ storeId }: { storeId: string }): ReactElement | null {
   if (data && !data.canReview) {
     return (
       <Text variant="caption" color="textSecondary" isCentered>
-        You can write a review once a project with this store is complete.
+        Complete a project here to write a review.
       </Text>
     );
   }

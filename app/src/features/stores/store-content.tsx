@@ -4,10 +4,11 @@ import Images from 'lucide-react-native/icons/images';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { StoreProfile } from './store-profile';
 import type { StoreItem, StorePage, StoreTab } from './use-store-page';
-import { type EmptyStateProps, type Option, SkeletonRows, TabStrip } from '../../ui';
+import { type EmptyStateProps, type Option, SkeletonRows, TabStrip, spacing } from '../../ui';
 import { PagedList, type PagedListProps } from '../loading/paged-list';
 import { useAppNavigation } from '../navigation/screen-params';
 import { PostCard, PostCardSkeleton } from '../posts/post-card';
@@ -63,7 +64,7 @@ function useEmptyState(store: Store, tab: StoreTab): EmptyStateProps {
     ? {
         icon: Shirt,
         title: 'No products yet',
-        description: 'Add a product so that customers can order from you.',
+        description: 'Add one to start taking orders.',
         action: { label: 'Add product', onPress: () => navigation.navigate('ProductForm', {}) },
       }
     : {
@@ -99,6 +100,7 @@ export function StoreContent({
           {children}
           <TabStrip options={TAB_OPTIONS} value={tab} onChange={setTab} />
           {tab === 'reviews' && <ReviewSummary store={store} />}
+          {tab === 'posts' && <View style={styles.postsSpacer} />}
         </>
       }
       numColumns={tab === 'products' ? PRODUCT_COLUMN_COUNT : 1}
@@ -109,3 +111,5 @@ export function StoreContent({
     />
   );
 }
+
+const styles = StyleSheet.create({ postsSpacer: { height: spacing.sm } });

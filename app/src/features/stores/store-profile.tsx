@@ -57,7 +57,7 @@ export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactE
               <RatingLabel rating={store} />
               {categories ? (
                 <Text variant="caption" color="textSecondary" style={styles.wrappingText}>
-                  {categories}
+                  {`· ${categories}`}
                 </Text>
               ) : null}
             </Row>
@@ -95,7 +95,7 @@ export function StoreSkeleton({ bannerHeight }: { bannerHeight: number }): React
 
 const styles = StyleSheet.create({
   details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  facts: { columnGap: spacing.md },
+  facts: { columnGap: spacing.xs },
   wrappingText: { flexShrink: 1 },
   skeletonText: { padding: spacing.gutter },
 });

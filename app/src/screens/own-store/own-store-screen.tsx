@@ -13,9 +13,9 @@ import { useOwnStoreId } from '../../features/session/session-context';
 import { StoreContent } from '../../features/stores/store-content';
 import { StoreSkeleton } from '../../features/stores/store-profile';
 import { useStorePage } from '../../features/stores/use-store-page';
-import { Column, IconButton, Row, spacing } from '../../ui';
+import { Column, IconButton, spacing } from '../../ui';
 
-const BANNER_HEIGHT = 132;
+const BANNER_HEIGHT = 120;
 
 export function OwnStoreScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -32,7 +32,7 @@ export function OwnStoreScreen(): ReactElement {
     <TabScreen
       title="Store"
       actions={
-        <Row>
+        <>
           {loadedStore && (
             <IconButton
               icon={Share}
@@ -46,7 +46,7 @@ export function OwnStoreScreen(): ReactElement {
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
           />
-        </Row>
+        </>
       }
     >
       {/* The only way back to customer mode must not depend on the request. */}

@@ -119,7 +119,7 @@ export function ProductFacts({
       <Term
         icon={ShieldCheck}
         title="Free cancellation"
-        description="Cancel for a full refund until the designer confirms."
+        description="A full refund until the designer confirms."
       />
     </Column>
   );

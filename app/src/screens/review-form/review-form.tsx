@@ -83,7 +83,7 @@ export function ReviewForm({ storeId, review }: ReviewFormProps): ReactElement {
         name="text"
         label="Your review"
         isOptional
-        placeholder="How was the fit, the cloth and the service?"
+        placeholder="How were the fit and the finish?"
         lengthLimit={LIMITS.reviewTextLength}
         autoComplete="off"
         multiline

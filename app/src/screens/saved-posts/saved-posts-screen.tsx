@@ -22,7 +22,7 @@ export function SavedPostsScreen({ navigation }: ScreenProps<'SavedPosts'>): Rea
         emptyState={{
           icon: Bookmark,
           title: 'No saved posts yet',
-          description: 'Tap the bookmark on a post to keep it here.',
+          description: 'Bookmark a post to keep it here.',
           action: {
             label: 'Browse the feed',
             onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),

@@ -15,7 +15,7 @@ export function SavedProductsScreen({ navigation }: ScreenProps<'SavedProducts'>
         emptyState={{
           icon: Shirt,
           title: 'No saved products yet',
-          description: 'Tap the bookmark on any piece to keep it here.',
+          description: 'Bookmark a piece to keep it here.',
           action: {
             label: 'Discover pieces',
             onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
