@@ -31,7 +31,7 @@ export function StoreRow({ store, detail, avatarSize = 36, onPress }: StoreRowPr
           {store.name}
         </Text>
         {detail ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {detail}
           </Text>
         ) : null}

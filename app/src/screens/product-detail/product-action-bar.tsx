@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   bar: { columnGap: spacing.md, rowGap: spacing.sm },
   price: { flexGrow: 1 },
   buttons: { flexGrow: 3 },
-  primaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });
