@@ -37,4 +37,9 @@ export const LIMITS = {
   measurementSetCount: 50,
   wishlistItemCount: 500,
   blockedUserCount: 500,
+  savedItemCount: 5000,
+  openTicketCount: 500,
+  storeProductCount: 20_000,
+  storePostCount: 20_000,
+  storeClientCount: 20_000,
 } as const;

@@ -1,4 +1,4 @@
-import type { Client, ClientFields, Page } from '@toile/contract';
+import { type Client, type ClientFields, LIMITS, type Page } from '@toile/contract';
 
 import type { ClientDocument } from './client-collection.ts';
 import { requireOwnClient } from './client-lookup.ts';
@@ -6,6 +6,7 @@ import { loadClientPresenter } from './client-presenter.ts';
 import { createClientNameFields } from './purchase-client.ts';
 import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
 import { type PageOrder, findPage } from '../../persistence/pagination.ts';
@@ -51,6 +52,7 @@ export async function createClient(
 
   const request = { userId: user._id, idempotencyKey, input };
   const client = await createOnce(clients, request, async (idempotencyFields) => {
+    await assertBelowLimit(clients, { storeId }, LIMITS.storeClientCount);
     const document: ClientDocument = {
       _id: createId(),
       storeId,

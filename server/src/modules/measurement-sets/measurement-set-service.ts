@@ -10,8 +10,9 @@ import {
 
 import type { MeasurementSetDocument } from './measurement-set-collection.ts';
 import { presentMeasurementSet } from './measurement-set-presenter.ts';
-import { ApiError, createNotFoundError } from '../../api-error.ts';
+import { createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { parseInput } from '../../http/validation.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
@@ -69,10 +70,7 @@ export async function createMeasurementSet(
 
   const request = { userId: user._id, idempotencyKey, input };
   const set = await createOnce(measurementSets, request, async (idempotencyFields) => {
-    if ((await measurementSets.countDocuments(owner)) >= LIMITS.measurementSetCount) {
-      const message = `A user or client has at most ${LIMITS.measurementSetCount} measurement sets`;
-      throw new ApiError('limit_exceeded', message);
-    }
+    await assertBelowLimit(measurementSets, owner, LIMITS.measurementSetCount);
     const createdAt = context.clock.getTime();
     const document: MeasurementSetDocument = {
       _id: createId(),

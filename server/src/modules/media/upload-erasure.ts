@@ -3,6 +3,12 @@ import type { Context } from '../../context.ts';
 
 const BATCH_SIZE = 100;
 
+export async function deleteUploads(context: Context, urls: string[]): Promise<void> {
+  // Files first: after a crash, the documents still name the files that remain.
+  await Promise.all(urls.map((url) => deleteFiles(context, url)));
+  await context.database.uploads.deleteMany({ _id: { $in: urls } });
+}
+
 async function findOrderedImageUrls(context: Context, storeId: string): Promise<string[]> {
   const { checkouts, orders } = context.database;
   const urlLists = await Promise.all([
@@ -22,9 +28,6 @@ export async function eraseUploads(
   const keptUrls = storeId === null ? [] : await findOrderedImageUrls(context, storeId);
   const urls = await uploads.distinct('_id', { ownerId, _id: { $nin: keptUrls } });
   for (let startIndex = 0; startIndex < urls.length; startIndex += BATCH_SIZE) {
-    const batchUrls = urls.slice(startIndex, startIndex + BATCH_SIZE);
-    // Files first: after a crash, the documents still name the files that remain.
-    await Promise.all(batchUrls.map((url) => deleteFiles(context, url)));
-    await uploads.deleteMany({ _id: { $in: batchUrls } });
+    await deleteUploads(context, urls.slice(startIndex, startIndex + BATCH_SIZE));
   }
 }

@@ -1,9 +1,10 @@
-import type { Category, Page, Post, PostFields } from '@toile/contract';
+import { type Category, LIMITS, type Page, type Post, type PostFields } from '@toile/contract';
 
 import { type PostDocument, createListedPostFilter } from './post-collection.ts';
 import { presentPosts, presentVisiblePosts } from './post-presenter.ts';
 import { createFieldError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId, removeDuplicates } from '../../persistence/ids.ts';
 import { findPage } from '../../persistence/pagination.ts';
@@ -77,9 +78,11 @@ export async function createPost(
   const { posts } = context.database;
   const request = { userId: user._id, idempotencyKey, input };
   const post = await createOnce(posts, request, async (idempotencyFields) => {
+    const storeId = requireStoreId(user);
+    await assertBelowLimit(posts, { storeId }, LIMITS.storePostCount);
     const document: PostDocument = {
       _id: createId(),
-      storeId: requireStoreId(user),
+      storeId,
       ownerId: user._id,
       caption: input.caption,
       category: input.category,

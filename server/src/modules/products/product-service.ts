@@ -1,11 +1,12 @@
-import type {
-  Page,
-  Product,
-  ProductDetail,
-  ProductFields,
-  ProductListQuery,
-  ProductSort,
-  Variant,
+import {
+  LIMITS,
+  type Page,
+  type Product,
+  type ProductDetail,
+  type ProductFields,
+  type ProductListQuery,
+  type ProductSort,
+  type Variant,
 } from '@toile/contract';
 
 import {
@@ -16,6 +17,7 @@ import {
 import { presentProductDetail, presentProducts } from './product-presenter.ts';
 import { createFieldError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId, removeDuplicates } from '../../persistence/ids.ts';
 import { NEWEST_FIRST, type PageOrder, findPage } from '../../persistence/pagination.ts';
@@ -93,6 +95,11 @@ export async function createProduct(
 
   const request = { userId: user._id, idempotencyKey, input };
   const product = await createOnce(products, request, async (idempotencyFields) => {
+    await assertBelowLimit(
+      products,
+      { storeId: store._id, active: true },
+      LIMITS.storeProductCount,
+    );
     const document: ProductDocument = {
       _id: createId(),
       storeId: store._id,

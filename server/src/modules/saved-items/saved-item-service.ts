@@ -3,6 +3,7 @@ import { LIMITS, type Page, type Post, type Product, type SavedItemKind } from '
 import type { SavedItemDocument } from './saved-item-collection.ts';
 import { createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { createId } from '../../persistence/ids.ts';
 import { encodeCursor, findPage } from '../../persistence/pagination.ts';
 import { VISIBLE_POST_FILTER, createListedPostFilter } from '../posts/post-collection.ts';
@@ -89,6 +90,26 @@ async function assertVisiblePost(context: Context, postId: string): Promise<void
   if (!post) throw createNotFoundError('Post', postId);
 }
 
+async function assertSaveCapacity(
+  context: Context,
+  userId: string,
+  targetId: string,
+): Promise<void> {
+  const { posts, products, savedItems } = context.database;
+  const filter = { userId, targetId: { $ne: targetId } };
+  if ((await savedItems.countDocuments(filter)) < LIMITS.savedItemCount) return;
+
+  // The user cannot see a deleted target to unsave it, so it must not count toward the limit.
+  const idFilter = { _id: { $in: await savedItems.distinct('targetId', { userId }) } };
+  const existingIds = await Promise.all([
+    posts.distinct('_id', idFilter),
+    products.distinct('_id', { ...idFilter, active: true }, { hint: '_id_' }),
+  ]);
+  const deletedIds = new Set(idFilter._id.$in).difference(new Set(existingIds.flat()));
+  await savedItems.deleteMany({ userId, targetId: { $in: [...deletedIds] } });
+  await assertBelowLimit(savedItems, filter, LIMITS.savedItemCount);
+}
+
 export async function saveItem(
   context: Context,
   userId: string,
@@ -96,6 +117,7 @@ export async function saveItem(
 ): Promise<void> {
   if (kind === 'post') await assertVisiblePost(context, targetId);
   else await requireVisibleProduct(context, targetId);
+  await assertSaveCapacity(context, userId, targetId);
 
   await context.database.savedItems.updateOne(
     { userId, targetId },

@@ -29,6 +29,7 @@ export interface TicketDocument extends IdempotencyFields {
 export const ticketIndexes: IndexDescription[] = [
   { key: { userId: 1, createdAt: -1, _id: -1 } },
   { key: { status: 1, createdAt: 1 } },
+  { key: { userId: 1, status: 1 } },
   { key: { 'reportedContent.authorId': 1 }, sparse: true },
   idempotencyIndex,
 ];

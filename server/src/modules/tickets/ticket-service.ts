@@ -1,9 +1,10 @@
-import type {
-  ContentReportFields,
-  Page,
-  ReportReason,
-  Ticket,
-  TicketFields,
+import {
+  type ContentReportFields,
+  LIMITS,
+  type Page,
+  type ReportReason,
+  type Ticket,
+  type TicketFields,
 } from '@toile/contract';
 
 import { requireReportedContent } from './reported-content.ts';
@@ -11,6 +12,7 @@ import type { TicketDocument } from './ticket-collection.ts';
 import { presentTicket } from './ticket-presenter.ts';
 import { createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { type IdempotencyFields, createOnce } from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
 import { findPage } from '../../persistence/pagination.ts';
@@ -41,6 +43,8 @@ async function insertTicket(
   userId: string,
   fields: NewTicket,
 ): Promise<TicketDocument> {
+  const { tickets } = context.database;
+  await assertBelowLimit(tickets, { userId, status: 'open' }, LIMITS.openTicketCount);
   const ticket: TicketDocument = {
     _id: createId(),
     userId,
@@ -51,7 +55,7 @@ async function insertTicket(
     reply: null,
     createdAt: context.clock.getTime(),
   };
-  await context.database.tickets.insertOne(ticket);
+  await tickets.insertOne(ticket);
   return ticket;
 }
 
