@@ -33,7 +33,8 @@ export async function startApiProcess({ databaseUrl, mediaDirectory, port = 0, e
     port: listeningPort,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
-      await exitPromise;
+      const [exitCode] = await exitPromise;
+      return exitCode;
     },
   };
 }
