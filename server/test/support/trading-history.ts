@@ -172,5 +172,15 @@ export async function createTradingHistory(server) {
   await requireSuccess(customer.put(`/wishlist/items/${product.id}`));
   await requireSuccess(designer.post('/withdrawals', { amountMinor: 9000 }));
   await server.runJobs();
-  return { customer, designer, product, post, channel, ...purchase, ...clients, ...correspondence };
+  return {
+    customer,
+    designer,
+    product,
+    post,
+    channel,
+    review,
+    ...purchase,
+    ...clients,
+    ...correspondence,
+  };
 }
