@@ -85,7 +85,7 @@ export const orderSchema = z.object({
   earningsReleaseAt: timestampSchema.nullable(),
   cancelledBy: cancellerSchema.nullable(),
   refundStatus: z.enum(['pending', 'refunded']).nullable(),
-  /** Whether the order is `completed` and its customer has not reviewed the store. */
+  /** Whether the order is `completed`, its store is open, and its customer has not reviewed it. */
   isReviewInvited: z.boolean(),
   /** Whether the order changed since the caller last marked it seen. */
   isUnseen: z.boolean(),

@@ -129,6 +129,12 @@ describe("after a designer's deletion", () => {
     });
   });
 
+  test('the order invites no review', async () => {
+    const { customer, order } = await prepareDeletedAccount('designer');
+
+    expect((await getOrder(customer, order)).isReviewInvited).toBe(false);
+  });
+
   test('the customer opens the channel and cannot send', async () => {
     const { customer, channel } = await prepareDeletedAccount('designer');
 

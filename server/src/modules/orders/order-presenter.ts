@@ -20,28 +20,31 @@ export function presentProblemReport(report: ProblemReportDocument): ProblemRepo
   };
 }
 
-async function findUnreviewedOrders(
+async function findReviewableOrders(
   context: Context,
   orders: OrderDocument[],
 ): Promise<OrderDocument[]> {
   const completedOrders = orders.filter(({ status }) => status === 'completed');
   if (completedOrders.length === 0) return [];
-  const reviews = await context.database.reviews
-    .find(
-      {
-        storeId: { $in: removeDuplicates(completedOrders.map(({ storeId }) => storeId)) },
-        authorId: { $in: removeDuplicates(completedOrders.map(({ customerId }) => customerId)) },
-      },
-      { projection: { _id: 0, storeId: 1, authorId: 1 } },
-    )
-    .toArray();
+  const storeIds = removeDuplicates(completedOrders.map(({ storeId }) => storeId));
+  const authorIds = removeDuplicates(completedOrders.map(({ customerId }) => customerId));
+  const [reviews, openStoreIds] = await Promise.all([
+    context.database.reviews
+      .find(
+        { storeId: { $in: storeIds }, authorId: { $in: authorIds } },
+        { projection: { _id: 0, storeId: 1, authorId: 1 } },
+      )
+      .toArray(),
+    context.database.stores.distinct('_id', { _id: { $in: storeIds }, status: 'open' }),
+  ]);
   return completedOrders.filter(
     ({ storeId, customerId }) =>
+      openStoreIds.includes(storeId) &&
       !reviews.some((review) => review.storeId === storeId && review.authorId === customerId),
   );
 }
 
-/** Reads what `orders` refer to in at most three queries, and returns a presenter for them. */
+/** Reads what `orders` refer to in at most four queries, and returns a presenter for them. */
 async function loadOrderPresenter(
   context: Context,
   viewer: UserDocument,
@@ -49,10 +52,10 @@ async function loadOrderPresenter(
 ): Promise<(order: OrderDocument) => Order> {
   const customerIds = orders.map(({ customerId }) => customerId);
   const storeIds = orders.map(({ storeId }) => storeId);
-  const [getUserSummary, getStoreSummary, unreviewedOrders] = await Promise.all([
+  const [getUserSummary, getStoreSummary, reviewableOrders] = await Promise.all([
     loadUserSummaries(context, customerIds),
     loadStoreSummaries(context, storeIds),
-    findUnreviewedOrders(context, orders),
+    findReviewableOrders(context, orders),
   ]);
   const time = context.clock.getTime();
 
@@ -82,7 +85,7 @@ async function loadOrderPresenter(
     receiptConfirmedAt: order.receiptConfirmedAt?.toISOString() ?? null,
     earningsReleaseAt: order.earningsReleaseAt?.toISOString() ?? null,
     refundStatus: order.refund?.status ?? null,
-    isReviewInvited: unreviewedOrders.includes(order),
+    isReviewInvited: reviewableOrders.includes(order),
     isUnseen: order.unseenBy.includes(getRole(order, viewer._id)),
     createdAt: order.createdAt.toISOString(),
   });
