@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_LABELS } from '../../features/categories/category-labels';
-import { formatLongDate } from '../../features/formatting/dates';
+import { formatShortDate } from '../../features/formatting/dates';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { ProductStrip } from '../../features/posts/product-strip';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
@@ -65,7 +65,7 @@ export function PostBody({ post }: { post: Post }): ReactElement {
           <Column isFlexible>
             <StoreRow
               store={post.store}
-              detail={`${CATEGORY_LABELS[post.category]} · ${formatLongDate(post.createdAt)}`}
+              detail={`${CATEGORY_LABELS[post.category]} · ${formatShortDate(post.createdAt)}`}
             />
           </Column>
           <PostActions post={post} />
