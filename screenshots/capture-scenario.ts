@@ -73,6 +73,7 @@ export async function captureScenario(
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}--failed.png`) });
     throw error;
   } finally {
+    await preview.abortHeldRequests();
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.close();
   }

@@ -18,6 +18,7 @@ type Response<Key extends RouteName> = RouteResponse<(typeof routes)[Key]>;
 /** Operates the app in one browser page, as a user would, and intercepts its API requests. */
 export class Preview {
   readonly page: Page;
+  readonly #heldRoutes: Route[] = [];
 
   constructor(page: Page) {
     this.page = page;
@@ -88,7 +89,12 @@ export class Preview {
 
   /** The request never gets an answer. */
   holdRequests(routeName: RouteName): Promise<void> {
-    return this.intercept(routeName, () => undefined);
+    return this.intercept(routeName, (route) => this.#heldRoutes.push(route));
+  }
+
+  /** Call before removing the interceptors, which would forward a held write to the server. */
+  async abortHeldRequests(): Promise<void> {
+    await Promise.allSettled(this.#heldRoutes.map((route) => route.abort()));
   }
 
   /** Answers with the API error `code`, or without one, drops the connection. */
