@@ -86,5 +86,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 49, paddingTop: spacing.sm },
-  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.sm },
 }));

@@ -21,7 +21,6 @@ const storedOutboxSchema = z.object({
 
 export type UnsentMessage = z.infer<typeof storedMessageSchema> & {
   status: 'sending' | 'failed';
-  uploadProgress?: number;
   error?: unknown;
 };
 
@@ -42,6 +41,8 @@ export function getOutboxStorageKey(userId: string): string {
 export class OutboxStore {
   drafts: Record<string, string> = {};
   messages: UnsentMessage[] = [];
+  /** By `clientMessageId`. Kept apart from `messages` so that a tick re-renders one row. */
+  readonly uploadProgress = new Map<string, number>();
   /** Each channel's last send. Sends run in turn so that they arrive in the order written. */
   private readonly lastSends = new Map<string, Promise<void>>();
 
@@ -85,7 +86,8 @@ export class OutboxStore {
 
   /** Repeats the `clientMessageId`, so the server stores the message at most once. */
   retryMessage({ channelId, clientMessageId }: UnsentMessage): Promise<void> {
-    this.updateMessage(clientMessageId, { status: 'sending', uploadProgress: 0 });
+    this.uploadProgress.delete(clientMessageId);
+    this.updateMessage(clientMessageId, { status: 'sending' });
     return this.enqueueSend(channelId, clientMessageId);
   }
 
@@ -124,8 +126,8 @@ export class OutboxStore {
   private async uploadPhoto(message: UnsentMessage): Promise<string | undefined> {
     const { clientMessageId, photoUri } = message;
     if (!photoUri) return undefined;
-    const { url } = await this.options.apiClient.uploadPhoto(photoUri, 'chat', (uploadProgress) =>
-      this.updateMessage(clientMessageId, { uploadProgress }),
+    const { url } = await this.options.apiClient.uploadPhoto(photoUri, 'chat', (fraction) =>
+      runInAction(() => this.uploadProgress.set(clientMessageId, fraction)),
     );
     this.updateMessage(clientMessageId, { imageUrl: url });
     this.saveState();

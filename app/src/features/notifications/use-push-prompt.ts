@@ -10,7 +10,7 @@ export function usePushPrompt(): () => Promise<void> {
     if (settings?.permission !== 'undetermined' || settings.preference !== null) return;
     const isAccepted = await askConfirmation({
       title: 'Hear back straight away',
-      description: "We'll tell you when you get a message or a project moves on, and nothing else.",
+      description: "We'll tell you when you get a message or a project moves on.",
       confirmLabel: 'Turn on notifications',
       cancelLabel: 'Not now',
     });

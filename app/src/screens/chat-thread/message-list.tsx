@@ -10,7 +10,6 @@ import { type EarlierMessages, useEarlierMessages } from './use-messages';
 import { useReadMarks } from './use-read-marks';
 import { getChannelPeer } from '../../features/chat/channel-peer';
 import { useOutbox } from '../../features/chat/outbox-provider';
-import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { PhotoViewer } from '../../features/photos/photo-viewer';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import { useCurrentUser } from '../../features/session/session-context';
@@ -66,8 +65,7 @@ export const MessageList = observer(function MessageList({
 }: MessageListProps): ReactElement {
   const outbox = useOutbox();
   const userId = useCurrentUser().id;
-  const { askConfirmation, showMenu } = useDialogs();
-  const { runIfOnline } = useWriteGuard();
+  const { showMenu } = useDialogs();
   const getSafetyActions = useSafetyActions();
   const earlierMessages = useEarlierMessages(channel.id, messages);
   const listRef = useRef<FlatList<ThreadRow>>(null);
@@ -99,19 +97,9 @@ export const MessageList = observer(function MessageList({
           isBlocked: channel.isBlocked,
         }),
       }),
-    retryMessage: (message) => runIfOnline(() => outbox.retryMessage(message)),
-    async deleteMessage(message) {
-      const isConfirmed = await askConfirmation({
-        title: 'Delete this message?',
-        description: "It hasn't been sent, and you can't get it back.",
-        confirmLabel: 'Delete message',
-        isDestructive: true,
-      });
-      if (isConfirmed) outbox.removeMessages([message]);
-    },
   };
 
-  const rows = createThreadRows({ channel, userId, messages, unsentMessages });
+  const rows = createThreadRows({ userId, messages, unsentMessages });
   if (rows.length === 0) return <EmptyThread channel={channel} />;
   return (
     <>
@@ -121,7 +109,7 @@ export const MessageList = observer(function MessageList({
         inverted
         data={rows}
         keyExtractor={({ message }) => message.clientMessageId}
-        renderItem={({ item }) => <MessageRow row={item} peerName={peer.name} actions={actions} />}
+        renderItem={({ item }) => <MessageRow row={item} channel={channel} actions={actions} />}
         initialNumToRender={INITIAL_ROW_COUNT}
         ListFooterComponent={<EarlierMessagesStatus {...earlierMessages} />}
         onEndReached={earlierMessages.status === 'error' ? undefined : earlierMessages.loadPage}

@@ -15,19 +15,17 @@ const RUN_INTERVAL_MS = 15 * 60_000;
 export interface ThreadRow {
   message: Message | UnsentMessage;
   isOwn: boolean;
-  /** Shown above the first message of a day. */
-  dayLabel: string | null;
+  isStartOfDay: boolean;
   /** False if the next message continues this sender's run. */
   isEndOfRun: boolean;
-  /** The time or the delivery state, under a message that the server has stored. */
-  caption: string | null;
+  isLatest: boolean;
 }
 
 export function isUnsent(message: Message | UnsentMessage): message is UnsentMessage {
   return 'status' in message;
 }
 
-function formatDay(instant: string): string {
+export function formatDay(instant: string): string {
   const dayCount = countDaysUntil(instant);
   if (dayCount === 0) return 'Today';
   return dayCount === -1 ? 'Yesterday' : formatLongDate(instant);
@@ -37,7 +35,7 @@ function isSameDay(first: string, second: string): boolean {
   return parseDate(first).toDateString() === parseDate(second).toDateString();
 }
 
-function describeDelivery(message: Message, channel: Channel): string {
+export function describeDelivery(message: Message, channel: Channel): string {
   const { peerReadSequenceNumber, peerReadAt } = channel;
   if (peerReadAt === null || peerReadSequenceNumber < message.sequenceNumber) {
     return `Sent ${formatTime(message.createdAt)}`;
@@ -47,19 +45,13 @@ function describeDelivery(message: Message, channel: Channel): string {
 }
 
 interface Thread {
-  channel: Channel;
   userId: string;
   messages: Message[];
   unsentMessages: UnsentMessage[];
 }
 
 /** Newest first, for an inverted list. */
-export function createThreadRows({
-  channel,
-  userId,
-  messages,
-  unsentMessages,
-}: Thread): ThreadRow[] {
+export function createThreadRows({ userId, messages, unsentMessages }: Thread): ThreadRow[] {
   const sentIds = new Set(messages.map(({ clientMessageId }) => clientMessageId));
   const allMessages = [
     ...messages,
@@ -77,14 +69,8 @@ export function createThreadRows({
       !next ||
       isOwnMessage(next) !== isOwn ||
       Date.parse(next.createdAt) - Date.parse(createdAt) > RUN_INTERVAL_MS;
-
-    function getCaption(): string | null {
-      if (isUnsent(message) || !isEndOfRun) return null;
-      return isOwn && !next ? describeDelivery(message, channel) : formatTime(createdAt);
-    }
     const isStartOfDay = !previous || !isSameDay(previous.createdAt, createdAt);
-    const dayLabel = isStartOfDay ? formatDay(createdAt) : null;
-    return { message, isOwn, dayLabel, isEndOfRun, caption: getCaption() };
+    return { message, isOwn, isStartOfDay, isEndOfRun, isLatest: !next };
   });
   return rows.reverse();
 }

@@ -1,0 +1,241 @@
+import type { Preview } from '../preview.ts';
+import type { Scenario } from '../scenario.ts';
+import { createQueryScenarios } from '../state-scenarios.ts';
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+const LAST_MESSAGE = 'Here’s the bodice on the stand. Are you happy with this neckline?';
+const REPLY = 'Yes, that neckline is exactly what I had in mind.';
+
+function openInbox(preview: Preview): Promise<void> {
+  return preview.pressButton('Inbox');
+}
+
+async function openThread(preview: Preview, peerName = 'Maison Verte'): Promise<void> {
+  await openInbox(preview);
+  await preview.findControl('heading', 'Inbox').waitFor();
+  await preview.pressButton(peerName);
+}
+
+async function showMessages(preview: Preview): Promise<void> {
+  await openThread(preview);
+  await preview.findControl('button', 'Photo from Maison Verte').waitFor();
+}
+
+async function sendReply(preview: Preview): Promise<void> {
+  await showMessages(preview);
+  await preview.fillField('Message', REPLY);
+  await preview.pressButton('Send');
+}
+
+/** The thread states, as the seeded customer unless one names another account. */
+const threadScenarios: Omit<Scenario, 'screen'>[] = [
+  { state: 'default', show: showMessages },
+  {
+    state: 'designer',
+    account: 'designer',
+    async show(preview) {
+      await openThread(preview, 'Amara Obi');
+      await preview.waitForText(/^Sent /);
+    },
+  },
+  {
+    state: 'seen',
+    async show(preview) {
+      await openThread(preview, 'Indigo House');
+      await preview.waitForText(/^Seen /);
+    },
+  },
+  {
+    state: 'loading',
+    setUp: (preview) => preview.holdRequests('listMessages'),
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForSkeleton();
+    },
+  },
+  {
+    state: 'empty',
+    setUp: (preview) => preview.replaceResponse('listMessages', EMPTY_PAGE),
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForText('Start the conversation');
+    },
+  },
+  {
+    state: 'unavailable',
+    setUp: (preview) => preview.failRequests('listMessages'),
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForText('Chat unavailable');
+    },
+  },
+  {
+    state: 'unavailable-cached',
+    async show(preview) {
+      await showMessages(preview);
+      await preview.pressButton('Back');
+      await preview.failRequests('listMessages');
+      await preview.pressButton('Maison Verte');
+      await preview.waitForText('Chat unavailable');
+    },
+  },
+  {
+    state: 'not-found',
+    setUp: (preview) => preview.failRequests('getChannel', 'not_found'),
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForText('No longer available');
+    },
+  },
+  {
+    state: 'offline',
+    async show(preview) {
+      await showMessages(preview);
+      await preview.fillField('Message', REPLY);
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
+    },
+  },
+  {
+    state: 'keyboard',
+    async show(preview) {
+      await showMessages(preview);
+      // What a 300-point keyboard leaves of a 360 × 640 screen.
+      await preview.page.setViewportSize({ width: 360, height: 340 });
+      await preview.fillField('Message', REPLY);
+    },
+  },
+  {
+    state: 'too-long',
+    async show(preview) {
+      await showMessages(preview);
+      await preview.fillField('Message', `${REPLY} `.repeat(41));
+      await preview.waitForText(/^Too long to send/);
+    },
+  },
+  {
+    state: 'notification-prompt',
+    setUp: (preview) => preview.holdRequests('sendMessage'),
+    async show(preview) {
+      await sendReply(preview);
+      await preview.waitForText('Turn on notifications');
+    },
+  },
+  {
+    state: 'sending-photo',
+    setUp: (preview) => preview.holdRequests('uploadImage'),
+    async show(preview) {
+      await showMessages(preview);
+      await preview.pressButton('Send photos');
+      await preview.pickPhotos('dresses-gold-slip.webp');
+      await preview.pressButton('Not now');
+      await preview.waitForText('Sending…');
+    },
+  },
+  {
+    state: 'not-sent',
+    setUp: (preview) => preview.failRequests('sendMessage'),
+    async show(preview) {
+      await sendReply(preview);
+      await preview.pressButton('Not now');
+      await preview.waitForText('Not sent');
+    },
+  },
+  {
+    state: 'delete-confirmation',
+    setUp: (preview) => preview.failRequests('sendMessage'),
+    async show(preview) {
+      await sendReply(preview);
+      await preview.pressButton('Not now');
+      await preview.pressButton('Delete');
+      await preview.waitForText('Delete this message?');
+    },
+  },
+  {
+    state: 'menu',
+    async show(preview) {
+      await showMessages(preview);
+      await preview.pressButton('More options');
+      await preview.waitForText('View store');
+    },
+  },
+  {
+    state: 'message-menu',
+    async show(preview) {
+      await showMessages(preview);
+      await preview.findText(LAST_MESSAGE).click({ delay: 800 });
+      await preview.waitForText('Report message');
+    },
+  },
+  {
+    state: 'photo',
+    async show(preview) {
+      await showMessages(preview);
+      await preview.pressButton('Photo from Maison Verte');
+      await preview.findControl('button', 'Close').waitFor();
+    },
+  },
+  {
+    state: 'blocked',
+    setUp: (preview) =>
+      preview.editResponse('getChannel', (channel) => ({
+        ...channel,
+        canSend: false,
+        isBlocked: true,
+      })),
+    async show(preview) {
+      await showMessages(preview);
+      await preview.waitForText('Unblock');
+    },
+  },
+  {
+    state: 'erased',
+    async setUp(preview) {
+      await preview.editResponse('getChannel', (channel) => ({ ...channel, canSend: false }));
+      await preview.editResponse('listMessages', ({ items, nextCursor }) => ({
+        nextCursor,
+        items: items.map((message) => ({
+          ...message,
+          isErased: message.senderId !== items[0]?.senderId,
+        })),
+      }));
+    },
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForText('This message was removed');
+    },
+  },
+];
+
+export const scenarios: Scenario[] = [
+  ...createQueryScenarios({
+    screen: 'inbox',
+    account: 'customer',
+    routeName: 'listChannels',
+    openScreen: openInbox,
+    loadedText: LAST_MESSAGE,
+  }),
+  {
+    screen: 'inbox',
+    state: 'designer',
+    account: 'designer',
+    async show(preview) {
+      await openInbox(preview);
+      await preview.waitForText('Oh, that colour. Worth waiting for.');
+    },
+  },
+  {
+    screen: 'inbox',
+    state: 'empty',
+    account: 'newCustomer',
+    async show(preview) {
+      await openInbox(preview);
+      await preview.waitForText('No messages yet');
+    },
+  },
+  ...threadScenarios.map((scenario): Scenario => ({
+    screen: 'chat-thread',
+    account: 'customer',
+    ...scenario,
+  })),
+];
