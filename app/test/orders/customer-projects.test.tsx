@@ -141,7 +141,7 @@ test('confirming receipt releases the earnings', async () => {
   await openProject(customer);
 
   await pressButton('Confirm receipt');
-  await screen.findByText(/This releases your payment to Maison Verte/);
+  await screen.findByText(/releases your payment to Maison Verte/);
   await pressButton('Yes, I have it');
 
   await screen.findByText(/^Received \d/);

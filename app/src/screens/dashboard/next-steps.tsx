@@ -25,7 +25,7 @@ export function NextSteps({ dashboard }: { dashboard: Dashboard }): ReactElement
         <Text role="heading" variant="title">
           Get your first order
         </Text>
-        <Text color="textSecondary">Projects appear here as soon as a customer pays.</Text>
+        <Text color="textSecondary">Each order appears here as a project.</Text>
       </Column>
       <Column>
         <MenuRow

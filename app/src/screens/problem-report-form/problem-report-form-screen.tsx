@@ -77,7 +77,7 @@ function ProblemReportForm({ order }: { order: Order }): ReactElement {
         control={control}
         name="text"
         label="Details"
-        placeholder="What happened, and what would put it right"
+        placeholder="What happened, and what you'd like"
         lengthLimit={LIMITS.problemReportTextLength}
         multiline
       />

@@ -9,7 +9,7 @@ import { Card, Row, Text } from '../../ui';
 
 function describeSchedule(order: Order): { title: string; detail?: string; isLate?: boolean } {
   const statusDate = formatLongDate(getStatusChangeTime(order));
-  if (order.status === 'shipped') return { title: `Sent ${statusDate}`, detail: 'On its way' };
+  if (order.status === 'shipped') return { title: `Sent ${statusDate}` };
   if (order.status === 'completed') {
     return { title: `${order.receiptConfirmedAt ? 'Received' : 'Completed'} ${statusDate}` };
   }

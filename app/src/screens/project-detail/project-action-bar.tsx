@@ -15,13 +15,14 @@ function ConfirmReceiptButton({ order }: { order: Order }): ReactElement {
   const { showError } = useWriteGuard();
   const confirmWrite = useConfirmedWrite();
   const statusChange = useStatusChange();
-  const reportEffect = findOpenReport(order) ? ' and closes your problem report' : '';
+  const hasOpenReport = findOpenReport(order) !== undefined;
+  const reportEffect = hasOpenReport ? ' and closes your problem report' : '';
 
   function confirmReceipt(): void {
     confirmWrite(
       {
-        title: `Received ${order.product.name}?`,
-        description: `This releases your payment to ${order.store.name}${reportEffect}. Try it on first.`,
+        title: `Has your ${order.product.name} arrived?`,
+        description: `Confirming releases your payment to ${order.store.name}${reportEffect}, so try it on first.`,
         confirmLabel: 'Yes, I have it',
         cancelLabel: 'Not yet',
       },
@@ -36,6 +37,7 @@ function ConfirmReceiptButton({ order }: { order: Order }): ReactElement {
   return (
     <Button
       label="Confirm receipt"
+      variant={hasOpenReport ? 'secondary' : 'primary'}
       isPending={statusChange.isPending}
       onPress={confirmReceipt}
       style={styles.primaryButton}

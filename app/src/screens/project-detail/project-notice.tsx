@@ -41,7 +41,7 @@ function CustomerNotice({ order }: ProjectProps): ReactElement | null {
   if (!order.isReviewInvited || findOpenReport(order)) return null;
   return (
     <Notice
-      tone="accent"
+      tone="neutral"
       icon={Star}
       title="How did it turn out?"
       description={`Your review helps others choose ${order.store.name}.`}

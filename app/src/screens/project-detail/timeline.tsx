@@ -12,6 +12,7 @@ import { ORDER_STATUS_LABELS } from '../../features/orders/order-text';
 import { PhotoStrip } from '../../features/photos/photo-strip';
 import {
   Button,
+  Card,
   Column,
   Icon,
   MAX_FONT_SCALE,
@@ -30,16 +31,17 @@ function formatTimestamp(instant: string): string {
 }
 
 function ProgressNote({ update }: { update: ProgressUpdate }): ReactElement {
+  const styles = useStyles();
   return (
-    <Column gap="xs">
-      <PhotoStrip images={update.images} />
-      <Column accessible>
-        {update.text ? <Text variant="caption">{update.text}</Text> : null}
+    <Card gap="sm" style={styles.note}>
+      <Column accessible gap="xs">
         <Text variant="micro" color="textSecondary">
           {formatTimestamp(update.createdAt)}
         </Text>
+        {update.text ? <Text variant="caption">{update.text}</Text> : null}
       </Column>
-    </Column>
+      <PhotoStrip images={update.images} />
+    </Card>
   );
 }
 
@@ -154,5 +156,6 @@ const useStyles = createStyles((colors) => ({
   reached: { borderColor: colors.accent, backgroundColor: colors.accent },
   cancelled: { borderColor: colors.textSecondary, backgroundColor: colors.textSecondary },
   stepContent: { paddingBottom: spacing.md },
+  note: { padding: spacing.md, borderRadius: radii.input },
   addButton: { alignSelf: 'flex-start' },
 }));

@@ -111,6 +111,7 @@ export function WithdrawalForm({ balance, children }: WithdrawalFormProps): Reac
             label="Amount"
             currency={currency}
             hint={`Minimum ${formatAmount(minimumMinor, currency)}`}
+            placeholder={formatMoneyInput(0, currency, DEVICE_LOCALE)}
             isLarge
             trailing={
               availableMinor > 0 && (
