@@ -120,7 +120,7 @@ test('cancelling a paid order shows its refund', async () => {
   await pressButton('Cancel and refund');
 
   expect(await screen.findByText('Cancelled by you')).toBeOnTheScreen();
-  expect(screen.getByText('$100.00 was refunded to your card.')).toBeOnTheScreen();
+  expect(await screen.findByText('$100.00 was refunded to your card.')).toBeOnTheScreen();
 });
 
 test.each([

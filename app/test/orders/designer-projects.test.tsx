@@ -102,6 +102,15 @@ test('the designer sees what a correction changed, in either unit', async () => 
   expect(await screen.findByText('30 in')).toBeOnTheScreen();
 });
 
+test('the designer sees the fee and the earnings of an order', async () => {
+  const { designer } = await prepareOrder({ priceMinor: 10_005 });
+
+  await openProject(designer);
+
+  expect(await screen.findByLabelText('Toile fee (10%), -$10.01')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your earnings, $90.04')).toBeOnTheScreen();
+});
+
 test('an open report disables completing, and the sheet says why', async () => {
   const { designer } = await prepareReportedOrder();
   await launchApp({ user: designer });

@@ -76,7 +76,7 @@ test('a retry after a lost response succeeds and creates no second withdrawal', 
   const designer = await openWithdraw();
   await screen.findByText('No withdrawals yet.');
   const restoreResponses = loseResponses('POST /withdrawals');
-  const restoreBalance = failRequests('GET /balance');
+  failRequests('GET /balance');
   await requestWithdrawal('20.00');
   await screen.findAllByText("Couldn't connect");
   restoreResponses();
@@ -84,8 +84,18 @@ test('a retry after a lost response succeeds and creates no second withdrawal', 
   await pressButton('Request withdrawal');
 
   await screen.findByDisplayValue('');
-  restoreBalance();
   expect((await designer.get('/withdrawals')).body.items).toHaveLength(1);
+});
+
+test('a request whose response was lost shows as requested, with no error', async () => {
+  await openWithdraw();
+  loseResponses('POST /withdrawals');
+
+  await requestWithdrawal('20.00');
+
+  await screen.findByText('A withdrawal is in progress');
+  expect(await screen.findByText('Requested')).toBeOnTheScreen();
+  expect(screen.queryByText("Couldn't connect")).not.toBeOnTheScreen();
 });
 
 test('a pending withdrawal disables a second request', async () => {

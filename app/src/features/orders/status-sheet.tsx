@@ -31,7 +31,7 @@ function describeNextStatus(order: Order, status: OrderStatus): string {
   const { customer, currency } = order;
   switch (status) {
     case 'in_progress':
-      return 'You start cutting. The measurements are now final.';
+      return 'The measurements become final.';
     case 'ready':
       return 'The piece is finished and ready to send.';
     case 'shipped':

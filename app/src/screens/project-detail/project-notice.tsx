@@ -63,8 +63,8 @@ function DesignerNotice({ order }: ProjectProps): ReactElement {
         <Notice
           tone="info"
           icon={Clock}
-          title={`Confirm by ${formatLongDate(deadline)}, ${formatTime(deadline)}`}
-          description={`After ${CONFIRMATION_PERIOD_DAYS} days, an unconfirmed order is cancelled and refunded.`}
+          title={`Confirm by ${formatLongDate(deadline)}`}
+          description={`Otherwise it is cancelled and refunded at ${formatTime(deadline)} that day.`}
         />
       ) : null}
       {canCorrectMeasurements(order) && order.replacedMeasurementSnapshots.length > 0 && (

@@ -45,8 +45,7 @@ export function WithdrawScreen(): ReactElement {
       <Header title="Withdraw" />
       <QueryView query={balanceQuery} skeleton={<WithdrawSkeleton />}>
         {(balance) => (
-          // A pending withdrawal also settles a request whose response was lost, so the form resets.
-          <WithdrawalForm key={String(balance.hasPendingWithdrawal)} balance={balance}>
+          <WithdrawalForm balance={balance}>
             <WithdrawalHistory query={withdrawalsQuery} />
           </WithdrawalForm>
         )}

@@ -1,22 +1,21 @@
 import { type Balance, formatMoneyInput, getMinimumWithdrawalMinor } from '@toile/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
-import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { describeBalance } from './balance-text';
-import { useApiMutation } from '../../api/use-api-mutation';
+import { RequestButton } from './request-button';
 import { useApiQuery } from '../../api/use-api-query';
 import { BalanceFigure } from '../../features/earnings/balance-figure';
 import { DEVICE_LOCALE, formatAmount } from '../../features/formatting/numbers';
 import { FormBody } from '../../features/forms/form-body';
-import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { FormMoneyField } from '../../features/money/form-money-field';
 import { createMoneyTextSchema } from '../../features/money/money-text-schema';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { Button, Card, Column, MenuRow, Notice, Text, playSuccessHaptic, spacing } from '../../ui';
+import { Button, Card, Column, MenuRow, Notice, Text, spacing } from '../../ui';
 
 function getDisabledReason(balance: Balance, arePaymentsAvailable: boolean): string | undefined {
   const minimumMinor = getMinimumWithdrawalMinor(balance.currency);
@@ -48,7 +47,7 @@ interface WithdrawalFormProps {
 }
 
 export function WithdrawalForm({ balance, children }: WithdrawalFormProps): ReactElement {
-  const { availableMinor, currency } = balance;
+  const { availableMinor, currency, hasPendingWithdrawal } = balance;
   const minimumMinor = getMinimumWithdrawalMinor(currency);
   const arePaymentsAvailable = useApiQuery('getSettings', {}).data?.arePaymentsAvailable ?? true;
   const { control, handleSubmit, reset, setValue } = useAppForm({
@@ -60,33 +59,25 @@ export function WithdrawalForm({ balance, children }: WithdrawalFormProps): Reac
     }),
     defaultValues: { amountMinor: '' },
   });
-  const requestWithdrawal = useApiMutation('requestWithdrawal', {
-    invalidatedRoutes: ['getBalance', 'listWithdrawals', 'getDashboard'],
-    onSuccess() {
-      playSuccessHaptic();
-      reset();
-    },
-  });
+  useEffect(() => {
+    if (hasPendingWithdrawal) reset();
+  }, [hasPendingWithdrawal, reset]);
 
   function enterFullBalance(): void {
     const text = formatMoneyInput(availableMinor, currency, DEVICE_LOCALE);
     setValue('amountMinor', text, { shouldValidate: true, shouldTouch: true });
   }
 
-  const submitRequest = handleSubmit((body) => {
-    Keyboard.dismiss();
-    requestWithdrawal.mutate({ body });
-  });
-
   return (
     <FormBody
       footer={
-        <SubmitButton
-          label="Request withdrawal"
+        // A pending withdrawal settles a request whose response was lost. Remounting discards that
+        // request's error and its idempotency key.
+        <RequestButton
+          key={String(hasPendingWithdrawal)}
           disabledReason={getDisabledReason(balance, arePaymentsAvailable)}
-          isPending={requestWithdrawal.isPending}
-          error={requestWithdrawal.error}
-          onPress={submitRequest}
+          handleSubmit={handleSubmit}
+          onRequested={() => reset()}
         />
       }
     >
@@ -97,7 +88,7 @@ export function WithdrawalForm({ balance, children }: WithdrawalFormProps): Reac
         </Text>
       </Card>
       <Column gap="sm">
-        {balance.hasPendingWithdrawal ? (
+        {hasPendingWithdrawal ? (
           <Notice
             tone="info"
             icon={Clock}
