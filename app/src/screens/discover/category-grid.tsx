@@ -2,20 +2,28 @@ import { CATEGORIES, type Category } from '@toile/contract';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
+import accessoriesImage from '../../../assets/categories/accessories.webp';
+import dressesImage from '../../../assets/categories/dresses.webp';
+import otherImage from '../../../assets/categories/other.webp';
+import outerwearImage from '../../../assets/categories/outerwear.webp';
+import shirtsImage from '../../../assets/categories/shirts.webp';
+import skirtsImage from '../../../assets/categories/skirts.webp';
+import suitsImage from '../../../assets/categories/suits.webp';
+import traditionalImage from '../../../assets/categories/traditional.webp';
 import { CATEGORY_LABELS } from '../../features/categories/category-labels';
 import { ScreenScrollView } from '../../features/loading/screen-scroll-view';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { Row, Text, Touchable, createStyles, radii, spacing } from '../../ui';
 
 const CATEGORY_IMAGES: Record<Category, number> = {
-  dresses: require('../../../assets/categories/dresses.webp'),
-  suits: require('../../../assets/categories/suits.webp'),
-  traditional: require('../../../assets/categories/traditional.webp'),
-  shirts: require('../../../assets/categories/shirts.webp'),
-  skirts: require('../../../assets/categories/skirts.webp'),
-  outerwear: require('../../../assets/categories/outerwear.webp'),
-  accessories: require('../../../assets/categories/accessories.webp'),
-  other: require('../../../assets/categories/other.webp'),
+  dresses: dressesImage,
+  suits: suitsImage,
+  traditional: traditionalImage,
+  shirts: shirtsImage,
+  skirts: skirtsImage,
+  outerwear: outerwearImage,
+  accessories: accessoriesImage,
+  other: otherImage,
 };
 
 export function CategoryGrid(): ReactElement {
