@@ -77,7 +77,13 @@ export const scenarios: Scenario[] = [
     await preview.waitForText('This card has expired');
   }),
   createFailureScenario('card-declined', 'Payment was declined', 'payment_declined'),
-  createFailureScenario('card-price-changed', 'The price has changed', 'price_changed'),
+  createScenario('card-price-changed', async (preview) => {
+    await fillCard(preview, '4242424242424242');
+    await preview.failRequests('placeOrder', 'price_changed');
+    await preview.editResponse('getProduct', (product) => ({ ...product, priceMinor: 45_000 }));
+    await preview.pressButton(/^Pay /);
+    await preview.waitForText('The price has changed');
+  }),
   createFailureScenario('card-unavailable', 'Payments are unavailable', 'payments_unavailable'),
   createFailureScenario('card-unknown-result', "We don't know yet if you've paid"),
 ];

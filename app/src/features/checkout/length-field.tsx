@@ -72,4 +72,4 @@ export function LengthField({ control, set, category }: LengthFieldProps): React
   );
 }
 
-const styles = StyleSheet.create({ infoButton: { marginHorizontal: -12 } });
+const styles = StyleSheet.create({ infoButton: { marginLeft: -12, marginRight: -8 } });

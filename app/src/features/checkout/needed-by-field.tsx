@@ -1,10 +1,10 @@
 import { type ProductDetail, calculateDueDate, countDaysBetween } from '@toile/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import type { OrderForm } from './order-form';
-import { Button, Column, Notice } from '../../ui';
+import { Button, Column, Notice, Text } from '../../ui';
 import { formatLongDate } from '../formatting/dates';
 import { formatCount } from '../formatting/numbers';
 import { DateField } from '../forms/date-field';
@@ -15,11 +15,27 @@ interface NeededByFieldProps {
   product: ProductDetail;
 }
 
+/** Zero or negative if the product is ready in time. */
+function countLateDays({ leadDays }: ProductDetail, neededDate: string | null): number {
+  return neededDate ? countDaysBetween(neededDate, calculateDueDate(new Date(), leadDays)) : 0;
+}
+
+/** For the sheet's footer, since the field's own warning can be scrolled out of view. */
+export function MissedDateReminder({ control, product }: NeededByFieldProps): ReactElement | null {
+  const neededDate = useWatch({ control, name: 'requestedDeliveryDate' });
+  if (!neededDate || countLateDays(product, neededDate) <= 0) return null;
+  return (
+    <Text variant="captionStrong" color="warning" isCentered>
+      {`May not be ready by ${formatLongDate(neededDate)}`}
+    </Text>
+  );
+}
+
 export function NeededByField({ control, product }: NeededByFieldProps): ReactElement {
   const navigation = useAppNavigation();
   const { field } = useController({ control, name: 'requestedDeliveryDate' });
   const readyDate = calculateDueDate(new Date(), product.leadDays);
-  const lateDayCount = field.value ? countDaysBetween(field.value, readyDate) : 0;
+  const lateDayCount = countLateDays(product, field.value);
   return (
     <Column gap="xs">
       <DateField

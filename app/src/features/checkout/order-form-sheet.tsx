@@ -1,9 +1,9 @@
-import { LIMITS, type MeasurementSet, type ProductDetail } from '@toile/contract';
+import { LIMITS, type ProductDetail } from '@toile/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { LengthField } from './length-field';
-import { NeededByField } from './needed-by-field';
+import { MissedDateReminder, NeededByField } from './needed-by-field';
 import { type OrderDetails, type OrderForm } from './order-form';
 import { OrderSummary, calculateTotalMinor } from './order-summary';
 import { describePaymentError } from './payment-error-text';
@@ -18,9 +18,10 @@ import { useCurrentUser } from '../session/session-context';
 function findDisabledReason(
   product: ProductDetail,
   userId: string,
-  set: MeasurementSet | undefined,
+  { query, selectedSet: set }: SetSelection,
 ): string | undefined {
   if (product.store.ownerId === userId) return "You can't order from your own store.";
+  if (!query.data) return "Your measurements haven't loaded yet.";
   if (!set) return 'Add your measurements to order.';
   const isComplete = findMissingBodyKeys(product, set).length === 0;
   return isComplete ? undefined : 'Add the missing measurements to order.';
@@ -64,14 +65,18 @@ export function OrderFormSheet({
       onClose={onClose}
       title="Your order"
       footer={
-        <SubmitButton
-          label={`Pay ${totalText}`}
-          icon={Lock}
-          disabledReason={findDisabledReason(product, userId, selectedSet)}
-          error={error}
-          errorText={describePaymentError(error)}
-          onPress={handleSubmit(onContinue)}
-        />
+        <>
+          <Divider />
+          <MissedDateReminder control={control} product={product} />
+          <SubmitButton
+            label={`Pay ${totalText}`}
+            icon={Lock}
+            disabledReason={findDisabledReason(product, userId, selection)}
+            error={error}
+            errorText={describePaymentError(error)}
+            onPress={handleSubmit(onContinue)}
+          />
+        </>
       }
     >
       <OrderSummary product={product} variantId={variantId} />
@@ -107,7 +112,7 @@ export function OrderFormSheet({
           </Text>
         </Row>
         <Text variant="caption" color="textSecondary">
-          Includes delivery. Cancel for a full refund until the designer confirms.
+          Cancel for a full refund until the designer confirms.
         </Text>
       </Column>
     </Sheet>

@@ -4,10 +4,9 @@ import type { Category, MeasurementKey } from '@toile/contract';
 export const HALF_FIGURE_PATH =
   'M0 22C17 22 27 35 27 53C27 66 22 78 14 85C14 94 14 101 19 106C32 114 54 116 63 124C73 133 74 152 76 170C79 194 84 212 87 228C93 250 97 282 100 308C106 318 110 334 107 348C105 356 99 358 96 352C91 344 86 326 87 310C80 286 72 260 68 234C63 214 57 192 53 172C52 196 43 218 42 238C43 262 59 284 60 318C60 356 50 400 46 436C49 468 42 510 34 556C36 568 45 578 42 583C36 587 20 587 17 582C16 574 19 566 18 556C16 514 12 472 15 438C11 404 7 370 4 338C3 335 1 334 0 334';
 
-/** The centre line and the chest, waist and hip lines of a dress form. */
+/** The neckline, the centre line and the chest, waist and hip lines of a dress form. */
 export const SEAM_PATH =
-  'M0 113V334M-51 186Q0 198 51 186M-42 238Q0 249 42 238M-60 314Q0 328 60 314';
-export const NECKLINE_PATH = 'M-17 104Q0 121 17 104';
+  'M-17 104Q0 121 17 104M0 113V334M-51 186Q0 198 51 186M-42 238Q0 249 42 238M-60 314Q0 328 60 314';
 export const CHIN_PATH = 'M-14 85Q0 96 14 85';
 
 type Point = readonly [x: number, y: number];
@@ -18,6 +17,8 @@ export interface DiagramGeometry {
   view: { top: number; bottom: number; centreX: number };
   tapePath: string;
   isTapeVertical: boolean;
+  /** Omits the chin, so that the figure reads as seen from behind. */
+  isBackView?: boolean;
   /** Dashed: the tape behind the body, or the levels that it measures between. */
   guidePath?: string;
   endPoints: readonly Point[];
@@ -64,7 +65,7 @@ const BODY_GEOMETRIES: Record<Exclude<MeasurementKey, 'length'>, DiagramGeometry
   },
   waist: {
     description: 'A tape level round the waist, between the ribs and the hips',
-    view: { top: 70, bottom: 384, centreX: 0 },
+    view: { top: 96, bottom: 384, centreX: 0 },
     ...createGirth(237, 43.5),
   },
   hips: {
@@ -76,6 +77,7 @@ const BODY_GEOMETRIES: Record<Exclude<MeasurementKey, 'length'>, DiagramGeometry
     description: 'A tape across the upper back, from the tip of one shoulder to the other',
     view: { top: 4, bottom: 246, centreX: 0 },
     tapePath: 'M-63 125Q0 108 63 125',
+    isBackView: true,
     isTapeVertical: false,
     endPoints: [
       [-63, 125],
@@ -84,7 +86,7 @@ const BODY_GEOMETRIES: Record<Exclude<MeasurementKey, 'length'>, DiagramGeometry
   },
   sleeve: {
     description: 'A tape down the outside of the arm, from the tip of the shoulder to the wrist',
-    view: { top: 66, bottom: 384, centreX: 24 },
+    view: { top: 4, bottom: 378, centreX: 24 },
     tapePath: 'M63 124C73 133 74 152 76 170C79 194 84 212 87 228C93 250 97 282 100 308',
     guidePath: 'M76 311L118 305',
     isTapeVertical: true,

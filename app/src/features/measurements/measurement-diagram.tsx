@@ -8,7 +8,6 @@ import {
   CHIN_PATH,
   type DiagramGeometry,
   HALF_FIGURE_PATH,
-  NECKLINE_PATH,
   SEAM_PATH,
   getDiagramGeometry,
 } from './diagram-geometry';
@@ -25,7 +24,12 @@ const TICKS = [
   { length: 5.5, interval: 20 },
 ];
 
-function Figure({ strokeUnit }: { strokeUnit: number }): ReactElement {
+interface LayerProps {
+  geometry: DiagramGeometry;
+  strokeUnit: number;
+}
+
+function Figure({ geometry, strokeUnit }: LayerProps): ReactElement {
   const colors = useColors();
   const outlineProps = { stroke: colors.text, strokeWidth: 1.4 * strokeUnit };
   return (
@@ -40,20 +44,14 @@ function Figure({ strokeUnit }: { strokeUnit: number }): ReactElement {
         {...outlineProps}
       />
       <G stroke={colors.inputBorder} strokeWidth={0.8 * strokeUnit}>
-        <Path d={CHIN_PATH} />
-        <Path d={NECKLINE_PATH + SEAM_PATH} strokeDasharray={[3 * strokeUnit, 4 * strokeUnit]} />
+        {!geometry.isBackView && <Path d={CHIN_PATH} />}
+        <Path d={SEAM_PATH} strokeDasharray={[3 * strokeUnit, 4 * strokeUnit]} />
       </G>
     </G>
   );
 }
 
-function Tape({
-  geometry,
-  strokeUnit,
-}: {
-  geometry: DiagramGeometry;
-  strokeUnit: number;
-}): ReactElement {
+function Tape({ geometry, strokeUnit }: LayerProps): ReactElement {
   const colors = useColors();
   const { tapePath, guidePath, isTapeVertical, endPoints } = geometry;
   return (
@@ -132,7 +130,7 @@ export function MeasurementDiagram({
         viewBox={`${centreX - viewWidth / 2} ${top} ${viewWidth} ${viewHeight}`}
         preserveAspectRatio="xMidYMid slice"
       >
-        <Figure strokeUnit={strokeUnit} />
+        <Figure geometry={geometry} strokeUnit={strokeUnit} />
         <Tape geometry={geometry} strokeUnit={strokeUnit} />
       </Svg>
     </Animated.View>

@@ -43,7 +43,7 @@ export function MeasurementRow({
       before={
         <Row isFlexible justify="space-between" style={styles.heading}>
           <Text style={styles.label}>{fieldProps.label}</Text>
-          <IconButton {...action} color="textSecondary" style={styles.action} />
+          <IconButton {...action} color="inputBorder" style={styles.action} />
         </Row>
       }
     />

@@ -1,5 +1,5 @@
 import type { Category, MeasurementKey } from '@toile/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -20,10 +20,10 @@ import {
 } from '../../features/measurements/use-measurement-form';
 import { Button, Column, Row, Text, spacing } from '../../ui';
 
-/** The header, the text, the field with its keys, a warning and the buttons. */
-const NON_DIAGRAM_HEIGHT = 530;
-const MIN_DIAGRAM_HEIGHT = 168;
-const MAX_DIAGRAM_HEIGHT = 400;
+/** The header, the text, the field with its keys and the buttons. */
+const NON_DIAGRAM_HEIGHT = 470;
+const MIN_DIAGRAM_HEIGHT = 140;
+const MAX_DIAGRAM_HEIGHT = 460;
 
 interface MeasuringStepProps {
   form: MeasurementForm;
@@ -47,7 +47,9 @@ export function MeasuringStep({
   const { field, fieldState } = useController({ control, name: `values.${measurementKey}` });
   const unit = useWatch({ control, name: 'unit' });
   const snapshot = useDebouncedSnapshot(form);
-  const availableHeight = useWindowDimensions().height - NON_DIAGRAM_HEIGHT;
+  // A warning takes its height from the diagram, so that the field stays where it is.
+  const [warningHeight, setWarningHeight] = useState(0);
+  const availableHeight = useWindowDimensions().height - NON_DIAGRAM_HEIGHT - warningHeight;
   const label = MEASUREMENT_LABELS[measurementKey];
 
   function changeText(text: string): void {
@@ -75,17 +77,25 @@ export function MeasuringStep({
         </Row>
       }
     >
-      <Column gap="md">
+      <Column gap="sm">
         <MeasurementDiagram
           measurementKey={measurementKey}
           category={category}
           height={Math.min(MAX_DIAGRAM_HEIGHT, Math.max(MIN_DIAGRAM_HEIGHT, availableHeight))}
         />
-        <Column accessible aria-live="polite">
+        <Column accessible aria-live="polite" style={styles.instructions}>
           <Text role="heading" variant="title">
             {label}
           </Text>
           <Text color="textSecondary">{getInstructions(measurementKey, category)}</Text>
+        </Column>
+        {/* Above the field, where the keyboard cannot cover it. */}
+        <Column onLayout={({ nativeEvent }) => setWarningHeight(nativeEvent.layout.height)}>
+          <MeasurementWarnings
+            snapshot={snapshot}
+            lastKey={measurementKey}
+            onFix={(values) => replaceValues(form, values)}
+          />
         </Column>
         <MeasurementField
           measurementKey={measurementKey}
@@ -104,17 +114,13 @@ export function MeasuringStep({
             </Column>
           }
         />
-        <MeasurementWarnings
-          snapshot={snapshot}
-          lastKey={measurementKey}
-          onFix={(values) => replaceValues(form, values)}
-        />
       </Column>
     </FormBody>
   );
 }
 
 const styles = StyleSheet.create({
+  instructions: { paddingTop: spacing.sm },
   nextButton: { flex: 1 },
   unitSwitch: { paddingTop: spacing.xs + 2 },
 });

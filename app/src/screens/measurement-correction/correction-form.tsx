@@ -70,7 +70,7 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
         <Column isFlexible>
           <Text variant="bodyStrong">{product.name}</Text>
           <Text variant="caption" color="textSecondary">
-            {`You can correct these until ${store.name} starts work.`}
+            {`${store.name} · ${measurementSnapshot.label}`}
           </Text>
         </Column>
       </Row>

@@ -21,7 +21,7 @@ export function MeasurementsScreen({ navigation }: ScreenProps<'Measurements'>):
       actions: [
         {
           label: 'Guide me',
-          description: 'One step at a time, with pictures. You need a soft tape.',
+          description: 'Step by step, with a soft tape measure.',
           icon: PersonStanding,
           onPress: () => navigation.navigate('GuidedMeasuring', {}),
         },
@@ -53,8 +53,7 @@ export function MeasurementsScreen({ navigation }: ScreenProps<'Measurements'>):
         emptyState={{
           icon: Ruler,
           title: 'No measurements yet',
-          description:
-            'Measure once and use it for every order. A designer sees only the set you order with.',
+          description: 'Measure once, and every piece you order is cut to fit.',
           action: addAction,
         }}
       />
