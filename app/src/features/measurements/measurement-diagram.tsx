@@ -98,6 +98,8 @@ interface MeasurementDiagramProps {
   category?: Category;
   /** While the keyboard is closed. */
   height: number;
+  /** Subtracted from the height, with or without the keyboard. */
+  heightReduction?: number;
 }
 
 /** A figure with the tape in position, zoomed to the part that is measured. */
@@ -105,12 +107,14 @@ export function MeasurementDiagram({
   measurementKey,
   category,
   height,
+  heightReduction = 0,
 }: MeasurementDiagramProps): ReactElement {
   const styles = useStyles();
   const { progress } = useReanimatedKeyboardAnimation();
-  const heightStyle = useAnimatedStyle(() => ({
-    height: height + (HEIGHT_WITH_KEYBOARD - height) * progress.get(),
-  }));
+  const heightStyle = useAnimatedStyle(() => {
+    const fullHeight = height + (HEIGHT_WITH_KEYBOARD - height) * progress.get();
+    return { height: Math.max(0, fullHeight - heightReduction) };
+  });
 
   const geometry = getDiagramGeometry(measurementKey, category);
   const { top, bottom, centreX } = geometry.view;

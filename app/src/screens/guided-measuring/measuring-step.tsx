@@ -49,7 +49,7 @@ export function MeasuringStep({
   const snapshot = useDebouncedSnapshot(form);
   // A warning takes its height from the diagram, so that the field stays where it is.
   const [warningHeight, setWarningHeight] = useState(0);
-  const availableHeight = useWindowDimensions().height - NON_DIAGRAM_HEIGHT - warningHeight;
+  const availableHeight = useWindowDimensions().height - NON_DIAGRAM_HEIGHT;
   const label = MEASUREMENT_LABELS[measurementKey];
 
   function changeText(text: string): void {
@@ -82,6 +82,7 @@ export function MeasuringStep({
           measurementKey={measurementKey}
           category={category}
           height={Math.min(MAX_DIAGRAM_HEIGHT, Math.max(MIN_DIAGRAM_HEIGHT, availableHeight))}
+          heightReduction={warningHeight}
         />
         <Column accessible aria-live="polite" style={styles.instructions}>
           <Text role="heading" variant="title">

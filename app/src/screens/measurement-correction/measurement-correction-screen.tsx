@@ -13,7 +13,7 @@ export function MeasurementCorrectionScreen({
   const orderQuery = useOrderQuery(route.params.orderId);
   return (
     <Screen>
-      <Header title="Correct measurements" />
+      <Header title="Correction" />
       <QueryView
         query={orderQuery}
         skeleton={<MeasurementFormSkeleton />}
