@@ -7,6 +7,7 @@ import { getScenarioName } from './load-scenarios.ts';
 import type { PreviewServer } from './preview-server.ts';
 import { Preview } from './preview.ts';
 import type { Scenario } from './scenario.ts';
+import { applyLargeText, applyLongText } from './stress-modes.ts';
 
 export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'output');
 
@@ -14,6 +15,12 @@ const ACTION_TIMEOUT_MS = 15_000;
 /** Longer than the app's transitions and image fades. */
 const SETTLE_DELAY_MS = 450;
 const NOTCHED_PHONE_MIN_HEIGHT = 800;
+
+export interface CaptureOptions {
+  viewport: ViewportSize;
+  hasLongText: boolean;
+  hasLargeText: boolean;
+}
 
 async function setSafeAreaInsets(page: Page, { height }: ViewportSize): Promise<void> {
   const insets = height >= NOTCHED_PHONE_MIN_HEIGHT ? { top: 47, bottom: 34 } : { top: 20 };
@@ -44,7 +51,7 @@ async function saveScreenshots(page: Page, name: string): Promise<void> {
 export async function captureScenario(
   browser: Browser,
   server: PreviewServer,
-  viewport: ViewportSize,
+  { viewport, hasLongText, hasLargeText }: CaptureOptions,
   scenario: Scenario,
 ): Promise<void> {
   const name = getScenarioName(scenario);
@@ -68,6 +75,8 @@ export async function captureScenario(
     await scenario.setUp?.(preview);
     await page.goto(server.url);
     await scenario.show(preview);
+    if (hasLongText) await applyLongText(page);
+    if (hasLargeText) await applyLargeText(page);
     await saveScreenshots(page, name);
   } catch (error) {
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}--failed.png`) });

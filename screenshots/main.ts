@@ -1,4 +1,5 @@
-// Usage: npm run screenshots -- [PATTERN] [--size 320x568] [--photo-directory DIR] [--reuse-data]
+// Usage: npm run screenshots -- [PATTERN] [--size 320x568] [--long-text] [--large-text]
+//   [--photo-directory DIR] [--reuse-data]
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -28,11 +29,18 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: {
       size: { type: 'string', default: '390x844' },
+      'long-text': { type: 'boolean', default: false },
+      'large-text': { type: 'boolean', default: false },
       'photo-directory': { type: 'string' },
       'reuse-data': { type: 'boolean', default: false },
     },
   });
   const [width = 0, height = 0] = values.size.split('x').map(Number);
+  const options = {
+    viewport: { width, height },
+    hasLongText: values['long-text'],
+    hasLargeText: values['large-text'],
+  };
   const pattern = new RegExp(positionals[0] ?? '');
   const queue = (await loadScenarios()).filter((scenario) =>
     pattern.test(getScenarioName(scenario)),
@@ -52,7 +60,7 @@ async function main(): Promise<void> {
     for (let scenario = queue.shift(); scenario; scenario = queue.shift()) {
       const name = getScenarioName(scenario);
       await rm(path.join(OUTPUT_DIRECTORY, `${name}--failed.png`), { force: true });
-      await captureScenario(browser, server, { width, height }, scenario).catch((error: Error) => {
+      await captureScenario(browser, server, options, scenario).catch((error: Error) => {
         failureCount += 1;
         console.error(`${name} failed: ${error.message}`);
       });
