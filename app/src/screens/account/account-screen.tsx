@@ -18,7 +18,7 @@ import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
 import { useRefetchOnFocus } from '../../features/navigation/use-refetch-on-focus';
 import { ModeSwitchCard } from '../../features/session/mode-switch-card';
-import { Column, MenuRow, Section } from '../../ui';
+import { Column, IconButton, MenuRow, Section } from '../../ui';
 
 function formatMenuCount(count: number | undefined): string | undefined {
   return count ? String(count) : undefined;
@@ -32,7 +32,10 @@ export function AccountScreen(): ReactElement {
   useRefetchOnFocus(summaryQuery.refetch);
 
   return (
-    <TabScreen title="Account">
+    <TabScreen
+      title="Account"
+      actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}
+    >
       <RefreshBanner query={summaryQuery} />
       <ScreenScrollView refreshControl={refreshControl}>
         <Column gap="lg">
@@ -78,7 +81,6 @@ export function AccountScreen(): ReactElement {
             <MenuRow label="Help & contacts" icon={LifeBuoy} onPress={() => navigate('Help')} />
             <MenuRow label="Submit ticket" icon={Mail} onPress={() => navigate('TicketForm', {})} />
             <MenuRow label="My tickets" icon={Inbox} onPress={() => navigate('Tickets')} />
-            <MenuRow label="Settings" icon={Settings} onPress={() => navigate('Settings')} />
           </Column>
         </Section>
       </ScreenScrollView>

@@ -17,7 +17,7 @@ interface BlockerText {
 const BLOCKER_TEXTS: Record<DeletionBlocker, BlockerText> = {
   open_order: {
     title: 'A project is still open',
-    description: 'Every project has to be completed or cancelled first.',
+    description: 'It has to be completed or cancelled first.',
     destinations: ['customerProjects', 'storeProjects'],
   },
   open_problem_report: {
@@ -32,7 +32,7 @@ const BLOCKER_TEXTS: Record<DeletionBlocker, BlockerText> = {
   },
   pending_refund: {
     title: 'A refund is on its way',
-    description: 'Wait until the cancelled project shows it as refunded.',
+    description: 'Wait until the project shows it as refunded.',
     destinations: ['customerProjects', 'storeProjects'],
   },
   pending_withdrawal: {

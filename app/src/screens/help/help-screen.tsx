@@ -1,3 +1,4 @@
+import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,7 @@ import {
   Column,
   EmptyState,
   Header,
+  IconButton,
   Screen,
   SearchField,
   Section,
@@ -60,7 +62,13 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
   const deferredSearchText = useDeferredValue(searchText.trim());
   return (
     <Screen>
-      <Header title="Help & contacts" />
+      <Header title="Help & contacts">
+        <IconButton
+          icon={Inbox}
+          label="My tickets"
+          onPress={() => navigation.navigate('Tickets')}
+        />
+      </Header>
       <Column hasGutter style={styles.search}>
         <SearchField placeholder="Search help" value={searchText} onChangeText={setSearchText} />
       </Column>

@@ -40,7 +40,7 @@ function SupportReply({ ticket }: { ticket: Ticket }): ReactElement {
       tone="neutral"
       icon={Clock}
       title="Waiting for a reply"
-      description="We have your ticket. Check back in Account, under My tickets."
+      description="We have your ticket. Check back in My tickets for our answer."
     />
   );
 }
