@@ -1,0 +1,144 @@
+import { openAccount, showFromAccount } from '../account-menu.ts';
+import type { Preview } from '../preview.ts';
+import type { Scenario } from '../scenario.ts';
+import { createQueryScenarios } from '../state-scenarios.ts';
+
+async function searchHelp(preview: Preview, text: string): Promise<void> {
+  await openAccount(preview, 'Help & contacts');
+  await preview.fillField('Search help', text);
+}
+
+async function openStoreMenu(preview: Preview): Promise<void> {
+  await preview.findText('Maison Verte').click();
+  await preview.pressButton('More options');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    screen: 'help',
+    state: 'default',
+    account: 'customer',
+    show: showFromAccount(['Help & contacts'], 'Email us'),
+  },
+  {
+    screen: 'help',
+    state: 'contacts-error',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('getSettings', 'internal_error'),
+    show: showFromAccount(['Help & contacts'], 'Try again'),
+  },
+  {
+    screen: 'help',
+    state: 'search',
+    account: 'customer',
+    async show(preview) {
+      await searchHelp(preview, 'refund');
+      await preview.findText('Email us').waitFor({ state: 'hidden' });
+      await preview.pressButton('Can I cancel and get a refund?');
+    },
+  },
+  {
+    screen: 'help',
+    state: 'no-results',
+    account: 'customer',
+    async show(preview) {
+      await searchHelp(preview, 'gift voucher');
+      await preview.waitForText('No answers found');
+    },
+  },
+  ...createQueryScenarios({
+    screen: 'tickets',
+    account: 'customer',
+    routeName: 'listTickets',
+    openScreen: (preview) => openAccount(preview, 'My tickets'),
+    loadedText: 'Answered',
+  }),
+  {
+    screen: 'tickets',
+    state: 'empty',
+    account: 'newCustomer',
+    show: showFromAccount(['My tickets'], 'No tickets yet'),
+  },
+  {
+    screen: 'ticket-detail',
+    state: 'answered',
+    account: 'customer',
+    show: showFromAccount(['My tickets', /, Answered$/], 'Toile support'),
+  },
+  {
+    screen: 'ticket-detail',
+    state: 'open',
+    account: 'customer',
+    show: showFromAccount(['My tickets', /, Open$/], 'Waiting for a reply'),
+  },
+  {
+    screen: 'ticket-detail',
+    state: 'not-found',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('getTicket', 'not_found'),
+    show: showFromAccount(['My tickets', /, Open$/], 'No longer available'),
+  },
+  {
+    screen: 'ticket-form',
+    state: 'default',
+    account: 'customer',
+    show: showFromAccount(['Submit ticket'], 'New ticket'),
+  },
+  {
+    screen: 'ticket-form',
+    state: 'invalid',
+    account: 'customer',
+    show: showFromAccount(['Submit ticket', 'Submit'], 'Enter a subject'),
+  },
+  {
+    screen: 'ticket-form',
+    state: 'projects',
+    account: 'customer',
+    show: showFromAccount(['Submit ticket', 'Project, Choose a project'], /^Maison Verte · /),
+  },
+  {
+    screen: 'ticket-form',
+    state: 'error',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('createTicket'),
+    async show(preview) {
+      await openAccount(preview, 'Submit ticket', 'Project, Choose a project');
+      await preview.findControl('radio', /Maison Verte/).click();
+      await preview.fillField('Subject', 'Can I change my address?');
+      await preview.fillField('Message', 'I am moving house a week before the gown is due.');
+      await preview.pressButton('Submit');
+      await preview.waitForText("Couldn't connect");
+    },
+  },
+  {
+    screen: 'content-report',
+    state: 'default',
+    account: 'customer',
+    async show(preview) {
+      await openStoreMenu(preview);
+      await preview.pressButton('Report store');
+      await preview.findControl('radio', /Copied work/).click();
+    },
+  },
+  {
+    screen: 'content-report',
+    state: 'invalid',
+    account: 'customer',
+    async show(preview) {
+      await openStoreMenu(preview);
+      await preview.pressButton('Report store');
+      await preview.pressButton('Send report');
+      await preview.waitForText('Choose a reason');
+    },
+  },
+  {
+    screen: 'store',
+    state: 'block-confirmation',
+    account: 'customer',
+    async show(preview) {
+      await openStoreMenu(preview);
+      await preview.pressButton('Block Maison Verte');
+      await preview.waitForText('Block Maison Verte?');
+    },
+  },
+];
