@@ -178,7 +178,7 @@ describe('the push token', () => {
     await openSettings({ permission: 'granted' });
     await waitForPushTokens(['ExponentPushToken[first]']);
 
-    await fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText('Notifications'), 'valueChange', false);
 
     await waitForPushTokens([]);
   });
