@@ -20,6 +20,9 @@ const clock = { getTime: () => new Date(Date.now() + clockOffsetMs) };
 const context = createDevContext({ database, clock, mediaDirectory });
 context.logger.level = process.env.LOG_LEVEL ?? 'silent';
 const server = await buildDevServer(context);
+// Compiling on a cold cache can block a Jest worker past the timeout, and it would then reuse a
+// connection that this server has closed.
+server.server.keepAliveTimeout = 0;
 
 const commands = {
   async reset() {
