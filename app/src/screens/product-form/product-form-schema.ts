@@ -45,7 +45,8 @@ export function createProductFormSchema(
       priceMinor: createMoneyTextSchema(currency, { emptyMessage: 'Enter a price' }),
       leadDays: z
         .string()
-
+        .transform(normalizeTypedNumber)
+        .refine((text) => /^\d+$/.test(text), PRODUCT_FORM_MESSAGES.leadDays)
         .transform(Number)
         .pipe(productFieldsSchema.shape.leadDays),
       variants: z.array(variantSchema),
