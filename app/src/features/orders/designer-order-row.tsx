@@ -29,6 +29,7 @@ export function DesignerOrderRow({
   const navigation = useAppNavigation();
   const { text, isCritical } = describeOrderTiming(order);
   const isDueSoon = isAwaitingShipment(order) && countDaysUntil(order.dueDate) <= 1;
+  const captionColor = isCritical || isDueSoon ? 'danger' : 'textSecondary';
 
   return (
     <Row gap="sm" style={styles.row}>
@@ -39,13 +40,16 @@ export function DesignerOrderRow({
         <Photo image={order.product.image} width={52} />
         <Column isFlexible>
           <OrderTitle order={order} />
-          <Text
-            variant="caption"
-            color={isCritical || isDueSoon ? 'danger' : 'textSecondary'}
-            numberOfLines={3}
-          >
-            {hasCustomerName ? `${order.customer.displayName} · ${text}` : capitalizeText(text)}
-          </Text>
+          <Row isWrapping style={styles.caption}>
+            {hasCustomerName && (
+              <Text variant="caption" color={captionColor} numberOfLines={1} style={styles.text}>
+                {`${order.customer.displayName} ·`}
+              </Text>
+            )}
+            <Text variant="caption" color={captionColor} style={styles.text}>
+              {hasCustomerName ? text : capitalizeText(text)}
+            </Text>
+          </Row>
         </Column>
       </Touchable>
       <View style={styles.chip}>
@@ -67,6 +71,8 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  caption: { columnGap: spacing.xs },
+  text: { flexShrink: 1 },
   // The padding contains the chip's hit slop, which Android clips at the parent's bounds.
   chip: { maxWidth: '42%', paddingVertical: spacing.sm },
 }));
