@@ -57,6 +57,16 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'withdraw',
+    state: 'full-amount',
+    account: 'designer',
+    async show(preview) {
+      await openWithdraw(preview);
+      await preview.pressButton('Use all');
+      await preview.waitForText(/^This would be paid later/);
+    },
+  },
+  {
+    screen: 'withdraw',
     state: 'new-store',
     account: 'newDesigner',
     async show(preview) {

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { prepareOrder } from './order-setup';
 import { REJECTED_PAYOUT_ACCOUNT_NUMBER } from '../../../server/dev/fake-payment-provider.ts';
 import { createMoneyTextSchema } from '../../src/features/money/money-text-schema';
-import { describeBalance } from '../../src/screens/withdraw/balance-text';
+import { describeAmount, describeBalance } from '../../src/screens/withdraw/balance-text';
 import { launchApp } from '../support/launch-app';
 import { failRequests, loseResponses } from '../support/test-network';
 import { requireSuccess, server } from '../support/test-server';
@@ -40,6 +40,14 @@ test('acceptance 10: withdrawing 95.00 of 90.00 shows "Exceeds available balance
   await requestWithdrawal('95.00');
 
   expect(await screen.findByText('Exceeds available balance')).toBeOnTheScreen();
+});
+
+test('withdrawing 9.99 names the minimum', async () => {
+  await openWithdraw();
+
+  await requestWithdrawal('9.99');
+
+  expect(await screen.findByText('The minimum is $10.00')).toBeOnTheScreen();
 });
 
 test('acceptance 10: withdrawing 50.00 lists the request as requested', async () => {
@@ -163,3 +171,13 @@ test.each([
     expect(text).toBe(expectedText);
   },
 );
+
+test.each([
+  ['40', 4000, 'Minimum $10.00'],
+  ['40.01', 4000, 'This would be paid later, all at once. To be paid now, enter up to $40.00.'],
+  ['40.01', 999, 'Minimum $10.00'],
+])('the amount %s with %i payable has the hint "%s"', (amountText, payableMinor, expectedText) => {
+  const balance = { availableMinor: 9000, payableMinor, currency: 'USD' };
+
+  expect(describeAmount(amountText, balance)).toBe(expectedText);
+});

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { ActionBar, spacing, useBottomPadding } from '../../ui';
@@ -7,7 +7,7 @@ import { ActionBar, spacing, useBottomPadding } from '../../ui';
 /** Room under the focused field for its hint or error. */
 const FIELD_MESSAGE_HEIGHT = 40;
 
-interface FormBodyProps {
+interface FormBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Usually a `SubmitButton`. */
   footer: ReactNode;
   /** The height of controls under the focused field that must also clear the keyboard. */
@@ -16,7 +16,12 @@ interface FormBodyProps {
 }
 
 /** Scrolling fields and a pinned footer. The focused field and the footer stay above the keyboard. */
-export function FormBody({ footer, accessoryHeight = 0, children }: FormBodyProps): ReactElement {
+export function FormBody({
+  footer,
+  accessoryHeight = 0,
+  refreshControl,
+  children,
+}: FormBodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the home indicator, so the footer needs no padding for it.
   const coveredPadding = useBottomPadding() - spacing.md;
@@ -24,6 +29,7 @@ export function FormBody({ footer, accessoryHeight = 0, children }: FormBodyProp
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - coveredPadding + FIELD_MESSAGE_HEIGHT + accessoryHeight}
+        refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}

@@ -2,8 +2,8 @@ import type { Client } from '@toile/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NextPageButton } from './next-page-button';
 import { usePagedQuery } from '../../api/use-paged-query';
+import { NextPageButton } from '../../features/loading/next-page-button';
 import { SectionFallback } from '../../features/loading/section-fallback';
 import { MeasurementSetCard } from '../../features/measurements/measurement-set-card';
 import { useAppNavigation } from '../../features/navigation/screen-params';

@@ -1,8 +1,8 @@
 import type { Order } from '@toile/contract';
 import { type ReactElement, useState } from 'react';
 
-import { NextPageButton } from './next-page-button';
 import { usePagedQuery } from '../../api/use-paged-query';
+import { NextPageButton } from '../../features/loading/next-page-button';
 import { SectionFallback } from '../../features/loading/section-fallback';
 import { DesignerOrderRow } from '../../features/orders/designer-order-row';
 import { StatusSheet } from '../../features/orders/status-sheet';

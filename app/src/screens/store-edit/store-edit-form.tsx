@@ -9,6 +9,7 @@ import { FormBody } from '../../features/forms/form-body';
 import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { useCloseForm } from '../../features/forms/use-close-form';
+import { useArePaymentsAvailable } from '../../features/money/use-are-payments-available';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
 import { StoreDetailFields } from '../../features/store-form/store-detail-fields';
@@ -23,7 +24,7 @@ export function StoreEditForm({ store }: { store: Store }): ReactElement {
   const { id, name, bio, categories, currency, deliveryArea, payoutAccountLast4 } = store;
   const navigation = useAppNavigation();
   const hasProducts = useApiQuery('getDashboard', {}).data?.hasProducts ?? false;
-  const arePaymentsAvailable = useApiQuery('getSettings', {}).data?.arePaymentsAvailable ?? true;
+  const arePaymentsAvailable = useArePaymentsAvailable();
   const bannerUploads = usePhotoUploads({
     purpose: 'banner',
     maxCount: 1,

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useApiQuery } from '../../api/use-api-query';
 import { FormBody } from '../../features/forms/form-body';
 import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { useDiscardGuard } from '../../features/forms/use-discard-guard';
+import { useArePaymentsAvailable } from '../../features/money/use-are-payments-available';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
 import { useCurrentUser, useSessionStore } from '../../features/session/session-context';
+import { useStoreUser } from '../../features/session/use-store-user';
 import { PayoutAccountFields } from '../../features/store-form/payout-account-fields';
 import { StoreDetailFields } from '../../features/store-form/store-detail-fields';
 import { getSubmitError, showFieldError } from '../../features/store-form/store-field-errors';
@@ -30,7 +31,8 @@ const schemaWithPayoutAccount = storeDetailsSchema.extend({
 export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): ReactElement {
   const user = useCurrentUser();
   const sessionStore = useSessionStore();
-  const arePaymentsAvailable = useApiQuery('getSettings', {}).data?.arePaymentsAvailable ?? true;
+  const storeUser = useStoreUser();
+  const arePaymentsAvailable = useArePaymentsAvailable();
   const bannerUploads = usePhotoUploads({ purpose: 'banner', maxCount: 1 });
   const form = useAppForm<StoreFormValues, StoreFormValues>({
     schema: arePaymentsAvailable ? schemaWithPayoutAccount : storeDetailsSchema,
@@ -49,9 +51,9 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
   const allowLeaving = useDiscardGuard(isDirty || bannerUploads.isChanged);
   const createStore = useApiMutation('createStore', {
     invalidatedRoutes: ['getCurrentUser'],
-    onSuccess(store) {
+    async onSuccess(store) {
       playSuccessHaptic();
-      sessionStore.updateUser({ ...user, storeId: store.id });
+      await storeUser({ ...user, storeId: store.id });
       sessionStore.setMode('designer');
       allowLeaving();
       navigation.popToTop();

@@ -1,7 +1,7 @@
-import type { Balance } from '@toile/contract';
+import { type Balance, getMinimumWithdrawalMinor, parseMoney } from '@toile/contract';
 
 import { formatLongDate } from '../../features/formatting/dates';
-import { formatAmount } from '../../features/formatting/numbers';
+import { DEVICE_LOCALE, formatAmount } from '../../features/formatting/numbers';
 
 /** How much of the balance can be paid now, and when the rest can. */
 export function describeBalance(balance: Balance): string {
@@ -21,4 +21,15 @@ export function describeBalance(balance: Balance): string {
     payableMinor + heldPartMinor < availableMinor &&
     `${hasPayablePart || heldText ? 'The rest' : 'It'} can be paid from ${formatLongDate(fullyPayableAt)}.`;
   return [payableText, heldText, upcomingText].filter(Boolean).join(' ');
+}
+
+/** A withdrawal is never split, so an amount above `payableMinor` delays its payable part too. */
+export function describeAmount(amountText: string, balance: Balance): string {
+  const { availableMinor, payableMinor, currency } = balance;
+  const minimumMinor = getMinimumWithdrawalMinor(currency);
+  const amount = parseMoney(amountText, currency, DEVICE_LOCALE);
+  const isDelayed = amount.ok && amount.value > payableMinor && amount.value <= availableMinor;
+  return isDelayed && payableMinor >= minimumMinor
+    ? `This would be paid later, all at once. To be paid now, enter up to ${formatAmount(payableMinor, currency)}.`
+    : `Minimum ${formatAmount(minimumMinor, currency)}`;
 }

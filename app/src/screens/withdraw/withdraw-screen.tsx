@@ -45,7 +45,7 @@ export function WithdrawScreen(): ReactElement {
       <Header title="Withdraw" />
       <QueryView query={balanceQuery} skeleton={<WithdrawSkeleton />}>
         {(balance) => (
-          <WithdrawalForm balance={balance}>
+          <WithdrawalForm balance={balance} refresh={balanceQuery.refetch}>
             <WithdrawalHistory query={withdrawalsQuery} />
           </WithdrawalForm>
         )}

@@ -5,17 +5,18 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { AmountField } from './amount-field';
 import { describeBalance } from './balance-text';
 import { RequestButton } from './request-button';
-import { useApiQuery } from '../../api/use-api-query';
 import { BalanceFigure } from '../../features/earnings/balance-figure';
 import { DEVICE_LOCALE, formatAmount } from '../../features/formatting/numbers';
 import { FormBody } from '../../features/forms/form-body';
 import { useAppForm } from '../../features/forms/use-app-form';
-import { FormMoneyField } from '../../features/money/form-money-field';
+import { useRefreshControl } from '../../features/loading/use-refresh-control';
 import { createMoneyTextSchema } from '../../features/money/money-text-schema';
+import { useArePaymentsAvailable } from '../../features/money/use-are-payments-available';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { Button, Card, Column, MenuRow, Notice, Text, spacing } from '../../ui';
+import { Card, Column, MenuRow, Notice, Text, spacing } from '../../ui';
 
 function getDisabledReason(balance: Balance, arePaymentsAvailable: boolean): string | undefined {
   const minimumMinor = getMinimumWithdrawalMinor(balance.currency);
@@ -42,14 +43,16 @@ function PayoutAccountRow({ last4 }: { last4: string | null }): ReactElement {
 
 interface WithdrawalFormProps {
   balance: Balance;
+  refresh: () => Promise<unknown>;
   /** Scrolls under the fields. */
   children: ReactNode;
 }
 
-export function WithdrawalForm({ balance, children }: WithdrawalFormProps): ReactElement {
+export function WithdrawalForm({ balance, refresh, children }: WithdrawalFormProps): ReactElement {
   const { availableMinor, currency, hasPendingWithdrawal } = balance;
   const minimumMinor = getMinimumWithdrawalMinor(currency);
-  const arePaymentsAvailable = useApiQuery('getSettings', {}).data?.arePaymentsAvailable ?? true;
+  const arePaymentsAvailable = useArePaymentsAvailable();
+  const refreshControl = useRefreshControl(refresh);
   const { control, handleSubmit, reset, setValue } = useAppForm({
     schema: z.object({
       amountMinor: createMoneyTextSchema(currency, { minimumMinor }).refine(
@@ -70,6 +73,7 @@ export function WithdrawalForm({ balance, children }: WithdrawalFormProps): Reac
 
   return (
     <FormBody
+      refreshControl={refreshControl}
       footer={
         // A pending withdrawal settles a request whose response was lost. Remounting discards that
         // request's error and its idempotency key.
@@ -96,20 +100,7 @@ export function WithdrawalForm({ balance, children }: WithdrawalFormProps): Reac
             description="You can request another once it is paid."
           />
         ) : (
-          <FormMoneyField
-            control={control}
-            name="amountMinor"
-            label="Amount"
-            currency={currency}
-            hint={`Minimum ${formatAmount(minimumMinor, currency)}`}
-            placeholder={formatMoneyInput(0, currency, DEVICE_LOCALE)}
-            isLarge
-            trailing={
-              availableMinor > 0 && (
-                <Button label="Use all" variant="plain" isSmall onPress={enterFullBalance} />
-              )
-            }
-          />
+          <AmountField control={control} balance={balance} onUseAll={enterFullBalance} />
         )}
         {arePaymentsAvailable && <PayoutAccountRow last4={balance.payoutAccountLast4} />}
       </Column>

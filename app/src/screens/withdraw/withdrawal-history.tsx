@@ -5,18 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { PagedQuery } from '../../api/use-paged-query';
 import { countDaysUntil, formatLongDate } from '../../features/formatting/dates';
 import { formatAmount } from '../../features/formatting/numbers';
+import { NextPageButton } from '../../features/loading/next-page-button';
 import { SectionFallback } from '../../features/loading/section-fallback';
-import {
-  Button,
-  Column,
-  Row,
-  Section,
-  StatusChip,
-  Text,
-  type Tone,
-  createStyles,
-  spacing,
-} from '../../ui';
+import { Column, Row, Section, StatusChip, Text, type Tone, createStyles, spacing } from '../../ui';
 
 const STATUS_CHIPS: Record<WithdrawalStatus, { label: string; tone: Tone }> = {
   requested: { label: 'Requested', tone: 'info' },
@@ -62,33 +53,16 @@ function WithdrawalRow({ withdrawal }: { withdrawal: Withdrawal }): ReactElement
   );
 }
 
-interface HistoryProps {
-  query: PagedQuery<Withdrawal>;
-}
-
-function HistoryFooter({ query }: HistoryProps): ReactElement | null {
-  if (!query.data) return <SectionFallback query={query} />;
-  if (query.data.length === 0) return <Text color="textSecondary">No withdrawals yet.</Text>;
-  if (!query.hasNextPage) return null;
-  return (
-    <Button
-      label={query.isFetchNextPageError ? "Couldn't load more. Try again" : 'Show earlier'}
-      variant="secondary"
-      isSmall
-      isPending={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  );
-}
-
 /** Pages on request, because it scrolls inside the form. */
-export function WithdrawalHistory({ query }: HistoryProps): ReactElement {
+export function WithdrawalHistory({ query }: { query: PagedQuery<Withdrawal> }): ReactElement {
   return (
     <Section title="History" gap="xs">
+      <SectionFallback query={query} />
+      {query.data?.length === 0 && <Text color="textSecondary">No withdrawals yet.</Text>}
       {query.data?.map((withdrawal) => (
         <WithdrawalRow key={withdrawal.id} withdrawal={withdrawal} />
       ))}
-      <HistoryFooter query={query} />
+      <NextPageButton query={query} />
     </Section>
   );
 }

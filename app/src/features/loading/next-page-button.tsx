@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { PagedQuery } from '../../api/use-paged-query';
-import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { Button } from '../../ui';
+import { useWriteGuard } from '../forms/use-write-guard';
 
+/** Pages a list that is one section of a screen. Null after the last page. */
 export function NextPageButton({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const { runIfOnline, showError } = useWriteGuard();
   if (!query.hasNextPage) return null;
