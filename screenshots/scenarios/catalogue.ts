@@ -171,6 +171,22 @@ const productFormScenarios: Scenario[] = [
   },
   {
     screen: 'product-form',
+    state: 'camera-refused',
+    account: 'newDesigner',
+    // A browser has no camera permission to refuse, so its file input throws Android's refusal.
+    setUp: (preview) =>
+      preview.page.addInitScript(`HTMLInputElement.prototype.dispatchEvent = () => {
+        throw { code: 'ERR_USER_REJECTED_PERMISSIONS' };
+      }`),
+    async show(preview) {
+      await openNewProduct(preview);
+      await preview.pressButton('Add photos');
+      await preview.pressButton('Take a photo');
+      await preview.waitForText('Open Settings');
+    },
+  },
+  {
+    screen: 'product-form',
     state: 'not-found',
     account: 'designer',
     setUp: (preview) => preview.failRequests('getProduct', 'not_found'),

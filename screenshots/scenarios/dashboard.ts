@@ -52,8 +52,20 @@ export const scenarios: Scenario[] = [
     loadedText: 'Recent projects',
   }),
   {
-    ...createScenario('dashboard', 'new-store', waitForText('Share your store')),
+    ...createScenario('dashboard', 'new-store', waitForText('Add your first product')),
     account: 'newDesigner',
+  },
+  {
+    ...createScenario('dashboard', 'ready-to-share', waitForText('Share your store')),
+    setUp: (preview) =>
+      preview.editResponse('getDashboard', (dashboard) => ({
+        ...dashboard,
+        availableMinor: 0,
+        earnedMinor: 0,
+        completedCount: 0,
+        monthlyEarnings: [],
+        recentOrders: [],
+      })),
   },
   {
     ...createScenario('dashboard', 'long-amounts', waitForText('Recent projects')),

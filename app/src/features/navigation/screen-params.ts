@@ -53,7 +53,8 @@ export type StackParams = {
   StoreEdit: undefined;
   PayoutAccountForm: undefined;
   ProductForm: { productId?: string };
-  PostForm: { postId?: string };
+  /** Edits `postId`, or creates a post that starts from `productId` and its photos. */
+  PostForm: { postId?: string; productId?: string };
   ClientDetail: { clientId: string };
   ClientForm: { clientId?: string };
 

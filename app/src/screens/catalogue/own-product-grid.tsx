@@ -1,6 +1,7 @@
 import type { Product } from '@toile/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,6 +33,11 @@ export function OwnProductGrid(): ReactElement {
       title: product.name,
       actions: [
         { label: 'Edit', icon: Pencil, onPress: () => editProduct(product) },
+        {
+          label: 'Use in a new post',
+          icon: ImagePlus,
+          onPress: () => navigation.navigate('PostForm', { productId: product.id }),
+        },
         {
           label: 'View as a customer',
           icon: Eye,

@@ -1,26 +1,34 @@
 import type { Dashboard } from '@toile/contract';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SetupStep } from './setup-step';
 import { useApiQuery } from '../../api/use-api-query';
+import { usePagedQuery } from '../../api/use-paged-query';
 import { useShare } from '../../features/links/use-share';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { useOwnStoreId } from '../../features/session/session-context';
-import { Column, MenuRow, Text, spacing } from '../../ui';
+import { Column, Text, spacing } from '../../ui';
+
+function getCurrentStepNumber({ hasProducts, hasPosts }: Dashboard): number {
+  if (!hasProducts) return 2;
+  return hasPosts ? 4 : 3;
+}
 
 /** What a store with no orders can do to get its first. */
 export function NextSteps({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const navigation = useAppNavigation();
   const share = useShare();
-  const { data: store } = useApiQuery('getStore', { params: { id: useOwnStoreId() } });
-  const { hasProducts, hasPosts } = dashboard;
+  const params = { id: useOwnStoreId() };
+  const storeName = useApiQuery('getStore', { params }).data?.name ?? 'Your store';
+  const newestProduct = usePagedQuery('listStoreProducts', { params, query: {} }).data?.[0];
+  const currentStepNumber = getCurrentStepNumber(dashboard);
 
   return (
-    <Column gap="sm" style={styles.container}>
+    <Column gap="lg" style={styles.container}>
       <Column gap="xs">
         <Text role="heading" variant="title">
           Get your first order
@@ -28,31 +36,57 @@ export function NextSteps({ dashboard }: { dashboard: Dashboard }): ReactElement
         <Text color="textSecondary">Each order appears here as a project.</Text>
       </Column>
       <Column>
-        <MenuRow
-          icon={hasProducts ? CircleCheck : Shirt}
-          label="Add a product"
-          description="Photos, a price and a lead time."
-          value={hasProducts ? 'Done' : undefined}
-          onPress={() => navigation.navigate('ProductForm', {})}
+        <SetupStep
+          stepNumber={1}
+          currentStepNumber={currentStepNumber}
+          title="Open your store"
+          description={`${storeName} is open.`}
         />
-        <MenuRow
-          icon={hasPosts ? CircleCheck : ImagePlus}
-          label="Publish a post"
-          description="Show your work in every feed."
-          value={hasPosts ? 'Done' : undefined}
-          onPress={() => navigation.navigate('PostForm', {})}
+        <SetupStep
+          stepNumber={2}
+          currentStepNumber={currentStepNumber}
+          title="Add a product"
+          description={
+            newestProduct
+              ? `${newestProduct.name} is ready to order.`
+              : 'Photos, a price and a lead time.'
+          }
+          action={{
+            label: 'Add your first product',
+            icon: Plus,
+            onPress: () => navigation.navigate('ProductForm', {}),
+          }}
         />
-        {store && (
-          <MenuRow
-            icon={Share}
-            label="Share your store"
-            description="Send the link to your clients."
-            onPress={() => share({ kind: 'store', id: store.id, title: store.name })}
-          />
-        )}
+        <SetupStep
+          stepNumber={3}
+          currentStepNumber={currentStepNumber}
+          title="Publish a post"
+          description={
+            dashboard.hasProducts && dashboard.hasPosts
+              ? "Your work is in every customer's feed."
+              : "Put your work in every customer's feed."
+          }
+          action={{
+            label: 'Add your first post',
+            icon: ImagePlus,
+            onPress: () => navigation.navigate('PostForm', { productId: newestProduct?.id }),
+          }}
+        />
+        <SetupStep
+          stepNumber={4}
+          currentStepNumber={currentStepNumber}
+          isLast
+          title="Tell your clients"
+          description="Send them the link to your store."
+          action={{
+            label: 'Share your store',
+            icon: Share,
+            onPress: () => share({ kind: 'store', id: params.id, title: storeName }),
+          }}
+        />
       </Column>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({ container: { paddingTop: spacing.sm } });

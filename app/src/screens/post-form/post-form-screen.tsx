@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PostForm } from './post-form';
+import { EMPTY_DRAFT, PostForm } from './post-form';
 import { useApiQuery } from '../../api/use-api-query';
 import { FormQueryView } from '../../features/forms/form-query-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
@@ -10,17 +10,40 @@ function ExistingPostForm({ postId }: { postId: string }): ReactElement {
   const postQuery = useApiQuery('getPost', { params: { id: postId } });
   return (
     <FormQueryView query={postQuery} itemName="post">
-      {(post) => <PostForm post={post} />}
+      {(post) => <PostForm postId={postId} draft={post} />}
+    </FormQueryView>
+  );
+}
+
+function ProductPostForm({ productId }: { productId: string }): ReactElement {
+  const productQuery = useApiQuery('getProduct', { params: { id: productId } });
+  return (
+    <FormQueryView query={productQuery} itemName="product">
+      {(product) => (
+        <PostForm
+          draft={{
+            caption: '',
+            category: product.category,
+            images: product.images,
+            products: [product],
+          }}
+        />
+      )}
     </FormQueryView>
   );
 }
 
 export function PostFormScreen({ route }: ScreenProps<'PostForm'>): ReactElement {
-  const { postId } = route.params;
+  const { postId, productId } = route.params;
+  const newPostForm = productId ? (
+    <ProductPostForm productId={productId} />
+  ) : (
+    <PostForm draft={EMPTY_DRAFT} />
+  );
   return (
     <Screen>
       <Header title={postId ? 'Edit post' : 'New post'} />
-      {postId ? <ExistingPostForm postId={postId} /> : <PostForm />}
+      {postId ? <ExistingPostForm postId={postId} /> : newPostForm}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {
+  type Category,
+  type Image,
   LIMITS,
-  type Post,
   type PostFields,
   type ProductSummary,
   postFieldsSchema,
@@ -20,6 +21,7 @@ import { FormTextField } from '../../features/forms/form-text-field';
 import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { useCloseForm } from '../../features/forms/use-close-form';
+import { usePushPrompt } from '../../features/notifications/use-push-prompt';
 import { PhotoField } from '../../features/photos/photo-field';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
 import { Notice } from '../../ui';
@@ -32,26 +34,51 @@ function describeInvalidSelection(productCount: number): string | undefined {
   return `Pick ${LIMITS.postProductCount} products or fewer to save.`;
 }
 
-/** Edits `post`, or without it creates one. */
-export function PostForm({ post }: { post?: Post }): ReactElement {
+interface PostDraft {
+  caption: string;
+  category?: Category;
+  images: Image[];
+  products: ProductSummary[];
+}
+
+export const EMPTY_DRAFT: PostDraft = { caption: '', images: [], products: [] };
+
+interface PostFormProps {
+  /** Absent for a new post. */
+  postId?: string;
+  /** The initial values. */
+  draft: PostDraft;
+}
+
+export function PostForm({ postId, draft }: PostFormProps): ReactElement {
+  const offerNotifications = usePushPrompt();
   const uploads = usePhotoUploads({
     purpose: 'post',
     maxCount: LIMITS.postImageCount,
-    initialUrls: post?.images.map(({ url }) => url),
+    initialUrls: draft.images.map(({ url }) => url),
   });
-  const [initialProducts] = useState(post?.products ?? []);
+  const [initialProducts] = useState(draft.products);
   const [products, setProducts] = useState(initialProducts);
   const { control, formState, getValues, handleSubmit, setValue } = useAppForm({
     schema: formSchema,
-    defaultValues: { caption: post?.caption ?? '', category: post?.category },
+    defaultValues: { caption: draft.caption, category: draft.category },
   });
   const closeForm = useCloseForm(
     formState.isDirty || uploads.isChanged || products !== initialProducts,
   );
-  const mutationOptions = { invalidatedRoutes: CATALOGUE_ROUTES, onSuccess: closeForm };
-  const createPost = useApiMutation('createPost', mutationOptions);
-  const updatePost = useApiMutation('updatePost', mutationOptions);
-  const { isPending, error } = post ? updatePost : createPost;
+  const createPost = useApiMutation('createPost', {
+    invalidatedRoutes: CATALOGUE_ROUTES,
+    onSuccess() {
+      closeForm();
+      // A post brings the first orders, which are cancelled unless the designer confirms them.
+      void offerNotifications();
+    },
+  });
+  const updatePost = useApiMutation('updatePost', {
+    invalidatedRoutes: CATALOGUE_ROUTES,
+    onSuccess: closeForm,
+  });
+  const { isPending, error } = postId ? updatePost : createPost;
 
   function toggleProduct(product: ProductSummary): void {
     if (!getValues('category')) setValue('category', product.category);
@@ -65,7 +92,7 @@ export function PostForm({ post }: { post?: Post }): ReactElement {
   function savePost(values: Pick<PostFields, 'caption' | 'category'>): void {
     const productIds = products.map(({ id }) => id);
     const body = { ...values, productIds, imageUrls: uploads.imageUrls };
-    if (post) updatePost.mutate({ params: { id: post.id }, body });
+    if (postId) updatePost.mutate({ params: { id: postId }, body });
     else createPost.mutate({ body });
   }
 
@@ -83,7 +110,7 @@ export function PostForm({ post }: { post?: Post }): ReactElement {
         />
       }
     >
-      {post && initialProducts.length === 0 && (
+      {postId !== undefined && initialProducts.length === 0 && (
         <Notice
           tone="warning"
           icon={EyeOff}
@@ -97,6 +124,7 @@ export function PostForm({ post }: { post?: Post }): ReactElement {
         name="caption"
         label="Caption"
         isOptional
+        placeholder="The story behind the piece"
         lengthLimit={LIMITS.postCaptionLength}
         multiline
       />
