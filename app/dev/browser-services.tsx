@@ -65,7 +65,12 @@ async function uploadFile(upload: FileUpload): Promise<{ status: number; body: s
   });
 }
 
-function BrowserDatePicker({ value, minimumDate, onPick }: DatePickerProps): ReactElement {
+function BrowserDatePicker({
+  value,
+  minimumDate,
+  onPick,
+  onDismiss,
+}: DatePickerProps): ReactElement {
   return (
     <input
       type="date"
@@ -73,7 +78,9 @@ function BrowserDatePicker({ value, minimumDate, onPick }: DatePickerProps): Rea
       defaultValue={toLocalCalendarDate(value)}
       min={toLocalCalendarDate(minimumDate)}
       onChange={({ target }) => {
-        if (target.value && target.validity.valid) onPick(parseDate(target.value));
+        if (!target.value || !target.validity.valid) return;
+        onPick(parseDate(target.value));
+        onDismiss();
       }}
       style={{ padding: 12, font: '16px Inter_400Regular' }}
     />

@@ -9,8 +9,9 @@ export function connectQueryManagers(network: NetworkMonitor): void {
   onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
     setFocused(AppState.currentState !== 'background');
+    // iOS is `inactive` under a system alert or Control Centre, which should refetch nothing.
     const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
+      setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   });

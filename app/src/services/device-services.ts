@@ -51,6 +51,8 @@ export interface DatePickerProps {
   /** Local midnight of the selected date. */
   value: Date;
   minimumDate: Date;
+  accentColor: string;
+  /** May be called several times. The picker stays open until it calls `onDismiss`. */
   onPick: (date: Date) => void;
   onDismiss: () => void;
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStyles, radii, sizes, spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -30,6 +31,7 @@ export function Field({
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useFieldStyles();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column style={styles.field}>
       {!isLabelHidden && (

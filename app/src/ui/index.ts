@@ -29,4 +29,6 @@ export * from './theme';
 export * from './toast';
 export * from './touchable';
 export * from './typography';
+export * from './use-announcement';
 export * from './use-hardware-back';
+export * from './use-text-input-colors';

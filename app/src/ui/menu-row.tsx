@@ -82,7 +82,7 @@ export function SwitchRow({
     <View style={styles.row}>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.label}
+        accessibilityLabel={contentProps.label}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -6,6 +6,7 @@ import { Icon, type IconSource } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { TONE_COLORS, type Tone, radii, spacing, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   tone: Tone;
@@ -24,6 +25,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'danger' ? [title, description].filter(Boolean).join('. ') : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -6,8 +6,9 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { MAX_FONT_SCALE } from './text';
-import { createStyles, radii, sizes, spacing, useColors } from './theme';
+import { createStyles, radii, sizes, spacing } from './theme';
 import { fonts } from './typography';
+import { useTextInputColors } from './use-text-input-colors';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
@@ -17,7 +18,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {
-  const colors = useColors();
+  const inputColors = useTextInputColors();
   const styles = useStyles();
   return (
     <View style={[styles.pill, props.value === '' && styles.emptyPill]}>
@@ -29,8 +30,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...inputColors}
         style={styles.input}
         {...props}
       />

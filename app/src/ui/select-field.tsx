@@ -36,6 +36,7 @@ export function SelectField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={[fieldProps.label, value ?? placeholder, detail].filter(Boolean).join(', ')}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         disabled={isDisabled}
         onPress={onPress}
         style={[

@@ -1,5 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -59,12 +66,23 @@ export function SheetPanel({
   }, [isOpen, openFraction]);
   useHardwareBack(isOpen, onClose);
 
+  // A screen reader's focus would stay on the control that opened the sheet, which is now hidden.
+  const headingRef = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    if (!isOpen) return;
+    const timer = setTimeout(() => {
+      if (headingRef.current) AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+    }, MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
   const dragGesture = usePanGesture({
     runOnJS: true,
     activeOffsetY: spacing.sm,
     onUpdate: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY, velocityY }) => {
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
       dragOffset.set(withTiming(0, TIMING));
+      if (canceled) return;
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
     },
   });
@@ -76,7 +94,15 @@ export function SheetPanel({
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.fill} />
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          // Otherwise VoiceOver taps the backdrop's centre, which a tall panel covers.
+          onAccessibilityTap={onClose}
+          onAccessibilityEscape={onClose}
+          style={styles.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -97,9 +123,11 @@ export function SheetPanel({
             <View collapsable={false} style={styles.header}>
               <View style={styles.grabber} />
               <Row gap="md">
-                <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
-                  {title}
-                </Text>
+                <View ref={headingRef} accessible role="heading" style={styles.fill}>
+                  <Text variant="title" numberOfLines={3}>
+                    {title}
+                  </Text>
+                </View>
                 {accessory}
               </Row>
               {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}

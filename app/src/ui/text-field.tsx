@@ -3,8 +3,9 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Field, type FieldProps, useFieldStyles } from './field';
 import { MAX_FONT_SCALE } from './text';
-import { createStyles, spacing, useColors } from './theme';
+import { createStyles, spacing } from './theme';
 import { fonts } from './typography';
+import { useTextInputColors } from './use-text-input-colors';
 
 export type TextInputRef = ComponentRef<typeof TextInput>;
 
@@ -33,7 +34,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const colors = useColors();
+  const inputColors = useTextInputColors();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -61,8 +62,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          {...inputColors}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -39,8 +39,12 @@ async function uploadFile({ url, headers, signal, onProgress }) {
 }
 
 /** Pick a date with `fillField('Date picker', '2027-06-12')`. */
-function TestDatePicker({ onPick }) {
-  return <TextInput aria-label="Date picker" onChangeText={(text) => onPick(parseDate(text))} />;
+function TestDatePicker({ onPick, onDismiss }) {
+  function pickDate(text) {
+    onPick(parseDate(text));
+    onDismiss();
+  }
+  return <TextInput aria-label="Date picker" onChangeText={pickDate} />;
 }
 
 /** The services of one phone. Pass the same device to `launchApp` again to restart the app. */

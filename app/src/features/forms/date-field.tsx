@@ -1,9 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useDeviceServices } from '../../services/device-services';
-import { Button, Column, type FieldProps, SelectField } from '../../ui';
+import { Button, Column, type FieldProps, SelectField, useColors } from '../../ui';
 import { formatLongDate, parseDate, toLocalCalendarDate } from '../formatting/dates';
 
 interface DateFieldProps extends FieldProps {
@@ -23,16 +24,18 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useDeviceServices();
+  const colors = useColors();
   const [isPicking, setIsPicking] = useState(false);
   const today = toLocalCalendarDate(new Date());
+  const selectedDate = value ?? suggestedDate ?? today;
 
-  function finishPicking(date: string | undefined): void {
+  function clearDate(): void {
     setIsPicking(false);
-    onChange(date);
+    onChange(undefined);
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SelectField
         {...fieldProps}
         icon={Calendar}
@@ -45,18 +48,20 @@ export function DateField({
       />
       {isPicking && (
         <DatePicker
-          value={parseDate(value ?? suggestedDate ?? today)}
+          value={parseDate(selectedDate < today ? today : selectedDate)}
           minimumDate={parseDate(today)}
-          onPick={(date) => finishPicking(toLocalCalendarDate(date))}
+          accentColor={colors.accent}
+          onPick={(date) => onChange(toLocalCalendarDate(date))}
           onDismiss={() => setIsPicking(false)}
         />
       )}
       {fieldProps.isOptional && value !== undefined && (
         <Button
           label="Clear date"
-          variant="plain"
+          variant="secondary"
+          icon={X}
           isSmall
-          onPress={() => finishPicking(undefined)}
+          onPress={clearDate}
           style={styles.clearButton}
         />
       )}

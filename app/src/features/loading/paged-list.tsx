@@ -5,6 +5,7 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { QueryFallback } from './query-fallback';
 import { RefreshBanner } from './refresh-banner';
+import { useNextPage } from './use-next-page';
 import { useRefreshControl } from './use-refresh-control';
 import { describeError } from '../../api/error-text';
 import { hasErrorCode } from '../../api/request-error';
@@ -24,8 +25,8 @@ function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactElement | n
   const colors = useColors();
   if (query.isFetchingNextPage) {
     return (
-      <Column style={styles.footer}>
-        <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} />
+      <Column accessible role="progressbar" aria-label="Loading more" style={styles.footer}>
+        <ActivityIndicator color={colors.textSecondary} />
       </Column>
     );
   }
@@ -65,12 +66,7 @@ export function PagedList<Item extends { id: string }>({
   const refreshControl = useRefreshControl(query.refresh);
   const paddingBottom = useContentBottomPadding();
   const items = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
+  const loadNextPage = useNextPage(query);
 
   const placeholder = items ? (
     <EmptyState {...emptyState} />
@@ -91,8 +87,9 @@ export function PagedList<Item extends { id: string }>({
           refreshControl={refreshControl}
           onEndReached={loadNextPage}
           onEndReachedThreshold={3}
-          // By default an item inserted at the top is kept out of view.
-          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
+          // By default an item inserted at the top is kept out of view. `autoscrollToTopThreshold`
+          // is no remedy: Android does not apply it while another screen covers the list.
+          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom }}

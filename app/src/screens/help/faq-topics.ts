@@ -134,7 +134,7 @@ export const FAQ_TOPICS: FaqTopic[] = [
       {
         question: 'How do I delete my account?',
         answer:
-          'Open Settings and choose Delete account. It lists what is erased and what is kept. Open projects, problem reports, payments, refunds and withdrawals have to be settled first.',
+          'Open Settings and choose Delete account. It lists what is erased and what is kept. Open projects, problem reports, payments, refunds and withdrawals have to be settled first, and a store balance withdrawn.',
       },
     ],
   },

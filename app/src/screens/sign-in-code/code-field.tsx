@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   box: { flexGrow: 1, flexBasis: 0, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0 },
   digit: { fontSize: 24, lineHeight: 32 },
   // iOS sends no touches to a view with an opacity under 0.01, which would disable Paste.
-  input: { opacity: 0.02, color: 'transparent' },
+  // The text is tiny so that any tap puts the caret after it.
+  input: { opacity: 0.02, fontSize: 1, color: 'transparent' },
 });

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import type { DeviceServices, PhotoService, SystemService } from '../device-services';
 import type { PushService } from '../push-service';
-import { PhoneDatePicker } from './phone-date-picker';
+import { AndroidDatePicker } from './android-date-picker';
+import { IosDatePicker } from './ios-date-picker';
 import { createPhoneNetworkMonitor } from './phone-network-monitor';
 import { createPhonePhotoService } from './phone-photo-service';
 
@@ -42,7 +43,7 @@ export function createPhoneServices({
     photos: createPhonePhotoService(compressPhoto),
     push,
     system: phoneSystemService,
-    DatePicker: PhoneDatePicker,
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     createUuid: randomUUID,
   };
 }
