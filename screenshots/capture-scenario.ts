@@ -12,6 +12,7 @@ import { applyLargeText, applyLongText } from './stress-modes.ts';
 export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'output');
 
 const ACTION_TIMEOUT_MS = 15_000;
+const NAVIGATION_TIMEOUT_MS = 60_000;
 /** Longer than the app's transitions and image fades. */
 const SETTLE_DELAY_MS = 450;
 const NOTCHED_PHONE_MIN_HEIGHT = 800;
@@ -63,6 +64,7 @@ export async function captureScenario(
     bypassCSP: true,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`${name}: ${error.stack}`));
   const preview = new Preview(page);
   try {
