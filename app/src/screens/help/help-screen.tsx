@@ -8,6 +8,7 @@ import { searchFaq } from './faq-search';
 import { SupportContacts } from './support-contacts';
 import { ScreenScrollView } from '../../features/loading/screen-scroll-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
+import { SearchBody } from '../../features/search/search-body';
 import {
   ActionBar,
   Button,
@@ -72,7 +73,9 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
       <Column hasGutter style={styles.search}>
         <SearchField placeholder="Search help" value={searchText} onChangeText={setSearchText} />
       </Column>
-      <HelpContent searchText={deferredSearchText} />
+      <SearchBody>
+        <HelpContent searchText={deferredSearchText} />
+      </SearchBody>
       <ActionBar>
         <Button label="Submit ticket" onPress={() => navigation.navigate('TicketForm', {})} />
       </ActionBar>
