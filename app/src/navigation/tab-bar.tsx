@@ -8,12 +8,21 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../features/formatting/numbers';
 import type { TabParams } from '../features/navigation/screen-params';
 import { useBadges } from '../features/notifications/use-badges';
-import { Badge, Icon, type IconSource, Text, Touchable, createStyles, spacing } from '../ui';
+import {
+  Badge,
+  Icon,
+  type IconSource,
+  TabList,
+  Text,
+  Touchable,
+  createStyles,
+  spacing,
+} from '../ui';
 
 const TABS: Record<keyof TabParams, { label: string; icon: IconSource }> = {
   Feed: { label: 'Feed', icon: House },
@@ -34,10 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     Dashboard: designer.unseenOrderCount,
   };
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
-    >
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       {state.routes.map((route, index) => {
         const tabName = route.name as keyof TabParams;
         const { label, icon } = TABS[tabName];
@@ -74,7 +80,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

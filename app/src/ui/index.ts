@@ -22,6 +22,7 @@ export * from './select-field';
 export * from './sheet';
 export * from './skeleton';
 export * from './status-chip';
+export * from './tab-list';
 export * from './tab-strip';
 export * from './text';
 export * from './text-field';

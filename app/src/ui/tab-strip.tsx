@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SingleChoiceProps } from './segmented-control';
+import { TabList } from './tab-list';
 import { Text } from './text';
 import { createStyles, sizes, spacing } from './theme';
 import { Touchable } from './touchable';
@@ -14,7 +15,7 @@ export function TabStrip<Value extends string>({
 }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.strip}>
+    <TabList style={styles.strip}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +35,7 @@ export function TabStrip<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -22,7 +22,7 @@ const BLOCKER_TEXTS: Record<DeletionBlocker, BlockerText> = {
   },
   open_problem_report: {
     title: 'A problem report is open',
-    description: 'The customer can close it, or either of you can pass it to support.',
+    description: 'Whoever opened it can close it, and so can support.',
     destinations: ['customerProjects', 'storeProjects'],
   },
   pending_checkout: {
