@@ -1,4 +1,11 @@
-import { type ErrorCode, addDays, toCalendarDate } from '@toile/contract';
+import {
+  type ErrorCode,
+  type Order,
+  type Page,
+  type PaymentOutcome,
+  addDays,
+  toCalendarDate,
+} from '@toile/contract';
 
 import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
@@ -39,6 +46,26 @@ function createFailureScenario(state: string, text: string, code?: ErrorCode): S
   return createScenario(state, async (preview) => {
     await preview.failRequests('placeOrder', code);
     await fillCard(preview, '4000000000000002');
+    await preview.pressButton(/^Pay /);
+    await preview.waitForText(text);
+  });
+}
+
+/** The connection drops, and the server then reports `outcome` for the payment. */
+function createRecoveryScenario(
+  state: string,
+  text: string,
+  getOutcome: (order: Order) => PaymentOutcome,
+): Scenario {
+  return createScenario(state, async (preview) => {
+    await preview.failRequests('placeOrder');
+    await preview.intercept('getPaymentOutcome', async (route) => {
+      const response = await route.fetch({ url: new URL('/orders', route.request().url()).href });
+      const { items } = (await response.json()) as Page<Order>;
+      const order = items.find(({ product }) => product.name === 'Emerald wrap gown');
+      await route.fulfill({ json: order && getOutcome(order) });
+    });
+    await fillCard(preview, '4242424242424242');
     await preview.pressButton(/^Pay /);
     await preview.waitForText(text);
   });
@@ -86,4 +113,12 @@ export const scenarios: Scenario[] = [
   }),
   createFailureScenario('card-unavailable', 'Payments are unavailable', 'payments_unavailable'),
   createFailureScenario('card-unknown-result', "We don't know yet if you've paid"),
+  createRecoveryScenario('card-recovered', 'Your payment went through', (order) => ({
+    status: 'approved',
+    order,
+  })),
+  createRecoveryScenario('card-recovered-pending', 'Confirming payment', ({ id }) => ({
+    status: 'pending',
+    checkoutId: id,
+  })),
 ];

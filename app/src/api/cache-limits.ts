@@ -21,7 +21,7 @@ const OFFLINE_ROUTES: readonly unknown[] = [
 ] satisfies RouteName[];
 
 /** Data that exists only on the phone, and so cannot be fetched again. */
-const LOCAL_QUERY_NAMES: readonly unknown[] = ['recentSearches', 'paymentAttempt'];
+const LOCAL_QUERY_NAMES: readonly unknown[] = ['recentSearches'];
 
 interface CachedQuery {
   queryKey: QueryKey;

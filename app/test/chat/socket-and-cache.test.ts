@@ -151,7 +151,6 @@ describe('the cache', () => {
   test.each([
     [['getOrder', { params: { id: '1' } }], 1],
     [['recentSearches'], 1],
-    [['paymentAttempt', '1'], 1],
     [['search', { query: { query: 'silk' } }], 0],
     [['listClients', { query: { query: 'bi' } }], 0],
     [['openChannel', { body: {} }], 0],

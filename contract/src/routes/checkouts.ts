@@ -47,6 +47,14 @@ export const checkoutResultSchema = z.discriminatedUnion('status', [
 ]);
 export type CheckoutResult = z.infer<typeof checkoutResultSchema>;
 
+/** With `not_received`, a request with the key may still be in transit. */
+const paymentOutcomeSchema = z.discriminatedUnion('status', [
+  ...checkoutResultSchema.options,
+  z.object({ status: z.literal('declined') }),
+  z.object({ status: z.literal('not_received') }),
+]);
+export type PaymentOutcome = z.infer<typeof paymentOutcomeSchema>;
+
 export const checkoutSchema = z.object({
   id: z.string(),
   status: z.enum(['pending', 'declined']),
@@ -67,6 +75,13 @@ export const checkoutRoutes = {
     idempotencyKey: 'required',
     body: orderFieldsSchema.extend({ card: cardSchema }),
     response: checkoutResultSchema,
+  },
+  getPaymentOutcome: {
+    method: 'GET',
+    path: '/payment-outcomes/:idempotencyKey',
+    summary: "Returns what became of the caller's `POST /orders` with this `Idempotency-Key`.",
+    params: z.object({ idempotencyKey: z.guid() }),
+    response: paymentOutcomeSchema,
   },
   listCheckouts: {
     method: 'GET',

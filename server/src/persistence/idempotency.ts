@@ -16,6 +16,10 @@ export const idempotencyIndex: IndexDescription = {
   partialFilterExpression: { idempotencyKey: { $exists: true } },
 };
 
+export function createStoredKey(userId: string, idempotencyKey: string): string {
+  return `${userId}:${idempotencyKey}`;
+}
+
 interface CreateRequest {
   userId: string;
   idempotencyKey: string | undefined;
@@ -34,7 +38,7 @@ export async function createOnce<Document extends IdempotencyFields & { _id: str
   if (idempotencyKey === undefined) return createDocument({});
 
   const fields = {
-    idempotencyKey: `${userId}:${idempotencyKey}`,
+    idempotencyKey: createStoredKey(userId, idempotencyKey),
     inputHash: hash('sha256', JSON.stringify(input)),
   };
   async function findExisting(): Promise<WithId<Document> | null> {

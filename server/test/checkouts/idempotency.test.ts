@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { postOrder } from '../support/factories.ts';
+import { APPROVED_CARD, postOrder } from '../support/factories.ts';
 import {
   APPROVED_LATE_CARD,
   DECLINED_CARD,
@@ -145,4 +145,26 @@ test('the same key can pay after payments_unavailable', async () => {
 
   expect(response.body.status).toBe('approved');
   expect(await server.paymentProvider.listPayments()).toMatchObject(ONE_CHARGE);
+});
+
+test.each([
+  ['approved', APPROVED_CARD],
+  ['pending', APPROVED_LATE_CARD],
+  ['declined', DECLINED_CARD],
+])('the outcome of a key whose payment is %s has that status', async (status, card) => {
+  const { customer, orderFields } = await prepareCheckout(server);
+  await postOrder(customer, { ...orderFields, card }, KEY);
+
+  const response = await customer.get(`/payment-outcomes/${KEY}`);
+
+  expect(response.body.status).toBe(status);
+});
+
+test("the outcome of another user's key is not_received", async () => {
+  const { customer, designer, orderFields } = await prepareCheckout(server);
+  await postOrder(customer, orderFields, KEY);
+
+  const response = await designer.get(`/payment-outcomes/${KEY}`);
+
+  expect(response.body).toEqual({ status: 'not_received' });
 });

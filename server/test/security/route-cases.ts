@@ -88,6 +88,9 @@ export const ROUTE_CASES = {
   getDashboard: defineSignedIn('designer'),
   getLastAddress: defineSignedIn('customer'),
   getOwnReview: defineSignedIn('customer', selectStore()),
+  getPaymentOutcome: defineSignedIn('customer', () => ({
+    params: { idempotencyKey: randomUUID() },
+  })),
   getPost: defineSignedIn('customer', selectResource('post')),
   getProduct: defineSignedIn('customer', selectResource('product')),
   getProfile: defineSignedIn('designer', selectResource('customer')),

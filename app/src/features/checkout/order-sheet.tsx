@@ -7,10 +7,13 @@ import { type OrderDetails, useOrderForm } from './order-form';
 import { OrderFormSheet } from './order-form-sheet';
 import { calculateTotalMinor } from './order-summary';
 import { isOrderOutdated } from './payment-error-text';
+import { RecoveredPaymentSheet } from './recovered-payment-sheet';
 import { usePayment } from './use-payment';
+import { usePaymentAttempt } from './use-payment-attempt';
 import { useSetSelection } from './use-set-selection';
 import { useApiQuery } from '../../api/use-api-query';
 import { playSuccessHaptic } from '../../ui';
+import { formatAmount } from '../formatting/numbers';
 import { useDiscardGuard } from '../forms/use-discard-guard';
 import { useAppNavigation } from '../navigation/screen-params';
 import { usePushPrompt } from '../notifications/use-push-prompt';
@@ -32,13 +35,13 @@ interface CheckoutProps extends OrderSheetProps {
 /** The order sheet, then the card sheet. Closing either keeps what was typed. */
 function Checkout({ product, variantId, isOpen, onClose, onResult }: CheckoutProps): ReactElement {
   const payment = usePayment(product.id);
-  const { submittedFields } = payment;
-  const [restoredFields] = useState(submittedFields);
+  const { attempt, recoveredResult } = payment;
+  const [restoredFields] = useState(attempt?.fields);
   const selection = useSetSelection(product, isOpen, restoredFields?.measurementSetId);
   const { selectedSet } = selection;
   const needsLength = product.requiredMeasurementKeys.includes('length');
   const form = useOrderForm(needsLength ? selectedSet : undefined, restoredFields);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty && !submittedFields);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty && !attempt);
   /** Set from the order sheet's Pay until the user returns to that sheet. */
   const [draft, setDraft] = useState<Omit<OrderFields, 'expectedAmountMinor'>>();
 
@@ -52,8 +55,9 @@ function Checkout({ product, variantId, isOpen, onClose, onResult }: CheckoutPro
   const expectedAmountMinor = calculateTotalMinor(product, variantId);
   // A refetch of the product can remove the variant that the draft was made for.
   const isDraftCurrent = draft && draft.variantId === variantId && !isOrderOutdated(payment.error);
-  const fields =
-    submittedFields ?? (isDraftCurrent ? { ...draft, expectedAmountMinor } : undefined);
+  const fields = isDraftCurrent ? { ...draft, expectedAmountMinor } : undefined;
+  const isOrdering = isOpen && !recoveredResult;
+  const isPaying = fields !== undefined || payment.isPending;
 
   function continueToCard(details: OrderDetails): void {
     if (!selectedSet) return;
@@ -62,17 +66,27 @@ function Checkout({ product, variantId, isOpen, onClose, onResult }: CheckoutPro
   }
 
   function closeCardSheet(): void {
-    if (submittedFields) return onClose();
     payment.clearError();
     setDraft(undefined);
   }
 
+  function finishCheckout(result: CheckoutResult): void {
+    allowLeaving();
+    onResult(result);
+  }
+
   function payByCard(card: Card): void {
-    if (!fields) return;
-    payment.submitPayment({ fields, card }, (result) => {
-      allowLeaving();
-      onResult(result);
-    });
+    if (fields) payment.submitPayment({ fields, card }, finishCheckout);
+  }
+
+  function viewRecoveredResult(result: CheckoutResult): void {
+    payment.eraseAttempt();
+    finishCheckout(result);
+  }
+
+  function orderAgain(): void {
+    payment.eraseAttempt();
+    closeCardSheet();
   }
 
   return (
@@ -83,28 +97,34 @@ function Checkout({ product, variantId, isOpen, onClose, onResult }: CheckoutPro
         form={form}
         selection={selection}
         error={payment.error}
-        isOpen={isOpen && !fields && !payment.isPending}
+        isOpen={isOrdering && !isPaying}
         onContinue={continueToCard}
         onClose={onClose}
       />
       <CardSheet
-        product={product}
-        order={fields ?? { variantId, expectedAmountMinor }}
+        totalText={formatAmount(expectedAmountMinor, product.currency)}
         payment={payment}
-        isOpen={isOpen && (fields !== undefined || payment.isPending)}
+        isOpen={isOrdering && isPaying}
         onPay={payByCard}
         onClose={closeCardSheet}
+      />
+      <RecoveredPaymentSheet
+        result={isOpen ? recoveredResult : undefined}
+        onView={viewRecoveredResult}
+        onOrderAgain={orderAgain}
+        onClose={onClose}
       />
     </>
   );
 }
 
-export function OrderSheet(props: OrderSheetProps): ReactElement {
+export function OrderSheet(props: OrderSheetProps): ReactElement | null {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const offerNotifications = usePushPrompt();
   const switchMode = useSwitchMode();
   const { mode } = useCurrentUser();
+  const { isLoading } = usePaymentAttempt(props.product.id);
   // A new key discards the card and the form of a finished checkout.
   const [checkoutCount, setCheckoutCount] = useState(0);
 
@@ -123,5 +143,7 @@ export function OrderSheet(props: OrderSheetProps): ReactElement {
     void offerNotifications();
   }
 
+  // The form takes its initial values from a stored attempt.
+  if (isLoading) return null;
   return <Checkout key={checkoutCount} {...props} onResult={showResult} />;
 }

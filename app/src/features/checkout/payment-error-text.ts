@@ -13,6 +13,12 @@ export function isOrderOutdated(error: unknown): boolean {
 }
 
 export function describePaymentError(error: unknown): ErrorText {
+  if (hasErrorCode(error, 'idempotency_key_reused')) {
+    return {
+      title: 'Your earlier payment reached us first',
+      description: "This one wasn't taken. Try again to finish your order.",
+    };
+  }
   if (!isOrderOutdated(error)) return describeError(error);
   return {
     title: 'This piece or your measurements changed',

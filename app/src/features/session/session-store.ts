@@ -4,6 +4,7 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { getCacheStorageKey } from '../../api/cache-persistence';
 import type { DeviceServices, KeyValueStorage } from '../../services/device-services';
 import { getOutboxStorageKey } from '../chat/outbox-store';
+import { getPaymentAttemptsStorageKey } from '../checkout/payment-attempts';
 
 const TOKEN_KEY = 'session.token';
 const USER_KEY = 'session.user';
@@ -60,6 +61,7 @@ export class SessionStore {
       storage.removeItem(USER_KEY),
       storage.removeItem(getCacheStorageKey(userId)),
       storage.removeItem(getOutboxStorageKey(userId)),
+      storage.removeItem(getPaymentAttemptsStorageKey(userId)),
       photos.clearImageCache(),
       push.clearNotifications(),
     ]);

@@ -1,6 +1,11 @@
 import { routes } from '@toile/contract';
 
-import { dismissCheckout, listCheckouts, placeOrder } from './checkout-service.ts';
+import {
+  dismissCheckout,
+  getPaymentOutcome,
+  listCheckouts,
+  placeOrder,
+} from './checkout-service.ts';
 import type { Context } from '../../context.ts';
 import type { Router } from '../../http/router.ts';
 import { getLastAddress } from '../orders/order-service.ts';
@@ -11,6 +16,9 @@ export function registerCheckoutRoutes(router: Router, context: Context): void {
     if (result.status === 'pending') reply.code(202);
     return result;
   });
+  router.addRoute(routes.getPaymentOutcome, ({ user, params }) =>
+    getPaymentOutcome(context, user, params.idempotencyKey),
+  );
   router.addRoute(routes.listCheckouts, ({ user, query }) =>
     listCheckouts(context, user, query.cursor),
   );

@@ -1,4 +1,11 @@
-import type { Card, Checkout, CheckoutResult, OrderFields, Page } from '@toile/contract';
+import type {
+  Card,
+  Checkout,
+  CheckoutResult,
+  OrderFields,
+  Page,
+  PaymentOutcome,
+} from '@toile/contract';
 
 import type { CheckoutDocument } from './checkout-collection.ts';
 import { declineCheckout, finalizeCheckout } from './checkout-settlement.ts';
@@ -6,7 +13,11 @@ import { createOrderSnapshot } from './order-snapshot.ts';
 import { ApiError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { isDuplicateKeyError } from '../../persistence/duplicate-key.ts';
-import { type IdempotencyFields, createOnce } from '../../persistence/idempotency.ts';
+import {
+  type IdempotencyFields,
+  createOnce,
+  createStoredKey,
+} from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
 import { findPage } from '../../persistence/pagination.ts';
 import type { Payment } from '../../providers/payment-provider.ts';
@@ -135,6 +146,20 @@ export async function placeOrder(
     );
   }
   return getStoredResult(context, user, _id);
+}
+
+export async function getPaymentOutcome(
+  context: Context,
+  user: UserDocument,
+  idempotencyKey: string,
+): Promise<PaymentOutcome> {
+  const checkout = await context.database.checkouts.findOne({
+    idempotencyKey: createStoredKey(user._id, idempotencyKey),
+  });
+  if (!checkout) return { status: 'not_received' };
+  if (checkout.status === 'declined') return { status: 'declined' };
+  if (checkout.status === 'pending') return { status: 'pending', checkoutId: checkout._id };
+  return { status: 'approved', order: await getOrder(context, user, checkout._id) };
 }
 
 export async function listCheckouts(
