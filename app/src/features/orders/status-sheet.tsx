@@ -13,7 +13,7 @@ import { calculateEarningsMinor, findOpenReport } from './order-state';
 import { ORDER_STATUS_LABELS } from './order-text';
 import { useStatusChange } from './use-status-change';
 import { Column, Notice, OptionCard, Sheet } from '../../ui';
-import { countDaysUntil, formatLongDate } from '../formatting/dates';
+import { countDaysUntil, formatLongDate, toLocalCalendarDate } from '../formatting/dates';
 import { formatAmount } from '../formatting/numbers';
 import { DateField } from '../forms/date-field';
 import { FormTextField } from '../forms/form-text-field';
@@ -60,9 +60,12 @@ interface StatusFormProps {
 
 function StatusForm({ order, isOpen, onClose }: StatusFormProps): ReactElement {
   const nextStatuses = getNextStatuses('designer', order.status);
+  // A short lead time can end before the order is confirmed, and the server refuses a past dueDate.
+  const initialDueDate =
+    countDaysUntil(order.dueDate) < 0 ? toLocalCalendarDate(new Date()) : order.dueDate;
   const { control, handleSubmit } = useAppForm({
     schema: statusFormSchema,
-    defaultValues: { status: nextStatuses[0], dueDate: order.dueDate, trackingNote: '' },
+    defaultValues: { status: nextStatuses[0], dueDate: initialDueDate, trackingNote: '' },
   });
   const { field: statusField } = useController({ control, name: 'status' });
   const status = statusField.value;
