@@ -1,5 +1,6 @@
 import type { Order } from '@toile/contract';
 
+import { openAccount } from '../account-menu.ts';
 import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
@@ -42,6 +43,32 @@ function closeReports(order: Order): Order {
     status: 'closed' as const,
   }));
   return { ...order, problemReports };
+}
+
+function closeStore(order: Order): Order {
+  const store = { ...order.store, name: 'Closed store' };
+  return { ...order, store, hasDeletedParty: true, isReviewInvited: false, progressUpdates: [] };
+}
+
+function eraseCustomer(order: Order): Order {
+  return {
+    ...order,
+    customer: { ...order.customer, displayName: 'Deleted account' },
+    hasDeletedParty: true,
+    address: '',
+    notes: '',
+    progressUpdates: [],
+    measurementSnapshot: { ...order.measurementSnapshot, values: {}, customValues: [] },
+  };
+}
+
+/** Opens a project from a ticket, so that no list has cached it. */
+async function openUncachedProject(preview: Preview): Promise<void> {
+  await preview.editResponse('getTicket', (ticket) => ({ ...ticket, orderId: ticket.id }));
+  const ticketResponse = preview.page.waitForResponse(/\/tickets\/\w+$/);
+  await openAccount(preview, 'My tickets', /, Answered$/);
+  await ticketResponse;
+  await preview.pressButton('View project');
 }
 
 export const scenarios: Scenario[] = [
@@ -118,6 +145,43 @@ export const scenarios: Scenario[] = [
       act: (preview) => preview.findText('Closed').scrollIntoViewIfNeeded(),
     }),
     setUp: (preview) => preview.editResponse('getOrder', closeReports),
+  },
+  {
+    ...createDetailScenario('closed-store', /White poplin shirt/, {
+      filter: 'Past',
+      act: (preview) => preview.waitForText('This store has closed'),
+    }),
+    setUp: (preview) => preview.editResponse('getOrder', closeStore),
+  },
+  {
+    screen: 'project-detail',
+    state: 'designer-deleted-customer',
+    account: 'designer',
+    setUp: (preview) => preview.editResponse('getOrder', eraseCustomer),
+    async show(preview) {
+      await preview.pressButton(/Emerald wrap gown.*Zainab/);
+      await preview.waitForText('This customer has left Toile');
+    },
+  },
+  {
+    screen: 'project-detail',
+    state: 'loading',
+    account: 'customer',
+    setUp: (preview) => preview.holdRequests('getOrder'),
+    async show(preview) {
+      await openUncachedProject(preview);
+      await preview.waitForSkeleton();
+    },
+  },
+  {
+    screen: 'project-detail',
+    state: 'error',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('getOrder', 'internal_error'),
+    async show(preview) {
+      await openUncachedProject(preview);
+      await preview.waitForText('Try again');
+    },
   },
   {
     ...createDetailScenario('refresh-error', /Emerald wrap gown/, {

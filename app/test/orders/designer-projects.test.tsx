@@ -57,6 +57,18 @@ test('confirming saves the due date that the designer picked', async () => {
   expect((await designer.get(`/orders/${order.id}`)).body.dueDate).toBe(dueDate);
 });
 
+test('an order whose due date has passed is confirmed as due today', async () => {
+  const { designer, order } = await prepareOrder();
+  await server.updateDocuments('orders', {}, { $set: { dueDate: '2020-01-01' } });
+  await launchApp({ user: designer });
+  await pressButton('Paid, update status');
+
+  await confirmStatusChange('Confirmed, update status');
+
+  const { body } = await designer.get(`/orders/${order.id}`);
+  expect(body.dueDate).toBe(toLocalCalendarDate(new Date()));
+});
+
 test('cancelling from the sheet refunds the customer', async () => {
   const { designer } = await prepareOrder();
   await openProject(designer);
@@ -158,4 +170,28 @@ test('All projects filters by status', async () => {
 
   expect(await screen.findByText('Emerald wrap gown')).toBeOnTheScreen();
   expect(screen.queryByText('Gold slip dress')).not.toBeOnTheScreen();
+});
+
+test("a designer in customer mode gets the designer's view of a sale", async () => {
+  const { designer, order } = await prepareOrder();
+  const body = { type: 'question', subject: 'About the fee', body: 'Why?', orderId: order.id };
+  await requireSuccess(designer.post('/tickets', body));
+  await launchApp({ user: designer, mode: 'customer' });
+  await openTab('Account');
+  await pressButton('My tickets');
+  await pressButton(/About the fee/);
+
+  await pressButton('View project');
+
+  expect(await screen.findByRole('button', { name: 'Update status' })).toBeOnTheScreen();
+});
+
+test('the project of a deleted customer offers no chat', async () => {
+  const { designer, customer } = await prepareOrder({ status: 'completed' });
+  await requireSuccess(customer.delete('/me'));
+
+  await openProject(designer);
+
+  await screen.findByText('This customer has left Toile');
+  expect(screen.queryByRole('button', { name: /^Chat with/ })).not.toBeOnTheScreen();
 });

@@ -87,6 +87,8 @@ export const orderSchema = z.object({
   refundStatus: z.enum(['pending', 'refunded']).nullable(),
   /** Whether the order is `completed`, its store is open, and its customer has not reviewed it. */
   isReviewInvited: z.boolean(),
+  /** Whether the customer or the designer has deleted their account. */
+  hasDeletedParty: z.boolean(),
   /** Whether the order changed since the caller last marked it seen. */
   isUnseen: z.boolean(),
   createdAt: timestampSchema,

@@ -124,6 +124,7 @@ describe("after a designer's deletion", () => {
 
     expect(await getOrder(customer, order)).toMatchObject({
       store: { name: 'Closed store', bannerUrl: null },
+      hasDeletedParty: true,
       product: { name: 'Emerald wrap gown' },
       address: '14 Larkspur Mews',
     });

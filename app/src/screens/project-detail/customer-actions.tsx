@@ -39,11 +39,13 @@ export function CustomerActions({ order }: { order: Order }): ReactElement {
   return (
     <Column>
       <Divider />
-      <MenuRow
-        icon={Store}
-        label={`Visit ${order.store.name}`}
-        onPress={() => navigation.navigate('Store', { storeId: order.storeId })}
-      />
+      {!order.hasDeletedParty && (
+        <MenuRow
+          icon={Store}
+          label={`Visit ${order.store.name}`}
+          onPress={() => navigation.navigate('Store', { storeId: order.storeId })}
+        />
+      )}
       {order.canReportProblem && (
         <MenuRow
           icon={Flag}

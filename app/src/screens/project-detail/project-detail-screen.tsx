@@ -10,7 +10,7 @@ import { PaymentSection } from './payment-section';
 import { ProblemReportCard } from './problem-report-card';
 import { ProjectActionBar } from './project-action-bar';
 import { ProjectDetailSkeleton } from './project-detail-skeleton';
-import { ProjectNotice } from './project-notice';
+import { DeletedPartyNotice, ProjectNotice } from './project-notice';
 import { ProjectSummary } from './project-summary';
 import { Timeline } from './timeline';
 import { useMarkOrderSeen } from './use-mark-order-seen';
@@ -43,6 +43,7 @@ function ProjectContent({ order, refresh }: ProjectContentProps): ReactElement {
       <ScreenScrollView refreshControl={refreshControl}>
         <Column gap="lg">
           <ProjectSummary order={order} role={role} onChangeStatus={openStatusSheet} />
+          {order.hasDeletedParty && <DeletedPartyNotice role={role} />}
           <ProjectNotice order={order} role={role} />
           {openReport && <ProblemReportCard order={order} role={role} report={openReport} />}
           <DueCard order={order} />
@@ -59,7 +60,9 @@ function ProjectContent({ order, refresh }: ProjectContentProps): ReactElement {
         <PaymentSection order={order} role={role} />
         {role === 'customer' && <CustomerActions order={order} />}
       </ScreenScrollView>
-      <ProjectActionBar order={order} role={role} onChangeStatus={openStatusSheet} />
+      {!order.hasDeletedParty && (
+        <ProjectActionBar order={order} role={role} onChangeStatus={openStatusSheet} />
+      )}
       <StatusSheet order={sheetOrder} onClose={() => setSheetOrder(null)} />
     </>
   );

@@ -1,4 +1,5 @@
 import { CONFIRMATION_PERIOD_DAYS, type Canceller } from '@toile/contract';
+import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Star from 'lucide-react-native/icons/star';
@@ -76,6 +77,17 @@ function DesignerNotice({ order }: ProjectProps): ReactElement {
         />
       )}
     </>
+  );
+}
+
+export function DeletedPartyNotice({ role }: Pick<ProjectProps, 'role'>): ReactElement {
+  return (
+    <Notice
+      tone="neutral"
+      icon={Archive}
+      title={role === 'customer' ? 'This store has closed' : 'This customer has left Toile'}
+      description="The project stays here for your records."
+    />
   );
 }
 

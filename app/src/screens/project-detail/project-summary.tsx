@@ -23,6 +23,7 @@ export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryPr
     <Row gap="md">
       <Touchable
         aria-label={role === 'customer' ? 'View the piece' : 'View the product'}
+        disabled={role === 'customer' && order.hasDeletedParty}
         onPress={() => navigation.navigate('ProductDetail', { productId: order.productId })}
       >
         <Photo image={order.product.image} width={SUMMARY_PHOTO_WIDTH} />

@@ -77,6 +77,7 @@ export interface OrderDocument extends OrderSnapshot {
   refund: { status: 'pending' | 'refunded'; nextAttemptAt?: Date } | null;
   /** The parties who have not opened the order since it last changed. */
   unseenBy: Role[];
+  hasDeletedParty?: true;
   createdAt: Date;
 }
 

@@ -18,6 +18,7 @@ export async function eraseCustomerOrderDetails(
       $set: {
         ...ERASED_CUSTOMER_DETAILS,
         ...ERASED_DESIGNER_CONTENT,
+        hasDeletedParty: true,
         replacedMeasurementSnapshots: [],
         'problemReports.$[].text': '',
         'problemReports.$[].images': [],
@@ -29,5 +30,8 @@ export async function eraseCustomerOrderDetails(
 
 /** Each customer keeps their own address, notes and measurements on the order. */
 export async function eraseStoreOrderDetails(context: Context, storeId: string): Promise<void> {
-  await context.database.orders.updateMany({ storeId }, { $set: ERASED_DESIGNER_CONTENT });
+  await context.database.orders.updateMany(
+    { storeId },
+    { $set: { ...ERASED_DESIGNER_CONTENT, hasDeletedParty: true } },
+  );
 }

@@ -86,6 +86,7 @@ async function loadOrderPresenter(
     earningsReleaseAt: order.earningsReleaseAt?.toISOString() ?? null,
     refundStatus: order.refund?.status ?? null,
     isReviewInvited: reviewableOrders.includes(order),
+    hasDeletedParty: order.hasDeletedParty ?? false,
     isUnseen: order.unseenBy.includes(getRole(order, viewer._id)),
     createdAt: order.createdAt.toISOString(),
   });
