@@ -1,5 +1,6 @@
 import { formatMeasurement } from '@toile/contract';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Row,
@@ -26,6 +27,9 @@ const FRACTIONS = [
   { value: 7 / 8, name: 'Seven eighths' },
 ];
 
+/** At this width each key, with its hit slop, is one touch target wide. */
+const MIN_ROW_WIDTH = FRACTIONS.length * sizes.touchTarget - KEY_GAP;
+
 interface FractionKeysProps {
   /** In inches. The keys are disabled until there is a value. */
   value: number | undefined;
@@ -38,8 +42,11 @@ export function FractionKeys({ value, onChange }: FractionKeysProps): ReactEleme
   const isDisabled = value === undefined;
   const wholeInches = Math.floor(value ?? 0);
   const idleColor = isDisabled ? 'inputBorder' : 'text';
+  // On a narrow phone the row extends into the gutters.
+  const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const marginHorizontal = Math.min(0, (contentWidth - MIN_ROW_WIDTH) / 2);
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, { marginHorizontal }]}>
       {FRACTIONS.map((fraction) => {
         const isSelected = value === wholeInches + fraction.value;
         return (

@@ -19,9 +19,9 @@ import {
   useMeasurementForm,
 } from '../../features/measurements/use-measurement-form';
 import { useAppNavigation } from '../../features/navigation/screen-params';
+import { OrderFormHeading } from '../../features/orders/order-form-heading';
 import { canCorrectMeasurements } from '../../features/orders/order-state';
-import { Photo } from '../../features/photos/photo';
-import { Button, Column, Notice, Row, Text } from '../../ui';
+import { Button, Notice } from '../../ui';
 
 function findDisabledReason(order: Order, formValues: MeasurementFormValues): string | undefined {
   if (!canCorrectMeasurements(order)) return 'These measurements can no longer be changed.';
@@ -65,15 +65,10 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
       accessoryHeight={FRACTION_KEYS_HEIGHT}
       footer={<ReviewButton order={order} form={form} onReview={reviewChanges} />}
     >
-      <Row gap="md">
-        <Photo image={product.image} width={48} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{product.name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${store.name} · ${measurementSnapshot.label}`}
-          </Text>
-        </Column>
-      </Row>
+      <OrderFormHeading
+        order={order}
+        description={`${store.name} · ${measurementSnapshot.label}`}
+      />
       {!canCorrectMeasurements(order) && (
         <Notice
           tone="warning"

@@ -1,14 +1,38 @@
 import type { Checkout } from '@toile/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ProjectRowLayout } from './project-row-layout';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { Button, Column, Row, StatusChip, Text } from '../../ui';
+import { Column, Icon, IconButton, Row, StatusChip, Text, Touchable, spacing } from '../../ui';
 
-function DeclineActions({ checkout }: { checkout: Checkout }): ReactElement {
+interface CheckoutRowProps {
+  checkout: Checkout;
+}
+
+function CheckoutHeading({ checkout }: CheckoutRowProps): ReactElement {
+  const isDeclined = checkout.status === 'declined';
+  return (
+    <Column>
+      <Text variant="bodyStrong" numberOfLines={2} style={isDeclined && styles.dismissibleName}>
+        {checkout.product.name}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {`${checkout.store.name} · ${formatAmount(checkout.amountMinor, checkout.currency)}`}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {isDeclined ? "You haven't been charged" : 'No need to pay again'}
+      </Text>
+    </Column>
+  );
+}
+
+function DeclinedRow({ checkout }: CheckoutRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { runIfOnline, showError } = useWriteGuard();
   const dismissCheckout = useApiMutation('dismissCheckout', {
@@ -16,50 +40,55 @@ function DeclineActions({ checkout }: { checkout: Checkout }): ReactElement {
     onError: showError,
   });
   return (
-    <Row gap="lg" isWrapping>
-      <Button
-        label="Order again"
-        variant="secondary"
-        isSmall
+    <View>
+      <Touchable
         onPress={() => navigation.navigate('ProductDetail', { productId: checkout.productId })}
-      />
-      <Button
+      >
+        <ProjectRowLayout
+          image={checkout.product.image}
+          footer={
+            <Row gap="xs" justify="space-between" isWrapping>
+              <StatusChip label="Payment was declined" tone="danger" />
+              <Row>
+                <Text variant="captionStrong">Order again</Text>
+                <Icon source={ChevronRight} size={14} />
+              </Row>
+            </Row>
+          }
+        >
+          <CheckoutHeading checkout={checkout} />
+        </ProjectRowLayout>
+      </Touchable>
+      <IconButton
+        icon={X}
         label="Dismiss"
-        variant="plain"
-        isSmall
-        isPending={dismissCheckout.isPending}
+        color="inputBorder"
+        isDisabled={dismissCheckout.isPending}
         onPress={() => runIfOnline(() => dismissCheckout.mutate({ params: { id: checkout.id } }))}
+        style={styles.dismissButton}
       />
-    </Row>
+    </View>
   );
 }
 
 /** A payment that has no result yet, or that was declined after the customer left the checkout. */
-export function CheckoutRow({ checkout }: { checkout: Checkout }): ReactElement {
-  const { product, store, amountMinor, currency } = checkout;
-  const isDeclined = checkout.status === 'declined';
+export function CheckoutRow({ checkout }: CheckoutRowProps): ReactElement {
+  if (checkout.status === 'declined') return <DeclinedRow key={checkout.id} checkout={checkout} />;
   return (
     <ProjectRowLayout
-      image={product.image}
-      footer={isDeclined && <DeclineActions key={checkout.id} checkout={checkout} />}
+      image={checkout.product.image}
+      footer={
+        <Row>
+          <StatusChip label="Confirming payment" tone="warning" />
+        </Row>
+      }
     >
-      <Column gap="xs" align="flex-start">
-        <Column>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {product.name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {`${store.name} · ${formatAmount(amountMinor, currency)}`}
-          </Text>
-        </Column>
-        <StatusChip
-          label={isDeclined ? 'Payment was declined' : 'Confirming payment'}
-          tone={isDeclined ? 'danger' : 'warning'}
-        />
-        <Text variant="caption" color="textSecondary">
-          {isDeclined ? "You haven't been charged." : "There's no need to pay again."}
-        </Text>
-      </Column>
+      <CheckoutHeading checkout={checkout} />
     </ProjectRowLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  dismissibleName: { marginRight: spacing.xl },
+  dismissButton: { position: 'absolute', top: 0, right: spacing.xs },
+});
