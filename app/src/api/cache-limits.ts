@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryCache, QueryKey, QueryState } from '@tanstack/react-query';
-import type { RouteName } from '@toile/contract';
+import { LIMITS, type RouteName } from '@toile/contract';
 
 const MAX_INACTIVE_QUERY_COUNT = 300;
 const MAX_PAGE_COUNT = 5;
@@ -33,8 +33,12 @@ export function isSearchQuery([, input]: QueryKey): boolean {
   return Boolean((input as { query?: { query?: string } } | undefined)?.query?.query);
 }
 
+export function isLocalQuery([name]: QueryKey): boolean {
+  return LOCAL_QUERY_NAMES.includes(name);
+}
+
 export function isOfflineQuery({ queryKey }: CachedQuery): boolean {
-  if (LOCAL_QUERY_NAMES.includes(queryKey[0])) return true;
+  if (isLocalQuery(queryKey)) return true;
   return OFFLINE_ROUTES.includes(queryKey[0]) && !isSearchQuery(queryKey);
 }
 
@@ -47,8 +51,16 @@ export function sortByPriority<Query extends CachedQuery>(queries: Query[]): Que
   );
 }
 
+/** Opening a thread refetches only its last page, so an older message could outlive its erasure. */
+function truncateMessages(messages: unknown[] | undefined): unknown {
+  return messages && messages.length > LIMITS.pageSize
+    ? messages.slice(-LIMITS.pageSize)
+    : messages;
+}
+
 /** Returns the query's data, without the later pages of a long list. */
 export function truncatePages({ queryKey, state }: CachedQuery): unknown {
+  if (queryKey[0] === 'listMessages') return truncateMessages(state.data as unknown[] | undefined);
   const maxPageCount = queryKey[0] === 'listFeed' ? MAX_FEED_PAGE_COUNT : MAX_PAGE_COUNT;
   const { pages = [], pageParams = [] } = (state.data ?? {}) as Partial<InfiniteData<unknown>>;
   if (pages.length <= maxPageCount) return state.data;

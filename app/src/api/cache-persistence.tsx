@@ -5,10 +5,9 @@ import {
   type PersistQueryClientProviderProps,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { serializeCache, shouldPersistQuery } from './cache-serialization';
+import { deserializeCache, serializeCache, shouldPersistQuery } from './cache-serialization';
 import type { KeyValueStorage } from '../services/device-services';
 
 const WRITE_INTERVAL_MS = 1000;
@@ -28,10 +27,9 @@ function createPersistOptions(
       key,
       throttleTime,
       serialize: serializeCache,
+      deserialize: deserializeCache,
     }),
     maxAge: Infinity,
-    // A release may expect fields that the responses cached by an earlier one lack.
-    buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       shouldDehydrateQuery: shouldPersistQuery,
       shouldDehydrateMutation: () => false,

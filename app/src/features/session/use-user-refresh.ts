@@ -6,8 +6,8 @@ import { useApiQuery } from '../../api/use-api-query';
 /** Keeps the session's user equal to the server's, which another phone may have changed. */
 export function useUserRefresh(): void {
   const sessionStore = useSessionStore();
-  const { data: user, isFetchedAfterMount } = useApiQuery('getCurrentUser', {});
+  const { data: user } = useApiQuery('getCurrentUser', {});
   useEffect(() => {
-    if (user && isFetchedAfterMount) sessionStore.updateUser(user);
-  }, [sessionStore, user, isFetchedAfterMount]);
+    if (user) sessionStore.updateUser(user);
+  }, [sessionStore, user]);
 }
