@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
-import { useImageSource } from './use-image-source';
+import { usePhotoSource } from './use-photo-source';
 import { GARMENT_ASPECT_RATIO, MOTION_DURATION_MS, radii, useColors } from '../../ui';
 
 interface PhotoProps {
@@ -31,14 +31,12 @@ export function Photo({
   isDeferred,
   accessibilityLabel,
 }: PhotoProps): ReactElement {
-  const getImageSource = useImageSource();
   const backgroundColor = useColors().surface;
-  const { uri, headers } = image && !isDeferred ? getImageSource(image.url, sourceWidth) : {};
-  // expo-image can request a source with `headers` again whenever its identity changes.
-  const source = useMemo(() => (uri ? { uri, headers } : undefined), [uri, headers]);
+  const { source, onError } = usePhotoSource(isDeferred ? undefined : image?.url, sourceWidth);
   return (
     <Image
       source={source}
+      onError={onError}
       placeholder={image?.thumbhash ? { thumbhash: image.thumbhash } : undefined}
       recyclingKey={image?.url}
       contentFit={contentFit}

@@ -8,8 +8,12 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { PhotoPickResult, PhotoService, PhotoSource } from '../device-services';
+
+/** Android's image cache has this limit by default. That of iOS has none. */
+const MAX_IMAGE_CACHE_BYTES = 250 * 1024 * 1024;
 
 /** These make both platforms convert HEIC, which the server cannot decode, to JPEG. */
 const PICKER_OPTIONS: ImagePickerOptions = {
@@ -50,6 +54,7 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
 export function createPhonePhotoService(
   compressPhoto: PhotoService['compressPhoto'],
 ): PhotoService {
+  if (Platform.OS === 'ios') Image.configureCache({ maxDiskSize: MAX_IMAGE_CACHE_BYTES });
   return {
     pickPhotos,
     compressPhoto,
