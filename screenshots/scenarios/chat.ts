@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
@@ -5,6 +7,8 @@ import { createQueryScenarios } from '../state-scenarios.ts';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const LAST_MESSAGE = 'Here’s the bodice on the stand. Are you happy with this neckline?';
 const REPLY = 'Yes, that neckline is exactly what I had in mind.';
+/** What a 300-point keyboard leaves of a 360 × 640 screen. */
+const KEYBOARD_VIEWPORT = { width: 360, height: 340 };
 
 function openInbox(preview: Preview): Promise<void> {
   return preview.pressButton('Inbox');
@@ -25,6 +29,11 @@ async function sendReply(preview: Preview): Promise<void> {
   await showMessages(preview);
   await preview.fillField('Message', REPLY);
   await preview.pressButton('Send');
+}
+
+async function assertAboveKeyboard(preview: Preview, label: string): Promise<void> {
+  const box = await preview.page.getByLabel(label, { exact: true }).boundingBox();
+  assert(box && box.y + box.height <= KEYBOARD_VIEWPORT.height, `${label} is under the keyboard`);
 }
 
 /** The thread states, as the seeded customer unless one names another account. */
@@ -100,9 +109,20 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'keyboard',
     async show(preview) {
       await showMessages(preview);
-      // What a 300-point keyboard leaves of a 360 × 640 screen.
-      await preview.page.setViewportSize({ width: 360, height: 340 });
-      await preview.fillField('Message', REPLY);
+      await preview.page.setViewportSize(KEYBOARD_VIEWPORT);
+      await preview.fillField('Message', `${REPLY} `.repeat(5));
+      await assertAboveKeyboard(preview, 'Message');
+      await assertAboveKeyboard(preview, 'Send');
+    },
+  },
+  {
+    state: 'earlier-messages',
+    async show(preview) {
+      await showMessages(preview);
+      // The seeded thread nearly fits a larger screen.
+      await preview.page.setViewportSize({ width: 360, height: 640 });
+      await preview.scrollBy(-300);
+      await preview.findControl('button', 'Go to latest message').waitFor();
     },
   },
   {

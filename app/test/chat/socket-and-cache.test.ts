@@ -1,10 +1,15 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { dehydrate } from '@tanstack/react-query';
 
-import { serializeCache, shouldPersistQuery } from '../../src/api/cache-serialization';
+import {
+  deserializeCache,
+  serializeCache,
+  shouldPersistQuery,
+} from '../../src/api/cache-serialization';
 import { EventSocket } from '../../src/api/event-socket';
 import { createQueryClient } from '../../src/api/query-client';
 import { mergeMessages } from '../../src/features/chat/message-cache';
+import { createThreadRows } from '../../src/screens/chat-thread/thread-rows';
 
 describe('EventSocket', () => {
   /** Opens an authenticated `EventSocket` over sockets that the test drives. */
@@ -105,6 +110,18 @@ test('mergeMessages orders messages that arrive twice or out of order', () => {
   expect(messages).toEqual(createMessages([1, 2, 3]));
 });
 
+test.each([
+  ['2027-06-12T10:00', '2027-06-12T10:59', false],
+  ['2027-06-12T10:00', '2027-06-12T11:01', true],
+  ['2027-06-12T23:59', '2027-06-13T00:01', true],
+])('messages at %s and %s have a separator between them: %s', (first, second, expected) => {
+  const messages = [first, second].map((time) => ({ createdAt: new Date(time).toISOString() }));
+
+  const [lastRow] = createThreadRows({ userId: '1', messages, unsentMessages: [] });
+
+  expect(lastRow.hasSeparator).toBe(expected);
+});
+
 describe('the cache', () => {
   const FEED_KEY = ['listFeed', { query: {} }];
 
@@ -121,7 +138,7 @@ describe('the cache', () => {
 
   function serializeClient(queryClient) {
     const clientState = dehydrate(queryClient, { shouldDehydrateQuery: shouldPersistQuery });
-    return serializeCache({ timestamp: 1, buster: '1.0.0', clientState });
+    return serializeCache({ timestamp: 1, buster: '', clientState });
   }
 
   function listPersistedQueries(queryClient) {
@@ -144,6 +161,32 @@ describe('the cache', () => {
     expect(listPersistedQueries(createBrowsedCache(0))[0].state.data.pages).toHaveLength(2);
   });
 
+  test('persists the last 20 messages of a thread', () => {
+    const queryClient = createQueryClient();
+
+    queryClient.setQueryData(['listMessages', {}], [...Array(100).keys()]);
+
+    const { data } = listPersistedQueries(queryClient)[0].state;
+    expect([data[0], data.at(-1)]).toEqual([80, 99]);
+  });
+
+  test.each([
+    ['getOwnReview', { review: null, canReview: true }, 1],
+    ['getOwnReview', { review: null }, 0],
+    ['listFeed', { pages: [{ items: [], nextCursor: null }], pageParams: [null] }, 1],
+    ['listFeed', { pages: [{ items: [{ id: '1' }], nextCursor: null }], pageParams: [null] }, 0],
+    ['listFeed', { items: [], nextCursor: null }, 0],
+    ['listMessages', [{ id: '1' }], 0],
+    ['getRemovedRoute', {}, 0],
+    ['recentSearches', ['silk'], 1],
+  ])('restores %s with the data %j %i times', (name, data, expectedCount) => {
+    const queries = [{ queryKey: [name, {}], state: { data } }];
+
+    const { clientState } = deserializeCache(JSON.stringify({ clientState: { queries } }));
+
+    expect(clientState.queries).toHaveLength(expectedCount);
+  });
+
   test('keeps 300 inactive queries in memory', () => {
     expect(createBrowsedCache(400).getQueryCache().getAll()).toHaveLength(300);
   });
@@ -155,6 +198,7 @@ describe('the cache', () => {
     [['listClients', { query: { query: 'bi' } }], 0],
     [['openChannel', { body: {} }], 0],
     [['pushSettings'], 0],
+    [['getCurrentUser', {}], 0],
   ])('persists %j %i times', (queryKey, expectedCount) => {
     const queryClient = createQueryClient();
 

@@ -1,4 +1,4 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -25,19 +25,6 @@ import {
   server,
 } from '../support/test-server';
 import { fillField, pressButton } from '../support/user-actions';
-
-const mockOnListRender = jest.fn();
-jest.mock('../../src/screens/chat-thread/message-list', () => {
-  const { Profiler } = jest.requireActual('react');
-  const { MessageList } = jest.requireActual('../../src/screens/chat-thread/message-list');
-  return {
-    MessageList: (props) => (
-      <Profiler id="messages" onRender={mockOnListRender}>
-        <MessageList {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 const SEND_REQUEST = /POST .*messages/;
 
@@ -66,6 +53,13 @@ function listDisplayedTexts(pattern) {
     .getAllByText(pattern)
     .map(({ children }) => children.join(''))
     .reverse();
+}
+
+function scrollMessages(offset) {
+  const size = { width: 400, height: 900 };
+  return fireEvent.scroll(screen.getByLabelText('Messages'), {
+    nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize: size, layoutMeasurement: size },
+  });
 }
 
 describe('opening', () => {
@@ -110,6 +104,34 @@ describe('opening', () => {
     await fireEvent(list, 'endReached');
 
     await waitFor(() => expect(list.props.data.at(-1).message.text).toBe('The first message'));
+  });
+});
+
+describe('reading earlier messages', () => {
+  test('a refresh keeps the cached messages that adjoin the latest page', async () => {
+    const { designer, channel, device } = await launchThread();
+    await postMessage(designer, channel, 'The first message');
+    await screen.findByText('The first message');
+    await device.goOffline();
+    await launchApp({ device });
+    await openThread();
+    await Promise.all(Array.from({ length: 20 }, () => postMessage(designer, channel, 'Later')));
+
+    await device.goOnline();
+
+    await waitFor(() => expect(screen.getByLabelText('Messages').props.data).toHaveLength(21));
+  });
+
+  test('a new message is counted on the button that leads to it', async () => {
+    const { designer, channel } = await launchThread();
+    await sendText('In gold?');
+    await screen.findByText(/^Sent /);
+    await scrollMessages(500);
+
+    await postMessage(designer, channel, 'Yes');
+
+    const query = { name: 'Go to latest message', value: { text: '1 unread' } };
+    expect(await screen.findByRole('button', query)).toBeOnTheScreen();
   });
 });
 
@@ -205,13 +227,13 @@ describe('sending', () => {
     holdResponses(/GET \/channels\/\w+$/);
     await openThread();
     await screen.findByText(/^Sent /);
-    expect(mockOnListRender).toHaveBeenCalled();
-    mockOnListRender.mockClear();
+    // Each render of the list creates new rows.
+    const rows = screen.getByLabelText('Messages').props.data;
 
     await fillField('Message', 'I');
     await fillField('Message', 'In');
 
-    expect(mockOnListRender).not.toHaveBeenCalled();
+    expect(screen.getByLabelText('Messages').props.data).toBe(rows);
   });
 });
 
@@ -265,6 +287,16 @@ describe('receiving', () => {
 
     await screen.findByLabelText('Maison Verte: Hello');
     expect(requestLog.filter((request) => request.endsWith('/read'))).toEqual([]);
+  });
+
+  test("a long press passes a message's text to the share sheet", async () => {
+    const { designer, channel, device } = await launchThread();
+    await postMessage(designer, channel, 'Collect it at 14 Alder Street');
+    await fireEvent(await screen.findByText('Collect it at 14 Alder Street'), 'longPress');
+
+    await pressButton('Copy or share');
+
+    expect(device.system.shareText).toHaveBeenCalledWith('Collect it at 14 Alder Street');
   });
 
   test('a long press offers to report a message', async () => {

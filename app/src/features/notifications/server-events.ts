@@ -5,15 +5,17 @@ import { createRouteFilter, invalidateRoutes } from '../../api/query-cache';
 import { addCachedMessages } from '../chat/message-cache';
 import { ORDER_DEPENDENT_ROUTES } from '../orders/order-cache';
 
-const INBOX_ROUTES: readonly RouteName[] = ['getBadges', 'listChannels'];
-/** An order also settles a checkout, and an open one lifts a block in its channel. */
+const CHAT_ROUTES: readonly RouteName[] = ['getBadges', 'listChannels', 'getChannel'];
+/** An order also settles a checkout, permits a review, lifts a chat's block and bars a deletion. */
 const ORDER_ROUTES: readonly RouteName[] = [
   ...ORDER_DEPENDENT_ROUTES,
   'listCheckouts',
   'getBadges',
   'getChannel',
+  'getOwnReview',
+  'checkAccountDeletion',
 ];
-const EVENT_DEPENDENT_ROUTES = [...INBOX_ROUTES, ...ORDER_ROUTES, 'listMessages'] as const;
+const EVENT_DEPENDENT_ROUTES = [...CHAT_ROUTES, ...ORDER_ROUTES, 'listMessages'] as const;
 
 /** Invalidation alone would reuse a first request in flight, which may predate the event. */
 async function refetchRoutes(
@@ -39,9 +41,9 @@ export async function applyServerEvent(
       return refetchRoutes(queryClient, EVENT_DEPENDENT_ROUTES);
     case 'chat_message':
       addCachedMessages(queryClient, event.channelId, [event.message]);
-      return refetchRoutes(queryClient, INBOX_ROUTES);
+      return refetchRoutes(queryClient, CHAT_ROUTES);
     case 'channel_read':
-      return refetchRoutes(queryClient, [...INBOX_ROUTES, 'getChannel']);
+      return refetchRoutes(queryClient, CHAT_ROUTES);
     case 'order_status_changed':
     case 'order_updated':
     case 'checkout_declined':

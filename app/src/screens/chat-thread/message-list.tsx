@@ -4,27 +4,31 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
 
+import { LatestButton } from './latest-button';
 import { type MessageActions, MessageRow } from './message-row';
 import { type ThreadRow, createThreadRows } from './thread-rows';
+import { useMessageMenu } from './use-message-menu';
 import { type EarlierMessages, useEarlierMessages } from './use-messages';
 import { useReadMarks } from './use-read-marks';
 import { getChannelPeer } from '../../features/chat/channel-peer';
 import { useOutbox } from '../../features/chat/outbox-provider';
 import { PhotoViewer } from '../../features/photos/photo-viewer';
-import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import { useCurrentUser } from '../../features/session/session-context';
-import { Button, Column, EmptyState, Text, spacing, useColors, useDialogs } from '../../ui';
+import { Button, Column, EmptyState, Text, spacing, useColors } from '../../ui';
 
 const INITIAL_ROW_COUNT = 20;
-/** A new message scrolls into view only if the user is within this many points of the end. */
-const SCROLL_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+/** In points from the end. Within it a new message scrolls into view; beyond it a button does that. */
+const FOLLOW_DISTANCE = 120;
+const SCROLL_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 
 function EarlierMessagesStatus({ status, loadPage }: EarlierMessages): ReactElement {
   const colors = useColors();
   return (
     <Column gap="sm" align="center" style={styles.earlierStatus}>
       {status === 'pending' && (
-        <ActivityIndicator aria-label="Loading earlier messages" color={colors.textSecondary} />
+        <Column accessible role="progressbar" aria-label="Loading earlier messages">
+          <ActivityIndicator color={colors.textSecondary} />
+        </Column>
       )}
       {status === 'error' && (
         <>
@@ -65,12 +69,12 @@ export const MessageList = observer(function MessageList({
 }: MessageListProps): ReactElement {
   const outbox = useOutbox();
   const userId = useCurrentUser().id;
-  const { showMenu } = useDialogs();
-  const getSafetyActions = useSafetyActions();
+  const openMenu = useMessageMenu(channel);
   const earlierMessages = useEarlierMessages(channel.id, messages);
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const [viewedImage, setViewedImage] = useState<Image | null>(null);
-  useReadMarks(channel, messages);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  useReadMarks(channel, messages, !isScrolledUp);
 
   // A message whose response was lost turns up among the stored ones.
   useEffect(() => outbox.removeMessages(messages), [outbox, messages]);
@@ -83,26 +87,11 @@ export const MessageList = observer(function MessageList({
     if (sendingId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [sendingId]);
 
-  const peer = getChannelPeer(channel);
-  const actions: MessageActions = {
-    openPhoto: ({ image }) => setViewedImage(image),
-    openMenu: ({ id }) =>
-      showMenu({
-        title: `Message from ${peer.name}`,
-        actions: getSafetyActions({
-          kind: 'message',
-          targetId: id,
-          authorId: peer.userId,
-          authorName: peer.name,
-          isBlocked: channel.isBlocked,
-        }),
-      }),
-  };
-
+  const actions: MessageActions = { openPhoto: ({ image }) => setViewedImage(image), openMenu };
   const rows = createThreadRows({ userId, messages, unsentMessages });
   if (rows.length === 0) return <EmptyThread channel={channel} />;
   return (
-    <>
+    <Column isFlexible>
       <FlatList
         ref={listRef}
         aria-label="Messages"
@@ -115,16 +104,25 @@ export const MessageList = observer(function MessageList({
         onEndReached={earlierMessages.status === 'error' ? undefined : earlierMessages.loadPage}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={SCROLL_POSITION}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+        }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.list}
       />
+      {isScrolledUp && (
+        <LatestButton
+          unreadCount={channel.unreadCount}
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
       <PhotoViewer
         images={viewedImage ? [viewedImage] : []}
         index={viewedImage ? 0 : null}
         onClose={() => setViewedImage(null)}
       />
-    </>
+    </Column>
   );
 });
 

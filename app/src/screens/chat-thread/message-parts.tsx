@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Column, Text, createStyles, radii, spacing } from '../../ui';
+import { Column, Text, createStyles, radii } from '../../ui';
 
 export const PHOTO_WIDTH = 200;
 
@@ -24,9 +24,8 @@ export function Bubble({ text, variant }: BubbleProps): ReactElement {
 }
 
 export function MessageCaption({ text }: { text: string }): ReactElement {
-  const styles = useStyles();
   return (
-    <Text variant="micro" color="textSecondary" style={styles.caption}>
+    <Text variant="caption" color="textSecondary">
       {text}
     </Text>
   );
@@ -42,5 +41,4 @@ const useStyles = createStyles((colors) => ({
   own: { backgroundColor: colors.text },
   peer: { backgroundColor: colors.surface },
   erased: { borderWidth: 1, borderColor: colors.divider },
-  caption: { paddingHorizontal: spacing.xs },
 }));

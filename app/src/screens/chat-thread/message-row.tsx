@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Bubble, MessageCaption, PHOTO_WIDTH } from './message-parts';
-import { type ThreadRow, describeDelivery, formatDay, isUnsent } from './thread-rows';
+import { type ThreadRow, describeDelivery, formatDayAndTime, isUnsent } from './thread-rows';
 import { UnsentContent } from './unsent-content';
 import { getChannelPeer } from '../../features/chat/channel-peer';
 import { describeMessage } from '../../features/chat/message-text';
-import { formatTime } from '../../features/formatting/dates';
 import { Photo } from '../../features/photos/photo';
 import { Column, Text, Touchable, type TouchableProps, radii, spacing } from '../../ui';
 
@@ -35,7 +34,7 @@ function SentContent({ message, senderName, isOwn, actions }: SentContentProps):
     ? {}
     : {
         onLongPress: openMenu,
-        accessibilityActions: [{ name: 'longpress', label: 'Report or block' }],
+        accessibilityActions: [{ name: 'longpress', label: 'More options' }],
         onAccessibilityAction: openMenu,
       };
   return (
@@ -79,12 +78,18 @@ interface MessageRowProps {
 }
 
 export function MessageRow({ row, channel, actions }: MessageRowProps): ReactElement {
-  const { message, isOwn, isStartOfDay, isEndOfRun, isLatest } = row;
+  const { message, isOwn, hasSeparator, isEndOfRun, isLatest } = row;
   return (
     <Column hasGutter style={isEndOfRun ? styles.lastInRun : styles.inRun}>
-      {isStartOfDay && (
-        <Text role="heading" variant="caption" color="textSecondary" isCentered style={styles.day}>
-          {formatDay(message.createdAt)}
+      {hasSeparator && (
+        <Text
+          role="heading"
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          style={styles.separator}
+        >
+          {formatDayAndTime(message.createdAt)}
         </Text>
       )}
       <Column gap="xs" style={isOwn ? styles.ownContent : styles.peerContent}>
@@ -98,15 +103,7 @@ export function MessageRow({ row, channel, actions }: MessageRowProps): ReactEle
               isOwn={isOwn}
               actions={actions}
             />
-            {isEndOfRun && (
-              <MessageCaption
-                text={
-                  isOwn && isLatest
-                    ? describeDelivery(message, channel)
-                    : formatTime(message.createdAt)
-                }
-              />
-            )}
+            {isOwn && isLatest && <MessageCaption text={describeDelivery(message, channel)} />}
           </>
         )}
       </Column>
@@ -117,7 +114,7 @@ export function MessageRow({ row, channel, actions }: MessageRowProps): ReactEle
 const styles = StyleSheet.create({
   inRun: { paddingBottom: spacing.xs },
   lastInRun: { paddingBottom: spacing.sm },
-  day: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  separator: { paddingVertical: spacing.md },
   ownContent: { alignItems: 'flex-end', paddingLeft: spacing.xxxl },
   peerContent: { alignItems: 'flex-start', paddingRight: spacing.xxxl },
   bubbleTarget: { maxWidth: '100%' },

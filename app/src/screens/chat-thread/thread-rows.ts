@@ -9,14 +9,14 @@ import {
   parseDate,
 } from '../../features/formatting/dates';
 
-/** A longer pause starts a new run of messages. */
-const RUN_INTERVAL_MS = 15 * 60_000;
+/** A longer pause gets a separator, as a new day does. */
+const SEPARATOR_INTERVAL_MS = 60 * 60_000;
 
 export interface ThreadRow {
   message: Message | UnsentMessage;
   isOwn: boolean;
-  isStartOfDay: boolean;
-  /** False if the next message continues this sender's run. */
+  hasSeparator: boolean;
+  /** False if the next message has the same sender. */
   isEndOfRun: boolean;
   isLatest: boolean;
 }
@@ -25,10 +25,14 @@ export function isUnsent(message: Message | UnsentMessage): message is UnsentMes
   return 'status' in message;
 }
 
-export function formatDay(instant: string): string {
+function formatDay(instant: string): string {
   const dayCount = countDaysUntil(instant);
   if (dayCount === 0) return 'Today';
   return dayCount === -1 ? 'Yesterday' : formatLongDate(instant);
+}
+
+export function formatDayAndTime(instant: string): string {
+  return `${formatDay(instant)} · ${formatTime(instant)}`;
 }
 
 function isSameDay(first: string, second: string): boolean {
@@ -65,12 +69,12 @@ export function createThreadRows({ userId, messages, unsentMessages }: Thread): 
     const previous = allMessages[index - 1];
     const next = allMessages[index + 1];
     const isOwn = isOwnMessage(message);
-    const isEndOfRun =
-      !next ||
-      isOwnMessage(next) !== isOwn ||
-      Date.parse(next.createdAt) - Date.parse(createdAt) > RUN_INTERVAL_MS;
-    const isStartOfDay = !previous || !isSameDay(previous.createdAt, createdAt);
-    return { message, isOwn, isStartOfDay, isEndOfRun, isLatest: !next };
+    const isEndOfRun = !next || isOwnMessage(next) !== isOwn;
+    const hasSeparator =
+      !previous ||
+      !isSameDay(previous.createdAt, createdAt) ||
+      Date.parse(createdAt) - Date.parse(previous.createdAt) > SEPARATOR_INTERVAL_MS;
+    return { message, isOwn, hasSeparator, isEndOfRun, isLatest: !next };
   });
   return rows.reverse();
 }

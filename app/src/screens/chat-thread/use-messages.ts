@@ -23,14 +23,14 @@ export function useMessagesQuery(channelId: string | undefined): UseQueryResult<
   const fetchPage = (query: MessageListQuery): Promise<Page<Message>> =>
     apiClient.request('listMessages', { params: { id }, query });
 
-  /** Drops older cached messages: they may have been erased since, or lie before a long gap. */
+  /** Keeps the cached messages that adjoin the page, since the user may be reading them. */
   async function fetchLatestMessages(): Promise<Message[]> {
     const { items } = await fetchPage({ beforeSequenceNumber: Number.MAX_SAFE_INTEGER });
     loadedChannelIdRef.current = id;
+    const messages = mergeMessages(getCachedMessages(), items);
     const firstSequenceNumber = items[0]?.sequenceNumber ?? 0;
-    return mergeMessages(getCachedMessages(), items).filter(
-      ({ sequenceNumber }) => sequenceNumber >= firstSequenceNumber,
-    );
+    if (getLastContiguousSequenceNumber(messages) >= firstSequenceNumber) return messages;
+    return messages.filter(({ sequenceNumber }) => sequenceNumber >= firstSequenceNumber);
   }
 
   async function fetchMissedMessages(): Promise<Message[]> {

@@ -9,7 +9,11 @@ import { getLastContiguousSequenceNumber } from '../../features/chat/message-cac
 import { useServerConnection } from '../../features/notifications/server-connection';
 
 /** Marks the loaded messages as read, but only while the user can see them. */
-export function useReadMarks(channel: ChannelDetail, messages: Message[]): void {
+export function useReadMarks(
+  channel: ChannelDetail,
+  messages: Message[],
+  isLatestVisible: boolean,
+): void {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
@@ -24,7 +28,7 @@ export function useReadMarks(channel: ChannelDetail, messages: Message[]): void 
   const sequenceNumber = messages
     .filter((message) => message.senderId === peerId && message.sequenceNumber <= contiguousEnd)
     .at(-1)?.sequenceNumber;
-  const canMark = isFocused && isInForeground && isOnline && !isUnreachable;
+  const canMark = isLatestVisible && isFocused && isInForeground && isOnline && !isUnreachable;
 
   useEffect(() => {
     if (canMark && sequenceNumber) mutate({ params: { id }, body: { sequenceNumber } });
