@@ -7,6 +7,7 @@ export default defineConfig({
     // Node runs the TypeScript sources itself, as it does in production.
     experimental: { viteModuleRunner: false, nodeLoader: false },
     isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

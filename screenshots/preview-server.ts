@@ -9,8 +9,8 @@ import type { AccountName } from './scenario.ts';
 import { ROOT_DIRECTORY } from '../scripts/paths.ts';
 import { runExpo } from '../scripts/run-expo.ts';
 import { buildDevServer } from '../server/dev/build-dev-server.ts';
+import { createDatabaseUrl } from '../server/dev/database-url.ts';
 import { type DevContext, createDevContext } from '../server/dev/dev-context.ts';
-import { LOCAL_MONGODB_URL } from '../server/dev/dev-settings.ts';
 import { seedDatabase } from '../server/dev/seed/seed-database.ts';
 import { createSession } from '../server/src/modules/auth/session-service.ts';
 import { createStore } from '../server/src/modules/stores/store-service.ts';
@@ -59,7 +59,7 @@ async function prepareAccount(context: DevContext, account: AccountName): Promis
 
 /** Serves the exported preview and a seeded dev API from one origin. */
 export async function startPreviewServer(options: PreviewServerOptions): Promise<PreviewServer> {
-  const database = await connectDatabase(`${LOCAL_MONGODB_URL}/${DATABASE_NAME}`);
+  const database = await connectDatabase(createDatabaseUrl(DATABASE_NAME));
   if (!options.reusesData) {
     await database.db.dropDatabase();
     await rm(MEDIA_DIRECTORY, { recursive: true, force: true });

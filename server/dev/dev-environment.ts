@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { LOCAL_MONGODB_URL } from './dev-settings.ts';
+import { LOCAL_MONGODB_URL } from './database-url.ts';
 
 export const devEnvironment = {
   port: Number(process.env.PORT ?? 3000),

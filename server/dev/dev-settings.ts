@@ -6,8 +6,6 @@ import {
 } from '../src/config.ts';
 import type { ServerSettings } from '../src/context.ts';
 
-export const LOCAL_MONGODB_URL = 'mongodb://127.0.0.1:27017';
-
 /** Settings for the dev entry point and tests. The secrets are public by design. */
 export function createDevSettings(mediaDirectory: string): ServerSettings {
   return {

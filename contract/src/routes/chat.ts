@@ -68,7 +68,7 @@ export type OpenChannelBody = z.infer<typeof openChannelBodySchema>;
 
 const messageFieldsSchema = z
   .object({
-    clientMessageId: z.uuid(),
+    clientMessageId: z.guid(),
     text: createTextSchema(0, LIMITS.messageTextLength).default(''),
     imageUrl: mediaUrlSchema.optional(),
   })

@@ -41,14 +41,18 @@ export const clientFieldsSchema = z.object({
 });
 export type ClientFields = z.infer<typeof clientFieldsSchema>;
 
+const clientListQuerySchema = pageQuerySchema.extend({
+  query: createTextSchema(0, LIMITS.searchQueryLength).optional(),
+  sort: z.enum(['newest', 'name']).default('newest'),
+});
+export type ClientListQuery = z.infer<typeof clientListQuerySchema>;
+
 export const clientRoutes = {
   listClients: {
     method: 'GET',
     path: '/clients',
-    summary: "Lists the store's clients by name, or those with a word that starts with `query`.",
-    query: pageQuerySchema.extend({
-      query: createTextSchema(0, LIMITS.searchQueryLength).optional(),
-    }),
+    summary: "Lists the store's clients, or those with a word that starts with `query`.",
+    query: clientListQuerySchema,
     response: createPageSchema(clientSchema),
   },
   createClient: {

@@ -27,14 +27,15 @@ export async function seedMeasurementSets(context: SeedContext): Promise<void> {
     const user = await requireUser(context, account as CustomerKey);
     for (const [setIndex, set] of sets.entries()) {
       setDaysAgo(context, NEWEST_SET_DAYS_AGO * (setIndex + 1));
-      const { id } = await createMeasurementSet(context, user, { ...set, customValues: [] });
+      const { id } = await createMeasurementSet(context, user, { customValues: [], ...set });
       if (setIndex === 0) context.measurementSetIds.set(account, id);
     }
   }
 }
 
 export async function seedCustomerAccount(context: SeedContext): Promise<void> {
-  const { _id: userId } = await requireUser(context, 'customer');
+  const user = await requireUser(context, 'customer');
+  const userId = user._id;
 
   for (const [index, key] of SAVED_POSTS.entries()) {
     setHoursAgo(context, index + 1);
@@ -55,7 +56,7 @@ export async function seedCustomerAccount(context: SeedContext): Promise<void> {
 
   for (const { daysAgo, status, reply, ...fields } of TICKETS) {
     setDaysAgo(context, daysAgo);
-    const { id } = await createTicket(context, userId, fields);
+    const { id } = await createTicket(context, user, fields);
     // No service answers a ticket: staff run this update in the database console.
     await context.database.tickets.updateOne({ _id: id }, { $set: { status, reply } });
   }

@@ -35,7 +35,10 @@ async function cropCentre(content: Buffer): Promise<Buffer> {
 }
 
 /** A category that has no photograph in `photoDirectory` keeps its artwork. */
-async function readImage({ photoDirectory }: SeedContext, artworkName: string): Promise<Buffer> {
+export async function readSeedImage(
+  photoDirectory: string | undefined,
+  artworkName: string,
+): Promise<Buffer> {
   const photoPath = photoDirectory && (await findPhotoPath(photoDirectory, artworkName));
   if (!photoPath) return readFile(path.join(ARTWORK_DIRECTORY, `${artworkName}.webp`));
   const content = await readFile(photoPath);
@@ -49,6 +52,7 @@ export async function uploadArtwork(
   purpose: UploadPurpose,
   artworkName: string,
 ): Promise<string> {
-  const image = await storeUpload(context, user, purpose, await readImage(context, artworkName));
+  const content = await readSeedImage(context.photoDirectory, artworkName);
+  const image = await storeUpload(context, user, purpose, content);
   return image.url;
 }

@@ -15,7 +15,7 @@ export async function seedClients(context: SeedContext): Promise<void> {
     setDaysAgo(context, daysAgo);
     const { id: clientId } = await createClient(context, designer, fields);
     for (const set of sets) {
-      await createMeasurementSet(context, designer, { ...set, customValues: [], clientId });
+      await createMeasurementSet(context, designer, { customValues: [], ...set, clientId });
     }
   }
 }

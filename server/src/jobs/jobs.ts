@@ -1,5 +1,8 @@
 import type { Job } from './job-runner.ts';
-import { resumeAccountDeletions } from '../modules/account-deletion/account-deletion-service.ts';
+import {
+  repeatErasures,
+  resumeAccountDeletions,
+} from '../modules/account-deletion/account-deletion-service.ts';
 import { reconcileCheckouts } from '../modules/checkouts/checkout-reconciliation.ts';
 import { cancelUnconfirmedOrders } from '../modules/orders/order-status-service.ts';
 import { retryRefunds } from '../modules/orders/refund-service.ts';
@@ -11,4 +14,5 @@ export const JOBS: readonly Job[] = [
   retryRefunds,
   processWithdrawals,
   resumeAccountDeletions,
+  repeatErasures,
 ];

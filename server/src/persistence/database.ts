@@ -1,5 +1,6 @@
 import { type Collection, type Db, MongoClient, type MongoClientOptions } from 'mongodb';
 
+import type { ErasureDocument } from '../modules/account-deletion/erasure-collection.ts';
 import type { SessionDocument } from '../modules/auth/session-collection.ts';
 import type {
   SignInCodeDocument,
@@ -27,6 +28,7 @@ export interface Database {
   channels: Collection<ChannelDocument>;
   checkouts: Collection<CheckoutDocument>;
   clients: Collection<ClientDocument>;
+  erasures: Collection<ErasureDocument>;
   events: Collection<EventDocument>;
   measurementSets: Collection<MeasurementSetDocument>;
   messages: Collection<MessageDocument>;
@@ -76,6 +78,7 @@ export async function connectDatabase(
     channels: db.collection('channels'),
     checkouts: db.collection('checkouts'),
     clients: db.collection('clients'),
+    erasures: db.collection('erasures'),
     events: db.collection('events'),
     measurementSets: db.collection('measurementSets'),
     messages: db.collection('messages'),

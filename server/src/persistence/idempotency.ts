@@ -20,6 +20,16 @@ export function createStoredKey(userId: string, idempotencyKey: string): string 
   return `${userId}:${idempotencyKey}`;
 }
 
+export function hashInput(input: unknown): string {
+  return hash('sha256', JSON.stringify(input));
+}
+
+/** `stored` is what an earlier request with the same key created. */
+export function assertSameInput(stored: IdempotencyFields, inputHash: string): void {
+  if (stored.inputHash === inputHash) return;
+  throw new ApiError('idempotency_key_reused', 'Idempotency-Key was used with different input');
+}
+
 interface CreateRequest {
   userId: string;
   idempotencyKey: string | undefined;
@@ -39,15 +49,12 @@ export async function createOnce<Document extends IdempotencyFields & { _id: str
 
   const fields = {
     idempotencyKey: createStoredKey(userId, idempotencyKey),
-    inputHash: hash('sha256', JSON.stringify(input)),
+    inputHash: hashInput(input),
   };
   async function findExisting(): Promise<WithId<Document> | null> {
     const filter = { idempotencyKey: fields.idempotencyKey } as Filter<Document>;
     const document = await collection.findOne(filter);
-    if (document && document.inputHash !== fields.inputHash) {
-      const message = `Idempotency-Key ${idempotencyKey} was used with different input`;
-      throw new ApiError('idempotency_key_reused', message);
-    }
+    if (document) assertSameInput(document, fields.inputHash);
     return document;
   }
 

@@ -1,4 +1,5 @@
 import type { Database } from './database.ts';
+import { erasureIndexes } from '../modules/account-deletion/erasure-collection.ts';
 import { sessionIndexes } from '../modules/auth/session-collection.ts';
 import { signInIndexes } from '../modules/auth/sign-in-collections.ts';
 import { channelIndexes, messageIndexes } from '../modules/chat/chat-collections.ts';
@@ -26,6 +27,7 @@ async function createCollections(database: Database): Promise<void> {
     database.channels.createIndexes(channelIndexes),
     database.checkouts.createIndexes(checkoutIndexes),
     database.clients.createIndexes(clientIndexes),
+    database.erasures.createIndexes(erasureIndexes),
     database.measurementSets.createIndexes(measurementSetIndexes),
     database.messages.createIndexes(messageIndexes),
     database.orders.createIndexes(orderIndexes),

@@ -1,15 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { createCustomer, postOrder, requireSuccess } from '../support/factories.ts';
+import { failNextCall } from '../support/fault-injection.ts';
 import {
   APPROVED_LATE_CARD,
-  dropNextRequest,
   patchStatus,
   postProblemReport,
   prepareCheckout,
   prepareOrder,
   prepareReleasedOrder,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -47,7 +47,7 @@ test.each(ROLES)('a pending checkout blocks its %s', async (role) => {
 
 test.each(ROLES)('the pending refund of an order blocks its %s', async (role) => {
   const parties = await prepareOrder(server);
-  dropNextRequest(server, 'refundPayment');
+  failNextCall(server.paymentProvider, 'refundPayment');
   await requireSuccess(patchStatus(parties.customer, parties.order, 'cancelled'));
 
   expect((await getDeletionCheck(parties[role])).blockers).toEqual(['pending_refund']);

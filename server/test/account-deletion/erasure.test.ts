@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
 import { createCustomer, createDesigner, requireSuccess, signIn } from '../support/factories.ts';
-import { getOrder, listItems } from '../support/payment-helpers.ts';
+import { listItems } from '../support/list-helpers.ts';
+import { getOrder } from '../support/order-helpers.ts';
 import { listStoredImageUrls, readAllDocuments } from '../support/stored-data.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 import {
   CLIENT_DETAILS,
   CUSTOMER_DETAILS,
@@ -57,8 +59,9 @@ describe("after a customer's deletion", () => {
     expect(await listStoredImageUrls(server, [customer.id])).toEqual([]);
   });
 
-  test('only the records that the designer needs refer to them', async () => {
+  test('only the records that the designer needs refer to them once the erasure is repeated', async () => {
     const { customer } = await prepareDeletedAccount('customer');
+    await advanceTimeAndRunJobs(server, 10 * 60 * 1000);
 
     const collectionNames = Object.entries(await readAllDocuments(server))
       .filter(([, documents]) => findDetails(documents, [customer.id]).length > 0)

@@ -1,13 +1,17 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { createCustomer, postOrder, requireSuccess } from '../support/factories.ts';
 import {
-  advanceTimeAndRunJobs,
-  pauseNextCall,
-  prepareCheckout,
-} from '../support/payment-helpers.ts';
-import { readAllDocuments } from '../support/stored-data.ts';
+  createCustomer,
+  createMeasurementSet,
+  postOrder,
+  requireSuccess,
+  uploadImage,
+} from '../support/factories.ts';
+import { failNextCall, pauseNextCall } from '../support/fault-injection.ts';
+import { prepareCheckout } from '../support/order-helpers.ts';
+import { listStoredImageUrls, readAllDocuments } from '../support/stored-data.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 import {
   CUSTOMER_DETAILS,
   createTradingHistory,
@@ -16,12 +20,6 @@ import {
 } from '../support/trading-history.ts';
 
 const server = setUpTestServer();
-
-afterEach(() => vi.restoreAllMocks());
-
-function failNextCall(collection, methodName) {
-  vi.spyOn(collection, methodName).mockRejectedValueOnce(new Error('Connection reset'));
-}
 
 describe.each(['customer', 'designer'])('a checkout that races the deletion of its %s', (role) => {
   test('refuses the deletion if it was inserted first', async () => {
@@ -73,6 +71,38 @@ test('a job finishes a deletion that failed during the erasure', async () => {
   await advanceTimeAndRunJobs(server, 30_000);
 
   expect(findDetails(await readAllDocuments(server), listDetails(CUSTOMER_DETAILS))).toEqual([]);
+});
+
+test.each([
+  ['measurementSets', createMeasurementSet],
+  ['uploads', (customer) => uploadImage(customer, 'chat')],
+])(
+  'a job erases what a request inserted into %s after the erasure',
+  async (name, createDocument) => {
+    const customer = await createCustomer(server);
+    const pause = pauseNextCall(server.database[name], 'insertOne');
+    const documentPromise = createDocument(customer);
+    await pause.startedPromise;
+    await requireSuccess(customer.delete('/me'));
+    pause.resume();
+    await documentPromise;
+
+    await advanceTimeAndRunJobs(server, 10 * 60 * 1000);
+
+    expect(findDetails(await readAllDocuments(server), [customer.id])).toEqual([]);
+    expect(await listStoredImageUrls(server, [customer.id])).toEqual([]);
+  },
+);
+
+test('the repeated erasure spares a new account with the same email', async () => {
+  const customer = await createCustomer(server);
+  await requireSuccess(customer.delete('/me'));
+  const newCustomer = await createCustomer(server, { email: customer.email });
+  const set = await createMeasurementSet(newCustomer);
+
+  await advanceTimeAndRunJobs(server, 10 * 60 * 1000);
+
+  expect((await newCustomer.get(`/measurement-sets/${set.id}`)).status).toBe(200);
 });
 
 test('a session that survived an interrupted erasure is refused', async () => {

@@ -5,6 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createApiClient } from '../support/api-client.ts';
 import { requireSuccess, signIn } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const EMAIL = 'ada@example.com';
@@ -122,7 +123,7 @@ test('refuses a code that was already used', async () => {
 test('creates one session from parallel submissions of the correct code', async () => {
   const code = await requestCode();
 
-  const responses = await Promise.all(Array.from({ length: 5 }, () => submitCode(code)));
+  const responses = await createMany(5, () => submitCode(code));
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400, 400]);
 });
@@ -152,7 +153,7 @@ test("refuses another email's code", async () => {
 });
 
 test('accepts 5 of 8 parallel code requests for one email', async () => {
-  const responses = await Promise.all(Array.from({ length: 8 }, () => postCodeRequest()));
+  const responses = await createMany(8, () => postCodeRequest());
 
   expect(responses.map(({ status }) => status).sort()).toEqual([
     204, 204, 204, 204, 204, 429, 429, 429,
@@ -163,7 +164,7 @@ test.each([
   [HOUR_MS - 1, 429],
   [HOUR_MS, 204],
 ])('answers a sixth code request after %i ms with status %i', async (delayMs, expectedStatus) => {
-  await Promise.all(Array.from({ length: 5 }, () => postCodeRequest()));
+  await createMany(5, () => postCodeRequest());
   server.clock.advanceBy(delayMs);
 
   expect((await postCodeRequest()).status).toBe(expectedStatus);
@@ -201,7 +202,7 @@ test('answers an incorrect code in the same way for known and unknown emails', a
 
 test('does not count requests that failed to send against the quota', async () => {
   server.mailSender.isAvailable = false;
-  await Promise.all(Array.from({ length: 5 }, () => postCodeRequest()));
+  await createMany(5, () => postCodeRequest());
   server.mailSender.isAvailable = true;
 
   expect((await postCodeRequest()).status).toBe(204);

@@ -1,23 +1,18 @@
-import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { SmtpMailSender, createTransportOptions } from '../../src/providers/smtp-mail-sender.ts';
 import { createApiClient } from '../support/api-client.ts';
+import { startSmtpServer } from '../support/smtp-server.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
 
 /** Starts an SMTP server on a loopback port, and returns a sender for it and its received messages. */
-async function startSmtpServer(serverOptions = {}, credentials = undefined) {
+async function createLoopbackSender(serverOptions = {}, credentials = undefined) {
   const messages = [];
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
+  const port = await startSmtpServer({
     async onData(stream, { envelope, user }, callback) {
       messages.push({
         user,
@@ -29,18 +24,13 @@ async function startSmtpServer(serverOptions = {}, credentials = undefined) {
     },
     ...serverOptions,
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-
-  const { port } = listener.address();
   const senderAddress = 'Toile <no-reply@example.com>';
   const mailSender = new SmtpMailSender({ host: '127.0.0.1', port, credentials, senderAddress });
   return { mailSender, messages };
 }
 
 test('delivers the code from the sender address to the email', async () => {
-  const { mailSender, messages } = await startSmtpServer();
+  const { mailSender, messages } = await createLoopbackSender();
 
   await mailSender.sendSignInCode('ada@example.com', '042917');
 
@@ -56,7 +46,7 @@ test('delivers the code from the sender address to the email', async () => {
 test('authenticates with the configured credentials', async () => {
   const onAuth = ({ username, password }, _session, callback) =>
     callback(null, { user: `${username}:${password}` });
-  const { mailSender, messages } = await startSmtpServer(
+  const { mailSender, messages } = await createLoopbackSender(
     { onAuth },
     { user: 'toile', pass: 'secret' },
   );
@@ -72,7 +62,7 @@ test.each([
 ])(
   'answers mail_unavailable when the SMTP server refuses the %s',
   async (_stage, serverOptions) => {
-    server.context.mailSender = (await startSmtpServer(serverOptions)).mailSender;
+    server.context.mailSender = (await createLoopbackSender(serverOptions)).mailSender;
 
     const { error } = await createApiClient(server).post('/auth/codes', {
       email: 'ada@example.com',

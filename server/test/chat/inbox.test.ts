@@ -6,14 +6,16 @@ import {
   postMessage,
   sendMessage,
   sendMessages,
-} from './chat-factories.ts';
+} from '../support/chat-factories.ts';
 import { createDesigner } from '../support/factories.ts';
+import { failNextCall } from '../support/fault-injection.ts';
+import { listItems } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
 
-async function listChannels(user, query = '') {
-  return (await user.get(`/channels?${query}`)).body.items;
+function listChannels(user, query = '') {
+  return listItems(user, `/channels?${query}`);
 }
 
 test('lists an empty channel for the customer', async () => {
@@ -30,7 +32,7 @@ test('omits an empty channel for the designer', async () => {
 
 test('omits a channel for the designer if its first message failed to insert', async () => {
   const { customer, designer, channel } = await createChat(server);
-  vi.spyOn(server.database.messages, 'insertOne').mockRejectedValueOnce(new Error('Crash'));
+  failNextCall(server.database.messages, 'insertOne');
 
   await postMessage(customer, channel);
 

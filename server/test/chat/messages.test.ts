@@ -9,7 +9,7 @@ import {
   postMessage,
   sendMessage,
   sendMessages,
-} from './chat-factories.ts';
+} from '../support/chat-factories.ts';
 import { createCustomer, uploadImage } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createChat, postMessage, sendMessage } from './chat-factories.ts';
+import { createChat, postMessage, sendMessage } from '../support/chat-factories.ts';
 import { createOrder } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 

@@ -2,7 +2,7 @@ import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 
 import { postOrder } from '../support/factories.ts';
-import { prepareCheckout } from '../support/payment-helpers.ts';
+import { prepareCheckout } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const logLines = [];

@@ -1,15 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { APPROVED_CARD, postOrder } from '../support/factories.ts';
-import {
-  APPROVED_LATE_CARD,
-  DECLINED_CARD,
-  dropNextRequest,
-  dropNextResponse,
-  listItems,
-  pauseNextCall,
-  prepareCheckout,
-} from '../support/payment-helpers.ts';
+import { dropNextResponse, failNextCall, pauseNextCall } from '../support/fault-injection.ts';
+import { createMany, listItems } from '../support/list-helpers.ts';
+import { APPROVED_LATE_CARD, DECLINED_CARD, prepareCheckout } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -28,9 +22,7 @@ test('requires an Idempotency-Key', async () => {
 test('20 concurrent requests with one key make one charge and one order', async () => {
   const { customer, orderFields } = await prepareCheckout(server);
 
-  const responses = await Promise.all(
-    Array.from({ length: 20 }, () => postOrder(customer, orderFields, KEY)),
-  );
+  const responses = await createMany(20, () => postOrder(customer, orderFields, KEY));
 
   expect(responses.map(({ body }) => body.status)).toEqual(Array(20).fill('approved'));
   expect(await listItems(customer, '/orders')).toHaveLength(1);
@@ -99,11 +91,11 @@ test('a retry while the first request is running yields the same order', async (
 });
 
 test.each([
-  ['never reached the provider', dropNextRequest],
+  ['never reached the provider', failNextCall],
   ['lost its response', dropNextResponse],
 ])('a retry completes a checkout whose confirmation %s', async (_description, injectFault) => {
   const { customer, orderFields } = await prepareCheckout(server);
-  injectFault(server, 'confirmPayment');
+  injectFault(server.paymentProvider, 'confirmPayment');
   const { checkoutId } = (await postOrder(customer, orderFields, KEY)).body;
 
   const response = await postOrder(customer, orderFields, KEY);
@@ -138,7 +130,7 @@ test('an outage before the card is sent answers payments_unavailable and lists n
 
 test('the same key can pay after payments_unavailable', async () => {
   const { customer, orderFields } = await prepareCheckout(server);
-  dropNextResponse(server, 'createPayment');
+  dropNextResponse(server.paymentProvider, 'createPayment');
   await postOrder(customer, orderFields, KEY);
 
   const response = await postOrder(customer, orderFields, KEY);

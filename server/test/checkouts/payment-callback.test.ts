@@ -2,12 +2,8 @@ import { expect, test, vi } from 'vitest';
 
 import { createCallbackRequest } from '../../dev/fake-payment-routes.ts';
 import { postOrder } from '../support/factories.ts';
-import {
-  APPROVED_LATE_CARD,
-  DECLINED_CARD,
-  listItems,
-  prepareCheckout,
-} from '../support/payment-helpers.ts';
+import { createMany, listItems } from '../support/list-helpers.ts';
+import { APPROVED_LATE_CARD, DECLINED_CARD, prepareCheckout } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -45,9 +41,7 @@ test('ten concurrent callbacks create one order', async () => {
   const { customer, checkoutId } = await createPendingCheckout();
   server.clock.advanceBy(5000);
 
-  await Promise.all(
-    Array.from({ length: 10 }, () => server.sendRequest(buildCallback(checkoutId))),
-  );
+  await createMany(10, () => server.sendRequest(buildCallback(checkoutId)));
 
   expect(await listItems(customer, '/orders')).toMatchObject([{ id: checkoutId }]);
   expect(await server.paymentProvider.listPayments()).toMatchObject([{ refundCount: 0 }]);

@@ -6,7 +6,8 @@ import {
   createMeasurementSet,
   postOrder,
 } from '../support/factories.ts';
-import { DECLINED_CARD, listItems, prepareCheckout } from '../support/payment-helpers.ts';
+import { listItems } from '../support/list-helpers.ts';
+import { DECLINED_CARD, prepareCheckout } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -1,22 +1,18 @@
 import { MILLISECONDS_PER_DAY } from '@toile/contract';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createCustomer, postOrder } from '../support/factories.ts';
+import { dropNextResponse, failNextCall, pauseNextCall } from '../support/fault-injection.ts';
+import { listItems } from '../support/list-helpers.ts';
 import {
   APPROVED_LATE_CARD,
   DECLINED_LATE_CARD,
-  advanceTimeAndRunJobs,
-  dropNextRequest,
-  dropNextResponse,
-  listItems,
-  pauseNextCall,
   prepareCheckout,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 
 const server = setUpTestServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 async function startCheckout(card) {
   const scenario = await prepareCheckout(server);
@@ -27,7 +23,7 @@ async function startCheckout(card) {
 /** A checkout that was declined after 30 seconds; `deliverConfirmation` sends its delayed card. */
 async function createExpiredCheckout() {
   const { customer, orderFields } = await prepareCheckout(server);
-  const confirmPayment = dropNextRequest(server, 'confirmPayment');
+  const confirmPayment = failNextCall(server.paymentProvider, 'confirmPayment');
   await postOrder(customer, orderFields);
   await advanceTimeAndRunJobs(server, 30_000);
   const [input] = confirmPayment.mock.lastCall;
@@ -112,7 +108,7 @@ test("another user cannot dismiss a customer's checkout", async () => {
 
 test('an approval whose response was lost becomes an order', async () => {
   const { customer, orderFields } = await prepareCheckout(server);
-  dropNextResponse(server, 'confirmPayment');
+  dropNextResponse(server.paymentProvider, 'confirmPayment');
   await postOrder(customer, orderFields);
 
   await advanceTimeAndRunJobs(server, 5000);
@@ -125,9 +121,7 @@ test.each([
   ['clients', 'updateOne'],
 ])('a failed %s.%s after the charge is repeated by the job', async (collectionName, methodName) => {
   const { designer, customer, orderFields } = await prepareCheckout(server);
-  vi.spyOn(server.database[collectionName], methodName).mockRejectedValueOnce(
-    new Error('Write failed'),
-  );
+  failNextCall(server.database[collectionName], methodName);
   await postOrder(customer, orderFields);
 
   await advanceTimeAndRunJobs(server, 5000);

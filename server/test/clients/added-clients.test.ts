@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createClient, listClients } from './client-factories.ts';
+import { createClient, listClients } from '../support/client-factories.ts';
 import { createCustomer, createDesigner, createMeasurementSet } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { listClients } from './client-factories.ts';
+import { listClients } from '../support/client-factories.ts';
 import { createCustomer, createDesigner, createOrder, uploadImage } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 

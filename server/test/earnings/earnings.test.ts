@@ -2,13 +2,9 @@ import { expect, test } from 'vitest';
 
 import { refundOrder } from '../../src/modules/orders/order-status-service.ts';
 import { createCustomer, createDesigner, createOrder, createPost } from '../support/factories.ts';
-import {
-  advanceDays,
-  postProblemReport,
-  prepareOrder,
-  prepareReleasedOrder,
-} from '../support/payment-helpers.ts';
+import { postProblemReport, prepareOrder, prepareReleasedOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceDays } from '../support/time-helpers.ts';
 
 const server = setUpTestServer();
 

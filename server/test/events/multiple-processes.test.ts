@@ -1,16 +1,20 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-import { WAIT_OPTIONS, connectUser } from './socket-client.ts';
+import { createApiClient } from '../support/api-client.ts';
+import { startApiProcess } from '../support/api-process.ts';
 import {
   createChat,
   createRange,
   getSequenceNumbers,
   sendMessages,
-} from '../chat/chat-factories.ts';
-import { createApiClient } from '../support/api-client.ts';
-import { startApiProcess } from '../support/api-process.ts';
+} from '../support/chat-factories.ts';
 import { createCustomer } from '../support/factories.ts';
+import { connectUser } from '../support/socket-client.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+
+const DELIVERY_TIMEOUT_MS = 120_000;
+/** Each wait is for hundreds of messages, so only the test's own timeout bounds it. */
+const WAIT_OPTIONS = { timeout: DELIVERY_TIMEOUT_MS, interval: 10 };
 
 const server = setUpTestServer();
 let firstProcess;
@@ -55,35 +59,40 @@ function createThread(user, channelUrl) {
   return { messages, attachSocket };
 }
 
-test('delivers 1,000 concurrent messages once each and in order across a dropped socket', async () => {
-  const { customer, channel, channelUrl, ...chat } = await createChat(firstProcess);
-  const designer = createApiClient(secondProcess, chat.designer.token);
-  const customerClient = await connectUser(firstProcess.baseUrl, customer);
-  const designerClient = await connectUser(secondProcess.baseUrl, designer);
-  const thread = createThread(designer, channelUrl);
-  thread.attachSocket(designerClient.socket);
+test(
+  'delivers 1,000 concurrent messages once each and in order across a dropped socket',
+  { timeout: DELIVERY_TIMEOUT_MS },
+  async () => {
+    const { customer, channel, channelUrl, ...chat } = await createChat(firstProcess);
+    const designer = createApiClient(secondProcess, chat.designer.token);
+    const customerClient = await connectUser(firstProcess.baseUrl, customer);
+    const designerClient = await connectUser(secondProcess.baseUrl, designer);
+    const thread = createThread(designer, channelUrl);
+    thread.attachSocket(designerClient.socket);
 
-  const sends = Promise.all([
-    sendMessages(customer, channel, 500),
-    sendMessages(designer, channel, 500),
-  ]);
-  await vi.waitUntil(() => thread.messages.length >= 100, WAIT_OPTIONS);
-  designerClient.socket.terminate();
-  await vi.waitUntil(() => getMessages(customerClient).length >= 300, WAIT_OPTIONS);
-  thread.attachSocket((await connectUser(secondProcess.baseUrl, designer)).socket);
-  const sentMessages = (await sends).flat().sort((a, b) => a.sequenceNumber - b.sequenceNumber);
-  await vi.waitUntil(
-    () => thread.messages.length >= 1000 && getMessages(customerClient).length >= 1000,
-    WAIT_OPTIONS,
-  );
+    const sends = Promise.all([
+      sendMessages(customer, channel, 500),
+      sendMessages(designer, channel, 500),
+    ]);
+    await vi.waitUntil(() => thread.messages.length >= 100, WAIT_OPTIONS);
+    designerClient.socket.terminate();
+    await vi.waitUntil(() => getMessages(customerClient).length >= 300, WAIT_OPTIONS);
+    thread.attachSocket((await connectUser(secondProcess.baseUrl, designer)).socket);
+    const sentMessages = (await sends).flat().sort((a, b) => a.sequenceNumber - b.sequenceNumber);
+    await vi.waitUntil(
+      () => thread.messages.length >= 1000 && getMessages(customerClient).length >= 1000,
+      WAIT_OPTIONS,
+    );
 
-  expect(getSequenceNumbers(sentMessages)).toEqual(createRange(1, 1000));
-  expect(thread.messages).toEqual(sentMessages);
-  expect(getSequenceNumbers(getMessages(customerClient)).sort((a, b) => a - b)).toEqual(
-    createRange(1, 1000),
-  );
-}, 120_000);
+    expect(getSequenceNumbers(sentMessages)).toEqual(createRange(1, 1000));
+    expect(thread.messages).toEqual(sentMessages);
+    expect(getSequenceNumbers(getMessages(customerClient)).sort((a, b) => a - b)).toEqual(
+      createRange(1, 1000),
+    );
+  },
+);
 
+// The timeout is shorter than the heartbeat interval, which would also close the sockets.
 test("closes a token's sockets on every process at sign-out", async () => {
   const customer = await createCustomer(firstProcess);
   const firstClient = await connectUser(firstProcess.baseUrl, customer);

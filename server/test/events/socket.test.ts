@@ -2,10 +2,10 @@ import { once } from 'node:events';
 
 import { beforeEach, expect, test } from 'vitest';
 
-import { connectUser, openSocket } from './socket-client.ts';
 import { EventNotifier } from '../../src/modules/events/event-notifier.ts';
-import { createChat, sendMessage } from '../chat/chat-factories.ts';
+import { createChat, sendMessage } from '../support/chat-factories.ts';
 import { createCustomer, createOrder, signIn } from '../support/factories.ts';
+import { connectUser, openSocket } from '../support/socket-client.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const socketTimings = { authenticationTimeoutMs: 2000, heartbeatIntervalMs: 1000 };

@@ -14,11 +14,12 @@ import {
 } from './ledger.ts';
 import { startMongod } from './mongod-process.ts';
 import { runPurchase, sendCallback } from './purchase-flow.ts';
-import { createList, createPurchaseRounds, runRound } from './workload.ts';
+import { createPurchaseRounds, runRound } from './workload.ts';
 import { FakePaymentProvider, LATE_RESULT_DELAY_MS } from '../../dev/fake-payment-provider.ts';
 import { connectDatabase } from '../../src/persistence/database.ts';
 import { systemClock } from '../../src/providers/clock.ts';
 import { APPROVED_CARD } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 
 const ROUND_COUNT = 25;
 const CUSTOMER_COUNT = 40;
@@ -45,7 +46,7 @@ async function interruptProvider({ provider }) {
 }
 
 async function restartBothProcesses({ cluster }) {
-  await createList(2, cluster.restartProcess);
+  await createMany(2, cluster.restartProcess);
 }
 
 /** Approves each payment that a fault left without a card, after its checkout was declined. */
@@ -53,7 +54,7 @@ async function approveAbandonedPayments({ cluster, database, provider }) {
   const payments = await database.db.collection('fakePayments').find({ result: null }).toArray();
   for (const { _id: paymentRef, reference } of payments) {
     await provider.confirmPayment({ paymentRef, card: APPROVED_CARD });
-    await createList(2, () => retryRequest(() => sendCallback(cluster, reference)));
+    await createMany(2, () => retryRequest(() => sendCallback(cluster, reference)));
   }
 }
 

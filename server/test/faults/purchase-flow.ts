@@ -2,16 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { retryRequest } from './api-cluster.ts';
-import { createList } from './workload.ts';
 import { createDevSettings } from '../../dev/dev-settings.ts';
 import { createCallbackRequest } from '../../dev/fake-payment-routes.ts';
 import { APPROVED_CARD, postOrder, requireSuccess } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 import {
   APPROVED_LATE_CARD,
   DECLINED_CARD,
   DECLINED_LATE_CARD,
   patchStatus,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
 
 // The list lengths and the divisors in runPurchase are coprime, so every combination occurs.
 const CARDS = [
@@ -45,7 +45,7 @@ async function completeAndWithdraw({ customer, designer }, order) {
   }
   await requireSuccess(retryRequest(() => patchStatus(customer, order, 'completed')));
   const { body } = await retryRequest(() => designer.get('/balance'));
-  await createList(2, () => {
+  await createMany(2, () => {
     const headers = { 'idempotency-key': randomUUID() };
     const fields = { amountMinor: body.availableMinor };
     return retryRequest(() => designer.post('/withdrawals', fields, headers));
@@ -63,7 +63,7 @@ export async function runPurchase(cluster, purchase) {
   const responseTime = Date.now();
 
   const { order, checkoutId = order?.id } = response.body ?? {};
-  if (checkoutId && index % 3 === 0) await createList(2, () => sendCallback(cluster, checkoutId));
+  if (checkoutId && index % 3 === 0) await createMany(2, () => sendCallback(cluster, checkoutId));
   if (order) await FOLLOW_UPS[index % FOLLOW_UPS.length]?.(purchase, order);
   return { ...response, responseTime };
 }

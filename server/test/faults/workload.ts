@@ -8,33 +8,30 @@ import {
   createMeasurementSet,
   createProduct,
 } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 
 const STORE_COUNT = 5;
 const CONCURRENT_TASK_COUNT = 16;
-
-export function createList(length, createItem) {
-  return Promise.all(Array.from({ length }, (_, index) => createItem(index)));
-}
 
 /** One purchase for each customer in each round. No customer buys a product twice. */
 export async function createPurchaseRounds(cluster, { roundCount, customerCount }) {
   // Only the process that sent a sign-in code can return it.
   const [setupProcess] = cluster.apiProcesses;
   const connectToCluster = (user) => ({ ...user, ...createApiClient(cluster, user.token) });
-  const designers = await createList(STORE_COUNT, async () =>
+  const designers = await createMany(STORE_COUNT, async () =>
     connectToCluster(await createDesigner(setupProcess)),
   );
-  const offers = await createList(roundCount, async (index) => {
+  const offers = await createMany(roundCount, async (index) => {
     const designer = designers[index % STORE_COUNT];
     return { designer, product: await createProduct(designer) };
   });
-  const buyers = await createList(customerCount, async () => {
+  const buyers = await createMany(customerCount, async () => {
     const customer = connectToCluster(await createCustomer(setupProcess));
     return { customer, measurementSetId: (await createMeasurementSet(customer)).id };
   });
 
-  return createList(roundCount, (roundIndex) =>
-    createList(customerCount, async (customerIndex) => {
+  return createMany(roundCount, (roundIndex) =>
+    createMany(customerCount, async (customerIndex) => {
       const { customer, measurementSetId } = buyers[customerIndex];
       const { designer, product } = offers[(roundIndex + customerIndex) % roundCount];
       const orderFields = await buildOrderFields(customer, product, { measurementSetId });
@@ -48,7 +45,7 @@ export async function runRound(items, runTask, injectFault) {
   const faultIndex = randomInt(CONCURRENT_TASK_COUNT, items.length);
   const faultTrigger = Promise.withResolvers();
   const entries = items.entries();
-  const workersPromise = createList(CONCURRENT_TASK_COUNT, async () => {
+  const workersPromise = createMany(CONCURRENT_TASK_COUNT, async () => {
     for (const [index, item] of entries) {
       if (index === faultIndex) faultTrigger.resolve();
       await runTask(item);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { createCustomer, createMeasurementSet } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -71,7 +72,7 @@ test('creates one set when a request is repeated with its idempotency key', asyn
 
 test('refuses the 51st set', async () => {
   const customer = await createCustomer(server);
-  await Promise.all(Array.from({ length: 50 }, () => createMeasurementSet(customer)));
+  await createMany(50, () => createMeasurementSet(customer));
 
   const fields = { label: 'Me', unit: 'cm', values: { chest: 92 } };
   const { error } = await customer.post('/measurement-sets', fields);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createChat, openChannel, sendMessage, sendMessages } from '../chat/chat-factories.ts';
+import { createChat, openChannel, sendMessage, sendMessages } from '../support/chat-factories.ts';
 import { createCustomer, createDesigner, createOrder } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 

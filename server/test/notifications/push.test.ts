@@ -3,9 +3,9 @@ import { expect, test, vi } from 'vitest';
 import { FakePushSender } from '../../dev/fake-push-sender.ts';
 import { listPushTokens } from '../../src/modules/auth/push-token-service.ts';
 import { EventNotifier } from '../../src/modules/events/event-notifier.ts';
-import { createChat, postMessage, sendMessage } from '../chat/chat-factories.ts';
-import { WAIT_OPTIONS } from '../events/socket-client.ts';
+import { createChat, postMessage, sendMessage } from '../support/chat-factories.ts';
 import { createCustomer } from '../support/factories.ts';
+import { WAIT_OPTIONS } from '../support/socket-client.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const token = 'ExponentPushToken[device]';

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { postOrder } from '../support/factories.ts';
-import { getOrder, prepareCheckout, prepareOrder } from '../support/payment-helpers.ts';
+import { createMany } from '../support/list-helpers.ts';
+import { getOrder, prepareCheckout, prepareOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -49,7 +50,7 @@ test('a correction is pushed to the designer', async () => {
 test('concurrent identical corrections replace the snapshot once', async () => {
   const { customer, order } = await prepareOrder(server);
 
-  await Promise.all(Array.from({ length: 5 }, () => putMeasurements(customer, order)));
+  await createMany(5, () => putMeasurements(customer, order));
 
   expect((await getOrder(customer, order)).replacedMeasurementSnapshots).toHaveLength(1);
 });
@@ -82,11 +83,7 @@ test('the designer cannot correct the measurements', async () => {
 
 test('refuses an eleventh correction', async () => {
   const { customer, order } = await prepareOrder(server);
-  await Promise.all(
-    Array.from({ length: 10 }, (_, index) =>
-      putMeasurements(customer, order, { waist: 60 + index }),
-    ),
-  );
+  await createMany(10, (index) => putMeasurements(customer, order, { waist: 60 + index }));
 
   expect((await putMeasurements(customer, order)).error.code).toBe('limit_exceeded');
 });

@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { closeOpenProblemReport } from '../../src/modules/orders/problem-report-service.ts';
 import { requireSuccess, uploadImage } from '../support/factories.ts';
+import { pauseNextCall } from '../support/fault-injection.ts';
+import { listItems } from '../support/list-helpers.ts';
 import {
-  advanceDays,
   getOrder,
-  listItems,
   patchStatus,
-  pauseNextCall,
   postProblemReport,
   prepareOrder,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceDays } from '../support/time-helpers.ts';
 
 const server = setUpTestServer();
-
-afterEach(() => vi.restoreAllMocks());
 
 async function prepareOpenReport() {
   const scenario = await prepareOrder(server, { status: 'shipped' });

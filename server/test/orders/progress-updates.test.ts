@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { uploadImage } from '../support/factories.ts';
-import { getOrder, prepareOrder } from '../support/payment-helpers.ts';
+import { createMany } from '../support/list-helpers.ts';
+import { getOrder, prepareOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -39,7 +40,7 @@ test('concurrent requests with one key add one update', async () => {
   const { designer, order } = await prepareOrder(server);
   const headers = { 'idempotency-key': randomUUID() };
 
-  await Promise.all(Array.from({ length: 5 }, () => postUpdate(designer, order, {}, headers)));
+  await createMany(5, () => postUpdate(designer, order, {}, headers));
 
   expect((await getOrder(designer, order)).progressUpdates).toHaveLength(1);
 });
@@ -69,9 +70,7 @@ test.each(['completed', 'cancelled'])('refuses an update of a %s order', async (
 test('refuses one of 31 concurrent updates', async () => {
   const { designer, order } = await prepareOrder(server);
 
-  const responses = await Promise.all(
-    Array.from({ length: 31 }, () => postUpdate(designer, order)),
-  );
+  const responses = await createMany(31, () => postUpdate(designer, order));
 
   expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['limit_exceeded']);
 });

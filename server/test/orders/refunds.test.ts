@@ -2,16 +2,15 @@ import { MILLISECONDS_PER_DAY, ORDER_STATUSES } from '@toile/contract';
 import { expect, test } from 'vitest';
 
 import { refundOrder } from '../../src/modules/orders/order-status-service.ts';
+import { dropNextResponse, failNextCall } from '../support/fault-injection.ts';
 import {
-  advanceTimeAndRunJobs,
-  dropNextRequest,
-  dropNextResponse,
   getOrder,
   patchStatus,
   postProblemReport,
   prepareOrder,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 
 const server = setUpTestServer();
 
@@ -49,11 +48,11 @@ test('a cancellation during an outage succeeds with its refund pending', async (
 });
 
 test.each([
-  ['never reached the provider', dropNextRequest],
+  ['never reached the provider', failNextCall],
   ['lost its response', dropNextResponse],
 ])('the job completes, once, a refund that %s', async (_description, injectFault) => {
   const { customer, order } = await prepareOrder(server);
-  injectFault(server, 'refundPayment');
+  injectFault(server.paymentProvider, 'refundPayment');
   await patchStatus(customer, order, 'cancelled');
 
   await server.runJobs();

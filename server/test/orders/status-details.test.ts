@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { advanceOrder, createDesigner } from '../support/factories.ts';
-import { getOrder, patchStatus, prepareOrder } from '../support/payment-helpers.ts';
+import { createMany } from '../support/list-helpers.ts';
+import { getOrder, patchStatus, prepareOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -17,7 +18,7 @@ test('another designer cannot change the status', async () => {
 test('concurrent requests for one status add one history entry', async () => {
   const { designer, order } = await prepareOrder(server);
 
-  await Promise.all(Array.from({ length: 10 }, () => patchStatus(designer, order, 'confirmed')));
+  await createMany(10, () => patchStatus(designer, order, 'confirmed'));
 
   expect((await getOrder(designer, order)).statusHistory).toMatchObject([
     { status: 'paid' },

@@ -1,7 +1,7 @@
 import { ORDER_STATUSES } from '@toile/contract';
 import { expect, test } from 'vitest';
 
-import { getOrder, patchStatus, prepareOrder } from '../support/payment-helpers.ts';
+import { getOrder, patchStatus, prepareOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

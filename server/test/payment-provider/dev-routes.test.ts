@@ -2,12 +2,8 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { buildDevServer } from '../../dev/build-dev-server.ts';
 import { postOrder } from '../support/factories.ts';
-import {
-  APPROVED_LATE_CARD,
-  DECLINED_CARD,
-  listItems,
-  prepareCheckout,
-} from '../support/payment-helpers.ts';
+import { listItems } from '../support/list-helpers.ts';
+import { APPROVED_LATE_CARD, DECLINED_CARD, prepareCheckout } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

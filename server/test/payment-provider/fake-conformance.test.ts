@@ -1,6 +1,6 @@
 import { testPaymentProvider } from './conformance-suite.ts';
 import { APPROVED_CARD } from '../support/factories.ts';
-import { DECLINED_CARD } from '../support/payment-helpers.ts';
+import { DECLINED_CARD } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -7,6 +7,7 @@ import {
   createProduct,
   uploadImage,
 } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -14,9 +15,7 @@ const server = setUpTestServer();
 async function createPosts(designer, postCount) {
   const productIds = [(await createProduct(designer)).id];
   const imageUrls = [(await uploadImage(designer, 'post')).url];
-  return Promise.all(
-    Array.from({ length: postCount }, () => createPost(designer, { productIds, imageUrls })),
-  );
+  return createMany(postCount, () => createPost(designer, { productIds, imageUrls }));
 }
 
 test('lists the newest post first', async () => {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createMany, createProducts, listIds } from '../lists/list-helpers.ts';
 import {
   buildPostFields,
   createCustomer,
@@ -12,6 +11,7 @@ import {
   requireSuccess,
   uploadImage,
 } from '../support/factories.ts';
+import { createMany, createProducts, listIds } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -3,8 +3,8 @@ import { parseEnv } from 'node:util';
 
 import { expect, test } from 'vitest';
 
-import { REQUIRED_VARIABLES } from './production-process.ts';
 import { configSchema, parseConfig } from '../../src/config.ts';
+import { REQUIRED_VARIABLES } from '../support/production-process.ts';
 
 const VARIABLE_NAMES = Object.keys(configSchema.shape);
 

@@ -4,25 +4,18 @@ import { request } from 'node:http';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { spawnProduction, startProduction, waitForOutput } from './production-process.ts';
 import packageLock from '../../../package-lock.json' with { type: 'json' };
-import { connectUser } from '../events/socket-client.ts';
 import { createApiClient } from '../support/api-client.ts';
 import { createCustomer, signIn } from '../support/factories.ts';
+import { spawnProduction, startProduction, waitForOutput } from '../support/production-process.ts';
+import { startSmtpServer } from '../support/smtp-server.ts';
+import { connectUser } from '../support/socket-client.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
 const FAKE_PROVIDER_URL = new URL('../../dev/fake-payment-provider.ts', import.meta.url);
-
-async function startSmtpServer(options) {
-  const smtpServer = new SMTPServer({ authOptional: true, disableReverseLookup: true, ...options });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtpServer.close());
-  return { SMTP_PORT: smtpServer.server.address().port };
-}
 
 async function writePaymentModule(source) {
   const modulePath = path.join(server.mediaDirectory, 'payment-provider.mjs');
@@ -68,13 +61,13 @@ test.each([
 
 test('signs in with a code sent by SMTP', async () => {
   const { promise: mail, resolve } = Promise.withResolvers();
-  const variables = await startSmtpServer({
+  const smtpPort = await startSmtpServer({
     onData: async (stream, _session, done) => {
       resolve(await text(stream));
       done();
     },
   });
-  const production = await startProduction(server, variables);
+  const production = await startProduction(server, { SMTP_PORT: smtpPort });
   const getSignInCode = async () => (await mail).match(/code is (\d{6})/)[1];
 
   const user = await signIn({ ...production, getSignInCode }, 'ada@example.com');
@@ -83,10 +76,10 @@ test('signs in with a code sent by SMTP', async () => {
 });
 
 test('logs a refused recipient without the email address', async () => {
-  const variables = await startSmtpServer({
+  const smtpPort = await startSmtpServer({
     onRcptTo: ({ address }, _session, done) => done(new Error(`No mailbox ${address}`)),
   });
-  const production = await startProduction(server, variables);
+  const production = await startProduction(server, { SMTP_PORT: smtpPort });
 
   await createApiClient(production).post('/auth/codes', { email: 'ada@example.com' });
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createMany, createProducts, listAllItems, listIds } from '../lists/list-helpers.ts';
 import {
   buildProductFields,
   createCustomer,
@@ -11,6 +10,7 @@ import {
   requireSuccess,
   uploadImage,
 } from '../support/factories.ts';
+import { createMany, createProducts, listAllItems, listIds } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

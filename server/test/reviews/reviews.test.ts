@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { createMany, listAllItems } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
   createOrder,
   requireSuccess,
 } from '../support/factories.ts';
+import { createMany, listAllItems } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { createMany, createProducts, listAllItems, listIds } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
@@ -8,6 +7,7 @@ import {
   createProduct,
   requireSuccess,
 } from '../support/factories.ts';
+import { createMany, createProducts, listAllItems, listIds } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

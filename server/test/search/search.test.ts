@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { createProducts } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
@@ -8,6 +7,7 @@ import {
   createProduct,
   requireSuccess,
 } from '../support/factories.ts';
+import { createProducts } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

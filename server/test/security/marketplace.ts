@@ -9,12 +9,9 @@ import {
   postOrder,
   requireSuccess,
 } from '../support/factories.ts';
-import {
-  DECLINED_LATE_CARD,
-  advanceTimeAndRunJobs,
-  postProblemReport,
-} from '../support/payment-helpers.ts';
+import { DECLINED_LATE_CARD, postProblemReport } from '../support/order-helpers.ts';
 import { readAllDocuments } from '../support/stored-data.ts';
+import { advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 import { createTradingHistory } from '../support/trading-history.ts';
 
 async function createMarketplace(server) {

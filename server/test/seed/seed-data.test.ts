@@ -12,9 +12,9 @@ import { FakeClock } from '../../dev/fake-clock.ts';
 import { seedDatabase } from '../../dev/seed/seed-database.ts';
 import { connectDatabase } from '../../src/persistence/database.ts';
 import { applySchema } from '../../src/persistence/schema.ts';
-import { listAllItems } from '../lists/list-helpers.ts';
 import { connectToApi } from '../support/api-client.ts';
 import { requireSuccess, signIn } from '../support/factories.ts';
+import { listAllItems } from '../support/list-helpers.ts';
 import { createTestDatabaseUrl } from '../support/test-database.ts';
 
 let database, mediaDirectory, fastify, customer, designer;

@@ -3,13 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import sharp from 'sharp';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { seedDatabase } from '../../dev/seed/seed-database.ts';
+import { readSeedImage } from '../../dev/seed/seed-images.ts';
 import { createCustomer } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
-
-vi.setConfig({ testTimeout: 120_000 });
 
 const server = setUpTestServer();
 
@@ -43,14 +42,19 @@ test('writes nothing to the database when it fails partway', async () => {
   expect(await server.database.users.countDocuments()).toBe(0);
 });
 
-test('uses photographs for the categories that have them', async () => {
-  const photoDirectory = await createPhotoDirectory();
-  const photo = sharp({ create: { width: 100, height: 50, channels: 3, background: 'navy' } });
-  await photo.toFile(path.join(photoDirectory, 'suits-01.jpg'));
+test.each([
+  ['suits-navy-pinstripe', 100],
+  ['suits-navy-pinstripe-detail', 60],
+  ['dresses-black-slip', 1200],
+])(
+  'with one photograph of suits, the image of %s is %i pixels wide',
+  async (artworkName, expectedWidth) => {
+    const photoDirectory = await createPhotoDirectory();
+    const photo = sharp({ create: { width: 100, height: 50, channels: 3, background: 'navy' } });
+    await photo.toFile(path.join(photoDirectory, 'suits-01.jpg'));
 
-  await runSeed(photoDirectory);
+    const content = await readSeedImage(photoDirectory, artworkName);
 
-  const { products } = server.database;
-  expect(await products.distinct('images.0.width', { category: 'suits' })).toEqual([100]);
-  expect(await products.distinct('images.0.width', { category: 'skirts' })).toEqual([1200]);
-});
+    expect((await sharp(content).metadata()).width).toBe(expectedWidth);
+  },
+);

@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createMany } from '../lists/list-helpers.ts';
 import {
+  buildProductFields,
   createCustomer,
   createDesigner,
   createProduct,
   requireSuccess,
   uploadImage,
 } from '../support/factories.ts';
+import { pauseNextCall } from '../support/fault-injection.ts';
+import { createMany } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
@@ -158,6 +160,36 @@ test('locks the currency once the store has had a product', async () => {
 
   expect((await patchStore(designer, { currency: 'NGN' })).error.code).toBe('currency_locked');
 });
+
+test('locks the currency while the first product is being inserted', async () => {
+  const designer = await createDesigner(server, { currency: 'IDR' });
+  const pause = pauseNextCall(server.database.products, 'insertOne');
+  const productPromise = createProduct(designer);
+  await pause.startedPromise;
+
+  const { error } = await patchStore(designer, { currency: 'USD' });
+  pause.resume();
+  await productPromise;
+
+  expect(error?.code).toBe('currency_locked');
+});
+
+test('a refused product does not lock the currency', async () => {
+  const designer = await createDesigner(server, { currency: 'USD' });
+  const fields = await buildProductFields(designer, { imageUrls: ['/media/missing.webp'] });
+  await designer.post('/products', fields);
+
+  expect((await patchStore(designer, { currency: 'NGN' })).body.currency).toBe('NGN');
+});
+
+test.each(['products', 'posts', 'reviews'])(
+  'the %s of a missing store are not found',
+  async (list) => {
+    const customer = await createCustomer(server);
+
+    expect((await customer.get(`/stores/${'0'.repeat(24)}/${list}`)).status).toBe(404);
+  },
+);
 
 test('accepts the unchanged currency after it is locked', async () => {
   const designer = await createDesigner(server, { currency: 'USD' });

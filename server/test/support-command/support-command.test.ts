@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 
 import { describe, expect, test } from 'vitest';
 
-import { REQUIRED_VARIABLES } from '../production/production-process.ts';
+import { COMPILE_CACHE_VARIABLES } from '../support/compile-cache.ts';
 import {
   createCustomer,
   createDesigner,
@@ -16,13 +16,14 @@ import {
   signIn,
   uploadImage,
 } from '../support/factories.ts';
+import { listItems } from '../support/list-helpers.ts';
 import {
   getOrder,
-  listItems,
   postProblemReport,
   prepareOrder,
   prepareReleasedOrder,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
+import { REQUIRED_VARIABLES } from '../support/production-process.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const ENTRY_POINT = path.join(import.meta.dirname, '../../src/support.ts');
@@ -34,6 +35,7 @@ const server = setUpTestServer();
 async function runSupport(commandLine, variables) {
   const child = spawn(process.execPath, [ENTRY_POINT, ...commandLine], {
     env: {
+      ...COMPILE_CACHE_VARIABLES,
       ...REQUIRED_VARIABLES,
       MONGODB_URL: server.databaseUrl,
       MEDIA_DIRECTORY: server.mediaDirectory,

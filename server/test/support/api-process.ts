@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { connectToApi } from './api-client.ts';
+import { COMPILE_CACHE_VARIABLES } from './compile-cache.ts';
 
 const DEV_ENTRY_POINT = path.join(import.meta.dirname, '../../dev/main.ts');
 
@@ -12,6 +13,7 @@ export async function startApiProcess({ databaseUrl, mediaDirectory, port = 0, e
   const child = spawn(process.execPath, [DEV_ENTRY_POINT], {
     env: {
       ...process.env,
+      ...COMPILE_CACHE_VARIABLES,
       ...environment,
       PORT: port,
       MONGODB_URL: databaseUrl,

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { LOCAL_MONGODB_URL } from '../../dev/dev-settings.ts';
+import { createDatabaseUrl } from '../../dev/database-url.ts';
 
-/** The server of `MONGODB_URL`, or the local one, with a new database name. */
 export function createTestDatabaseUrl() {
-  const serverUrl = process.env.MONGODB_URL ?? LOCAL_MONGODB_URL;
-  const databaseName = `toile_test_${randomUUID().slice(0, 8)}`;
-  return serverUrl.replace(/^(\S+?:\/\/[^/?]+)\/?[^?]*/, `$1/${databaseName}`);
+  return createDatabaseUrl(`toile_test_${randomUUID().slice(0, 8)}`);
 }
 
 /** Deletes the documents and keeps the indexes, which take far longer to create. */

@@ -44,7 +44,11 @@ export function setUpTestServer(overrideContext = () => ({})) {
 
   beforeAll(async () => {
     server.databaseUrl = createTestDatabaseUrl();
-    server.database = await connectDatabase(server.databaseUrl, { monitorCommands: true });
+    server.database = await connectDatabase(server.databaseUrl, {
+      monitorCommands: true,
+      // Only the fault tests crash mongod, so these writes need not wait for its journal.
+      writeConcern: { w: 1, journal: false },
+    });
     server.mediaDirectory = await mkdtemp(path.join(tmpdir(), 'toile-media-'));
     await applySchema(server.database);
   });

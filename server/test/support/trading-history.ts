@@ -15,7 +15,8 @@ import {
   requireSuccess,
   uploadImage,
 } from './factories.ts';
-import { DECLINED_CARD, listItems, patchStatus, postProblemReport } from './payment-helpers.ts';
+import { listItems } from './list-helpers.ts';
+import { DECLINED_CARD, patchStatus, postProblemReport } from './order-helpers.ts';
 
 export const CUSTOMER_DETAILS = {
   public: { name: 'Zubaidah', review: 'Exquisite hemline' },

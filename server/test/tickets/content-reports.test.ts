@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
+import { openChannel, sendMessage } from '../support/chat-factories.ts';
 import {
   createCustomer,
   createDesigner,
@@ -24,9 +23,7 @@ async function findReportedContent(ticket) {
 
 async function sendCustomerMessage(designer, text) {
   const customer = await createCustomer(server);
-  const channel = await requireSuccess(customer.post('/channels', { storeId: designer.storeId }));
-  const fields = { clientMessageId: randomUUID(), text };
-  return requireSuccess(customer.post(`/channels/${channel.id}/messages`, fields));
+  return sendMessage(customer, await openChannel(customer, designer), text);
 }
 
 test("turns a report into the reporter's complaint", async () => {

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { createLinkedTicket } from '../../src/modules/tickets/ticket-service.ts';
-import { createMany, listIds } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
   createOrder,
   requireSuccess,
 } from '../support/factories.ts';
+import { createMany, listIds } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

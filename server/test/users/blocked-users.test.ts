@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { createMany, listIds } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
   createPost,
   requireSuccess,
 } from '../support/factories.ts';
+import { createMany, listIds } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { createMany, createProducts, listAllItems, listIds } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
   createProduct,
   requireSuccess,
 } from '../support/factories.ts';
+import { createMany, createProducts, listAllItems, listIds } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -13,16 +13,12 @@ import {
   postOrder,
   requireSuccess,
 } from '../support/factories.ts';
-import {
-  advanceDays,
-  advanceTimeAndRunJobs,
-  dropNextResponse,
-  listItems,
-  patchStatus,
-  postProblemReport,
-} from '../support/payment-helpers.ts';
+import { dropNextResponse } from '../support/fault-injection.ts';
+import { listItems } from '../support/list-helpers.ts';
+import { patchStatus, postProblemReport } from '../support/order-helpers.ts';
 import { clearDatabase } from '../support/test-database.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceDays, advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 
 const server = setUpTestServer();
 
@@ -50,7 +46,10 @@ const ACTIONS = {
     }),
   setAvailability: (_parties, value) => server.paymentProvider.setAvailability(value % 3 > 0),
   dropResponse: (_parties, value) =>
-    dropNextResponse(server, ['confirmPayment', 'refundPayment', 'createPayout'][value % 3]),
+    dropNextResponse(
+      server.paymentProvider,
+      ['confirmPayment', 'refundPayment', 'createPayout'][value % 3],
+    ),
   advanceClock: ({ designer, customer }, value) =>
     advanceDays(server, value % 20, [designer, customer]),
 };
@@ -116,18 +115,19 @@ async function readLedger() {
   };
 }
 
+/** Returns the ledger after the jobs. */
 async function runJobsAndCheckPayouts() {
   const previousLedger = await readLedger();
   await advanceTimeAndRunJobs(server, 10_000);
-  const { committedMinor, releasedMinor } = await readLedger();
+  const ledger = await readLedger();
   // A later refund or report may lower releasedMinor, so only an increase is bounded by it.
-  expect(committedMinor).toBeLessThanOrEqual(
-    Math.max(releasedMinor, previousLedger.committedMinor),
+  expect(ledger.committedMinor).toBeLessThanOrEqual(
+    Math.max(ledger.releasedMinor, previousLedger.committedMinor),
   );
+  return ledger;
 }
 
-async function checkBalance(designer) {
-  const ledger = await readLedger();
+async function checkBalance(designer, ledger) {
   const dashboard = await requireSuccess(designer.get('/dashboard'));
   expect(dashboard.earnedMinor + ledger.feesMinor).toBe(ledger.salesMinor);
   expect(dashboard.availableMinor).toBe(ledger.earnedMinor - ledger.withdrawnMinor);
@@ -170,8 +170,8 @@ test('random sequences neither lose nor duplicate money', { timeout: 180_000 }, 
       };
       for (const step of steps) {
         await runStep(parties, step);
-        await runJobsAndCheckPayouts();
-        await checkBalance(parties.designer);
+        const ledger = await runJobsAndCheckPayouts();
+        await checkBalance(parties.designer, ledger);
       }
       vi.restoreAllMocks();
       await server.paymentProvider.setAvailability(true);

@@ -1,26 +1,26 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { createApiClient } from '../support/api-client.ts';
 import { startApiProcess } from '../support/api-process.ts';
 import { createCustomer, createDesigner, createOrder, postOrder } from '../support/factories.ts';
+import { createMany, listItems } from '../support/list-helpers.ts';
 import {
   APPROVED_LATE_CARD,
   getOrder,
-  listItems,
   patchStatus,
   prepareCheckout,
   prepareOrder,
-} from '../support/payment-helpers.ts';
+} from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();
 let apiProcesses;
 
-beforeEach(async () => {
+beforeAll(async () => {
   apiProcesses = await Promise.all([startApiProcess(server), startApiProcess(server)]);
 });
 
-afterEach(() => Promise.all(apiProcesses.map((apiProcess) => apiProcess.stop())));
+afterAll(() => Promise.all(apiProcesses.map((apiProcess) => apiProcess.stop())));
 
 function connectToEachProcess(user) {
   return apiProcesses.map((apiProcess) => createApiClient(apiProcess, user.token));
@@ -30,10 +30,8 @@ test('one of 50 concurrent withdrawals across two processes is accepted', async 
   const { designer } = await prepareOrder(apiProcesses[0], { status: 'completed' });
   const clients = connectToEachProcess(designer);
 
-  const responses = await Promise.all(
-    Array.from({ length: 50 }, (_, index) =>
-      clients[index % 2].post('/withdrawals', { amountMinor: 1000 }),
-    ),
+  const responses = await createMany(50, (index) =>
+    clients[index % 2].post('/withdrawals', { amountMinor: 1000 }),
   );
 
   expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(
@@ -46,10 +44,8 @@ test('a cancellation racing in_progress applies one of them, with a refund only 
   const [apiProcess] = apiProcesses;
   const designer = await createDesigner(apiProcess);
   const customer = await createCustomer(apiProcess);
-  const orders = await Promise.all(
-    Array.from({ length: 15 }, () =>
-      createOrder(apiProcess, { designer, customer, status: 'confirmed' }),
-    ),
+  const orders = await createMany(15, () =>
+    createOrder(apiProcess, { designer, customer, status: 'confirmed' }),
   );
   const [firstClient, secondClient] = connectToEachProcess(designer);
 
@@ -73,14 +69,16 @@ test('a cancellation racing in_progress applies one of them, with a refund only 
 });
 
 test('a late approval becomes an order after the process that took it is killed', async () => {
-  const { customer, orderFields } = await prepareCheckout(apiProcesses[0]);
-  const [, secondClient] = connectToEachProcess(customer);
+  const killedProcess = await startApiProcess(server);
+  onTestFinished(() => killedProcess.stop());
+  const { customer, orderFields } = await prepareCheckout(killedProcess);
+  const survivingClient = createApiClient(apiProcesses[0], customer.token);
   const { body } = await postOrder(customer, { ...orderFields, card: APPROVED_LATE_CARD });
 
-  await apiProcesses[0].stop('SIGKILL');
+  await killedProcess.stop('SIGKILL');
 
   await expect
-    .poll(() => listItems(secondClient, '/orders'), { timeout: 30_000, interval: 250 })
+    .poll(() => listItems(survivingClient, '/orders'), { timeout: 30_000, interval: 250 })
     .toMatchObject([{ id: body.checkoutId }]);
 });
 

@@ -7,17 +7,11 @@ import {
   rejectWithdrawal,
 } from '../../src/modules/withdrawals/payout-service.ts';
 import { createOrder, requireSuccess } from '../support/factories.ts';
-import {
-  advanceDays,
-  advanceTimeAndRunJobs,
-  dropNextRequest,
-  dropNextResponse,
-  listItems,
-  postProblemReport,
-  prepareOrder,
-  prepareReleasedOrder,
-} from '../support/payment-helpers.ts';
+import { dropNextResponse, failNextCall } from '../support/fault-injection.ts';
+import { listItems } from '../support/list-helpers.ts';
+import { postProblemReport, prepareOrder, prepareReleasedOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
+import { advanceDays, advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 
 const server = setUpTestServer();
 
@@ -142,12 +136,12 @@ test('a withdrawal stays processing throughout an outage', async () => {
 });
 
 test.each([
-  ['never reached the provider', dropNextRequest],
+  ['never reached the provider', failNextCall],
   ['lost its response', dropNextResponse],
 ])('a payout that %s is paid once', async (_description, injectFault) => {
   const { designer } = await prepareReleasedOrder(server);
   await requestWithdrawal(designer);
-  injectFault(server, 'createPayout');
+  injectFault(server.paymentProvider, 'createPayout');
   await server.runJobs();
 
   await advanceTimeAndRunJobs(server, 10_000);
@@ -199,7 +193,7 @@ test('a withdrawal that support rejected is not paid', async () => {
 test('support cannot reject a processing withdrawal', async () => {
   const { designer } = await prepareReleasedOrder(server);
   const withdrawal = await requestWithdrawal(designer);
-  dropNextResponse(server, 'createPayout');
+  dropNextResponse(server.paymentProvider, 'createPayout');
   await server.runJobs();
 
   await expect(rejectWithdrawal(server.context, withdrawal.id)).rejects.toMatchObject({

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { listItems, prepareOrder, prepareReleasedOrder } from '../support/payment-helpers.ts';
+import { listItems } from '../support/list-helpers.ts';
+import { prepareOrder, prepareReleasedOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

@@ -7,10 +7,10 @@ import { StyleSheet } from 'react-native';
 import { ClientRow } from './client-row';
 import { useIsOnline } from '../../api/connectivity';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { PagedList } from '../../features/loading/paged-list';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
+import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { SearchBody } from '../../features/search/search-body';
 import { Column, IconButton, SkeletonRows, spacing } from '../../ui';
 
@@ -25,7 +25,7 @@ export function ClientsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const clientsQuery = usePagedQuery(
     'listClients',
-    { query: { query: searchText || undefined } },
+    { query: { query: searchText || undefined, sort: 'name' } },
     // Offline, the previous items would stay on screen as if they were the results.
     { keepsPreviousItems: useIsOnline() },
   );

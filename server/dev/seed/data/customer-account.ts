@@ -39,7 +39,7 @@ export const TICKETS: (TicketFields & { daysAgo: number; status: TicketStatus; r
       subject: 'Can I change my measurements after paying?',
       body: 'I think I measured my sleeve too short. Is it too late to fix it?',
       reply:
-        'You can correct them until the designer starts work. Open the project and edit its measurements; the designer sees both the old and the new values.',
+        'You can correct them until the designer starts work. Open the project and tap Correct measurements; the designer sees both the old and the new values.',
     },
     {
       daysAgo: 46,

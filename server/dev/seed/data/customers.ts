@@ -1,4 +1,4 @@
-import type { MeasurementUnit, MeasurementValues } from '@toile/contract';
+import type { CustomMeasurement, MeasurementUnit, MeasurementValues } from '@toile/contract';
 
 import type { AccountKey } from './accounts.ts';
 
@@ -6,6 +6,7 @@ export interface MeasurementSetSeed {
   label: string;
   unit: MeasurementUnit;
   values: MeasurementValues;
+  customValues?: CustomMeasurement[];
 }
 
 interface CustomerSeed {
@@ -48,7 +49,15 @@ export const AMARA_SET: MeasurementSetSeed = {
 export const CUSTOMERS = {
   customer: {
     address: 'Amara Obi, +1 503 555 0142\n14 Alder Street, Portland, OR 97204',
-    sets: [AMARA_SET, { label: 'Mum', unit: 'cm', values: { chest: 102, waist: 88.5, hips: 110 } }],
+    sets: [
+      AMARA_SET,
+      {
+        label: 'Mum',
+        unit: 'cm',
+        values: { chest: 102, waist: 88.5, hips: 110 },
+        customValues: [{ name: 'Upper arm', value: 33 }],
+      },
+    ],
   },
   priya: buildCustomer(
     'Priya Nair, +1 415 555 0117\n820 Dolores Street, San Francisco, CA 94110',

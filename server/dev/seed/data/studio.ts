@@ -14,6 +14,7 @@ export const ADDED_CLIENTS: (ClientFields & { daysAgo: number; sets: Measurement
         label: 'First fitting',
         unit: 'cm',
         values: { chest: 98, waist: 82.5, hips: 106, shoulder: 40, length: 139 },
+        customValues: [{ name: 'Upper arm', value: 31.5 }],
       },
     ],
   },

@@ -1,6 +1,7 @@
 import type { DeletionBlocker } from '@toile/contract';
 
 import { checkAccountDeletion } from './deletion-check.ts';
+import type { ErasureDocument } from './erasure-collection.ts';
 import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { processDueDocuments } from '../../jobs/due-documents.ts';
@@ -26,6 +27,9 @@ import {
 } from '../users/user-erasure.ts';
 import { eraseWishlist } from '../wishlists/wishlist-erasure.ts';
 
+/** Exceeds the duration of any request, including the 2 minutes that an upload may take. */
+const REPETITION_DELAY_MS = 10 * 60 * 1000;
+
 async function eraseStore(context: Context, storeId: string): Promise<void> {
   await Promise.all([
     closeStore(context, storeId),
@@ -37,25 +41,31 @@ async function eraseStore(context: Context, storeId: string): Promise<void> {
   ]);
 }
 
-/** Every step is idempotent. The user goes last, so resumeAccountDeletions finds unfinished work. */
-async function eraseAccount(context: Context, { _id, authId }: UserDocument): Promise<void> {
-  await deleteUserSessions(context, _id);
+/** Every step is idempotent. */
+async function eraseUserData(context: Context, userId: string): Promise<void> {
+  await deleteUserSessions(context, userId);
   // `user.storeId` is null if store setup stopped before linking the store.
-  const store = await context.database.stores.findOne({ ownerId: _id });
+  const store = await context.database.stores.findOne({ ownerId: userId });
   await Promise.all([
     store && eraseStore(context, store._id),
-    eraseAuthoredReviews(context, _id),
-    eraseCheckoutDetails(context, _id),
-    eraseCustomerOrderDetails(context, _id),
-    eraseLinkedClients(context, _id),
-    eraseMeasurementSets(context, _id),
-    eraseMessages(context, _id),
-    eraseSavedItems(context, _id),
-    eraseSignInRecords(context, authId),
-    eraseTickets(context, _id),
-    eraseWishlist(context, _id),
+    eraseAuthoredReviews(context, userId),
+    eraseCheckoutDetails(context, userId),
+    eraseCustomerOrderDetails(context, userId),
+    eraseLinkedClients(context, userId),
+    eraseMeasurementSets(context, userId),
+    eraseMessages(context, userId),
+    eraseSavedItems(context, userId),
+    eraseTickets(context, userId),
+    eraseWishlist(context, userId),
   ]);
-  await eraseUploads(context, _id, store?._id ?? null);
+  await eraseUploads(context, userId, store?._id ?? null);
+}
+
+/** The user goes last, so resumeAccountDeletions finds unfinished work. */
+async function eraseAccount(context: Context, { _id, authId }: UserDocument): Promise<void> {
+  await Promise.all([eraseUserData(context, _id), eraseSignInRecords(context, authId)]);
+  const nextAttemptAt = new Date(context.clock.getTime().getTime() + REPETITION_DELAY_MS);
+  await context.database.erasures.replaceOne({ _id }, { nextAttemptAt }, { upsert: true });
   await deleteUser(context, _id);
 }
 
@@ -92,4 +102,14 @@ async function resumeDeletion(context: Context, user: UserDocument): Promise<voi
 
 export async function resumeAccountDeletions(context: Context): Promise<void> {
   await processDueDocuments(context, context.database.users, 'nextAttemptAt', resumeDeletion);
+}
+
+async function repeatErasure(context: Context, { _id }: ErasureDocument): Promise<void> {
+  await eraseUserData(context, _id);
+  await context.database.erasures.deleteOne({ _id });
+}
+
+/** Erases what was written by requests that had authenticated before their account was deleted. */
+export async function repeatErasures(context: Context): Promise<void> {
+  await processDueDocuments(context, context.database.erasures, 'nextAttemptAt', repeatErasure);
 }

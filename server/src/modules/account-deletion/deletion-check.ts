@@ -8,6 +8,7 @@ import {
 import type { Collection, Document } from 'mongodb';
 
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { calculateStoreFunds } from '../earnings/store-funds.ts';
 import type { StoreDocument } from '../stores/store-collection.ts';
 
@@ -34,7 +35,7 @@ async function findBlockers<Schema extends Document>(
     Object.entries(conditions).map(([blocker, condition]) => [blocker, { $max: condition }]),
   );
   const [matches] = await collection
-    .aggregate([{ $match: filter }, { $group: { _id: null, ...accumulators } }])
+    .aggregate([{ $match: filter }, { $group: { _id: null, ...accumulators } }], GROUP_OPTIONS)
     .toArray();
   return deletionBlockerSchema.options.filter((blocker) => matches?.[blocker]);
 }

@@ -3,6 +3,7 @@ import type { Channel, ChannelDetail, Message } from '@toile/contract';
 import { findSendError, getMembership } from './channel-access.ts';
 import type { ChannelDocument, MessageDocument } from './chat-collections.ts';
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { indexById } from '../../persistence/ids.ts';
 import { VISIBLE_POST_FILTER } from '../posts/post-collection.ts';
 import { loadStoreSummaries } from '../stores/store-presenter.ts';
@@ -30,11 +31,14 @@ async function loadLastMessages(
 ): Promise<Map<string, Message>> {
   // MongoDB runs this sort and group as a distinct scan, which reads one message per channel.
   const groups = await context.database.messages
-    .aggregate<{ _id: string; message: MessageDocument }>([
-      { $match: { channelId: { $in: channelIds } } },
-      { $sort: { channelId: -1, sequenceNumber: -1 } },
-      { $group: { _id: '$channelId', message: { $first: '$$ROOT' } } },
-    ])
+    .aggregate<{ _id: string; message: MessageDocument }>(
+      [
+        { $match: { channelId: { $in: channelIds } } },
+        { $sort: { channelId: -1, sequenceNumber: -1 } },
+        { $group: { _id: '$channelId', message: { $first: '$$ROOT' } } },
+      ],
+      GROUP_OPTIONS,
+    )
     .toArray();
   return new Map(groups.map(({ _id, message }) => [_id, presentMessage(message)]));
 }
@@ -45,10 +49,13 @@ async function loadUnreadCounts(
   channelIds: string[],
 ): Promise<Map<string, number>> {
   const groups = await context.database.messages
-    .aggregate<{ _id: string; unreadCount: number }>([
-      { $match: { recipientId, isUnread: true, channelId: { $in: channelIds } } },
-      { $group: { _id: '$channelId', unreadCount: { $sum: 1 } } },
-    ])
+    .aggregate<{ _id: string; unreadCount: number }>(
+      [
+        { $match: { recipientId, isUnread: true, channelId: { $in: channelIds } } },
+        { $group: { _id: '$channelId', unreadCount: { $sum: 1 } } },
+      ],
+      GROUP_OPTIONS,
+    )
     .toArray();
   return new Map(groups.map(({ _id, unreadCount }) => [_id, unreadCount]));
 }

@@ -40,7 +40,7 @@ async function findSentMessage(
   return message && presentMessage(message);
 }
 
-/** Returns an earlier message instead if a concurrent request used the same `clientMessageId`. */
+/** Returns an earlier message instead if another request used the same `clientMessageId`. */
 async function insertMessage(context: Context, draft: MessageDraft): Promise<Message> {
   // Every duplicate key means that another message was inserted, so the channel makes progress.
   for (;;) {
@@ -95,13 +95,16 @@ export async function sendMessage(
 ): Promise<Message> {
   const channel = await requireChannel(context, user._id, channelId);
   const identity = { channelId, senderId: user._id, clientMessageId };
-  const [sentMessage, sendError, push] = await Promise.all([
-    findSentMessage(context, identity),
+  const [sendError, push] = await Promise.all([
     findSendError(context, user, channel),
     createMessagePush(context, user, channel),
   ]);
-  if (sentMessage) return sentMessage;
-  if (sendError) throw sendError;
+  if (sendError) {
+    // A repeated request succeeds even if a block has followed the first.
+    const sentMessage = await findSentMessage(context, identity);
+    if (sentMessage) return sentMessage;
+    throw sendError;
+  }
 
   const { peerId, peerRole } = getMembership(channel, user._id);
   const access = { ownerId: user._id, readerUserId: peerId };

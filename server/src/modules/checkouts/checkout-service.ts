@@ -13,6 +13,7 @@ import { createOrderSnapshot } from './order-snapshot.ts';
 import { ApiError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { isDuplicateKeyError } from '../../persistence/duplicate-key.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import {
   type IdempotencyFields,
   createOnce,
@@ -61,10 +62,13 @@ async function insertCheckout(
 /** Runs after the insert, so either this check sees `deletingAt` or deletion sees the checkout. */
 async function assertPartiesActive(context: Context, checkout: CheckoutDocument): Promise<void> {
   const userIds = [checkout.customerId, checkout.designerId];
-  const activeCount = await context.database.users.countDocuments({
-    _id: { $in: userIds },
-    deletingAt: { $exists: false },
-  });
+  const activeCount = await context.database.users.countDocuments(
+    {
+      _id: { $in: userIds },
+      deletingAt: { $exists: false },
+    },
+    GROUP_OPTIONS,
+  );
   if (activeCount < userIds.length) {
     throw new ApiError('not_found', `A party to checkout ${checkout._id} is deleting the account`);
   }
@@ -135,7 +139,7 @@ export async function placeOrder(
 
   const payment = await chargeCard(context, checkout, { card, isRetry: _id !== identity._id });
   if (payment?.status === 'approved') {
-    const order = await finalizeCheckout(context, checkout, payment.paymentRef);
+    const order = await finalizeCheckout(context, checkout, payment.paymentRef, user);
     if (order) return { status: 'approved', order: await presentOrder(context, user, order) };
   } else if (payment?.status === 'declined') {
     await declineCheckout(context, _id);

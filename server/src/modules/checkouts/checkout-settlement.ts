@@ -8,22 +8,24 @@ import { upsertPurchaseClient } from '../clients/purchase-client.ts';
 import { ERASED_CUSTOMER_DETAILS, type OrderDocument } from '../orders/order-collection.ts';
 import { notifyStatusChange } from '../orders/order-notifications.ts';
 import { insertOrder } from '../orders/order-service.ts';
+import type { UserDocument } from '../users/user-collection.ts';
 import { loadUserSummaries } from '../users/user-presenter.ts';
 
 /**
  * Creates the order for an approved payment. Safe to repeat and to run concurrently.
- * Returns null if the checkout was already declined.
+ * Returns null if the checkout was already declined. Passing `customer` saves a query.
  */
 export async function finalizeCheckout(
   context: Context,
   checkout: CheckoutDocument,
   paymentRef: string,
+  customer?: UserDocument,
 ): Promise<OrderDocument | null> {
   const { checkouts, orders } = context.database;
   const { _id, storeId, customerId } = checkout;
   const [{ matchedCount }, getUserSummary] = await Promise.all([
     checkouts.updateOne({ _id, status: 'pending' }, { $set: { approvedPaymentRef: paymentRef } }),
-    loadUserSummaries(context, [customerId]),
+    loadUserSummaries(context, [customerId], customer),
   ]);
   if (matchedCount === 0) return orders.findOne({ _id });
 

@@ -23,6 +23,7 @@ export const clientIndexes: IndexDescription[] = [
     unique: true,
     partialFilterExpression: { userId: { $exists: true } },
   },
+  { key: { storeId: 1, createdAt: -1, _id: -1 } },
   { key: { storeId: 1, sortName: 1, _id: 1 } },
   { key: { storeId: 1, searchTokens: 1 } },
   idempotencyIndex,

@@ -2,6 +2,7 @@ import { ACTIVE_ORDER_STATUSES, type Client, type OrderStatus } from '@toile/con
 
 import type { ClientDocument } from './client-collection.ts';
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { indexById } from '../../persistence/ids.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 import { loadUserSummaries } from '../users/user-presenter.ts';
@@ -14,11 +15,14 @@ function findOrderStatuses(
   customerIds: string[],
 ): Promise<{ _id: string; statuses: OrderStatus[] }[]> {
   return context.database.orders
-    .aggregate<{ _id: string; statuses: OrderStatus[] }>([
-      { $match: { storeId, customerId: { $in: customerIds } } },
-      { $sort: { customerId: 1, createdAt: -1, _id: -1 } },
-      { $group: { _id: '$customerId', statuses: { $push: '$status' } } },
-    ])
+    .aggregate<{ _id: string; statuses: OrderStatus[] }>(
+      [
+        { $match: { storeId, customerId: { $in: customerIds } } },
+        { $sort: { customerId: 1, createdAt: -1, _id: -1 } },
+        { $group: { _id: '$customerId', statuses: { $push: '$status' } } },
+      ],
+      GROUP_OPTIONS,
+    )
     .toArray();
 }
 
@@ -28,10 +32,13 @@ function findLastMeasuredTimes(
   clientIds: string[],
 ): Promise<{ _id: string; updatedAt: Date }[]> {
   return context.database.measurementSets
-    .aggregate<{ _id: string; updatedAt: Date }>([
-      { $match: { authorId, clientId: { $in: clientIds } } },
-      { $group: { _id: '$clientId', updatedAt: { $max: '$updatedAt' } } },
-    ])
+    .aggregate<{ _id: string; updatedAt: Date }>(
+      [
+        { $match: { authorId, clientId: { $in: clientIds } } },
+        { $group: { _id: '$clientId', updatedAt: { $max: '$updatedAt' } } },
+      ],
+      GROUP_OPTIONS,
+    )
     .toArray();
 }
 

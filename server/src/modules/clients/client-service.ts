@@ -1,4 +1,10 @@
-import { type Client, type ClientFields, LIMITS, type Page } from '@toile/contract';
+import {
+  type Client,
+  type ClientFields,
+  type ClientListQuery,
+  LIMITS,
+  type Page,
+} from '@toile/contract';
 
 import type { ClientDocument } from './client-collection.ts';
 import { requireOwnClient } from './client-lookup.ts';
@@ -9,13 +15,16 @@ import type { Context } from '../../context.ts';
 import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
-import { type PageOrder, findPage } from '../../persistence/pagination.ts';
+import { NEWEST_FIRST, type PageOrder, findPage } from '../../persistence/pagination.ts';
 import { createSearchFilter } from '../../persistence/search-tokens.ts';
 import { deleteClientMeasurementSets } from '../measurement-sets/measurement-set-service.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 import { requireStoreId } from '../users/user-service.ts';
 
-const NAME_ORDER: PageOrder = { field: 'sortName', direction: 1 };
+const PAGE_ORDERS: Record<ClientListQuery['sort'], PageOrder> = {
+  newest: NEWEST_FIRST,
+  name: { field: 'sortName', direction: 1 },
+};
 
 export async function getClient(
   context: Context,
@@ -30,12 +39,12 @@ export async function getClient(
 export async function listClients(
   context: Context,
   user: UserDocument,
-  { query, cursor }: { query?: string; cursor?: string },
+  { query, sort, cursor }: ClientListQuery,
 ): Promise<Page<Client>> {
   const { items, nextCursor } = await findPage(
     context.database.clients,
     { storeId: requireStoreId(user), ...createSearchFilter(query) },
-    { cursor, order: NAME_ORDER },
+    { cursor, order: PAGE_ORDERS[sort] },
   );
   return { items: items.map(await loadClientPresenter(context, user, items)), nextCursor };
 }

@@ -3,6 +3,7 @@ import type { WithdrawalStatus } from '@toile/contract';
 import type { Document } from 'mongodb';
 
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { EARNINGS_INDEX_KEY } from '../orders/order-collection.ts';
 
 export interface EarningsGroup<Key> {
@@ -48,8 +49,7 @@ export function groupEarnings<Key>(
   return context.database.orders
     .aggregate<EarningsGroup<Key>>(
       [{ $match: { storeId, status: 'completed' } }, { $group: group }],
-      // The groups fit in memory, and `$group` is several times slower when it may spill to disk.
-      { hint: EARNINGS_INDEX_KEY, allowDiskUse: false },
+      { hint: EARNINGS_INDEX_KEY, ...GROUP_OPTIONS },
     )
     .toArray();
 }
@@ -71,7 +71,7 @@ export async function calculateWithdrawalTotals(
         },
       ],
       // In this order, a withdrawal that the scan misses has a number above lastSequenceNumber.
-      { hint: { storeId: 1, sequenceNumber: 1 } },
+      { hint: { storeId: 1, sequenceNumber: 1 }, ...GROUP_OPTIONS },
     )
     .toArray();
   return {

@@ -8,6 +8,7 @@ import { type EncodedImage, encodeImage } from './image-encoder.ts';
 import { createMediaUrl, getMediaFilePath } from './media-url.ts';
 import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 
 const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT'];
@@ -18,10 +19,10 @@ const runEncoding = createConcurrencyLimiter(MAX_CONCURRENT_ENCODING_COUNT);
 
 async function assertWithinQuota(context: Context, ownerId: string): Promise<void> {
   const [usage] = await context.database.uploads
-    .aggregate<{ byteCount: number }>([
-      { $match: { ownerId } },
-      { $group: { _id: null, byteCount: { $sum: '$byteCount' } } },
-    ])
+    .aggregate<{ byteCount: number }>(
+      [{ $match: { ownerId } }, { $group: { _id: null, byteCount: { $sum: '$byteCount' } } }],
+      GROUP_OPTIONS,
+    )
     .toArray();
   if (usage && usage.byteCount >= LIMITS.uploadQuotaBytes) {
     const message = `Uploads use ${usage.byteCount} bytes; the quota is ${LIMITS.uploadQuotaBytes}`;

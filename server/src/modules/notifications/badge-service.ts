@@ -1,6 +1,7 @@
 import type { Badges, Role } from '@toile/contract';
 
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 
 async function countRoleBadges(
@@ -11,8 +12,11 @@ async function countRoleBadges(
 ): Promise<Badges[Role]> {
   const { messages, orders } = context.database;
   const [unreadMessageCount, unseenOrderCount] = await Promise.all([
-    messages.countDocuments({ recipientId: userId, recipientRole: role, isUnread: true }),
-    orders.countDocuments({ ...orderFilter, unseenBy: role }),
+    messages.countDocuments(
+      { recipientId: userId, recipientRole: role, isUnread: true },
+      GROUP_OPTIONS,
+    ),
+    orders.countDocuments({ ...orderFilter, unseenBy: role }, GROUP_OPTIONS),
   ]);
   return { unreadMessageCount, unseenOrderCount };
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import {
   CORRECTABLE_STATUSES,
+  LIMITS,
   type MeasurementKey,
   type MeasurementSnapshot,
   type MeasurementValues,
@@ -15,8 +16,6 @@ import { requireOwnOrder, updateOrder } from './order-service.ts';
 import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import type { UserDocument } from '../users/user-collection.ts';
-
-const MAX_CORRECTION_COUNT = 10;
 
 export function assertRequiredMeasurements(
   requiredKeys: readonly MeasurementKey[],
@@ -45,8 +44,8 @@ export async function correctOrderMeasurements(
     throw new ApiError('correction_period_ended', `Order ${orderId} is ${order.status}`);
   }
   assertRequiredMeasurements(order.product.requiredMeasurementKeys, measurements.values);
-  if (replacedMeasurementSnapshots.length >= MAX_CORRECTION_COUNT) {
-    const message = `Order ${orderId} has ${MAX_CORRECTION_COUNT} corrections`;
+  if (replacedMeasurementSnapshots.length >= LIMITS.orderCorrectionCount) {
+    const message = `Order ${orderId} has ${LIMITS.orderCorrectionCount} corrections`;
     throw new ApiError('limit_exceeded', message);
   }
 

@@ -1,8 +1,14 @@
-import { CONFIRMATION_PERIOD_DAYS, type Order, type ProblemReport, addDays } from '@toile/contract';
+import {
+  CONFIRMATION_PERIOD_DAYS,
+  LIMITS,
+  type Order,
+  type ProblemReport,
+  addDays,
+} from '@toile/contract';
 
 import type { OrderDocument, ProblemReportDocument } from './order-collection.ts';
 import { getRole } from './order-parties.ts';
-import { MAX_PROBLEM_REPORT_COUNT, isInReportPeriod } from './report-period.ts';
+import { isInReportPeriod } from './report-period.ts';
 import type { Context } from '../../context.ts';
 import { removeDuplicates } from '../../persistence/ids.ts';
 import { loadStoreSummaries } from '../stores/store-presenter.ts';
@@ -53,7 +59,7 @@ async function loadOrderPresenter(
   const customerIds = orders.map(({ customerId }) => customerId);
   const storeIds = orders.map(({ storeId }) => storeId);
   const [getUserSummary, getStoreSummary, reviewableOrders] = await Promise.all([
-    loadUserSummaries(context, customerIds),
+    loadUserSummaries(context, customerIds, viewer),
     loadStoreSummaries(context, storeIds),
     findReviewableOrders(context, orders),
   ]);
@@ -81,7 +87,7 @@ async function loadOrderPresenter(
     canReportProblem:
       isInReportPeriod(order, time) &&
       !order.hasOpenReport &&
-      order.problemReports.length < MAX_PROBLEM_REPORT_COUNT,
+      order.problemReports.length < LIMITS.orderProblemReportCount,
     receiptConfirmedAt: order.receiptConfirmedAt?.toISOString() ?? null,
     earningsReleaseAt: order.earningsReleaseAt?.toISOString() ?? null,
     refundStatus: order.refund?.status ?? null,

@@ -1,4 +1,9 @@
-import type { ProblemKind, ProblemReport, ProblemReportFields } from '@toile/contract';
+import {
+  LIMITS,
+  type ProblemKind,
+  type ProblemReport,
+  type ProblemReportFields,
+} from '@toile/contract';
 import type { MatchKeysAndValues } from 'mongodb';
 
 import { createItemFields, findExistingItem } from './embedded-idempotency.ts';
@@ -7,7 +12,7 @@ import { notifyOrderUpdate } from './order-notifications.ts';
 import { type Actor, getRole } from './order-parties.ts';
 import { presentProblemReport } from './order-presenter.ts';
 import { requireOrder, requireOwnOrder, updateOrder } from './order-service.ts';
-import { MAX_PROBLEM_REPORT_COUNT, isInReportPeriod } from './report-period.ts';
+import { isInReportPeriod } from './report-period.ts';
 import { ApiError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { shareImages } from '../media/attachment-service.ts';
@@ -45,8 +50,8 @@ function assertReportAllowed(order: OrderDocument, time: Date): void {
     const message = `Order ${order._id} is outside its report period`;
     throw new ApiError('problem_report_not_allowed', message);
   }
-  if (order.problemReports.length >= MAX_PROBLEM_REPORT_COUNT) {
-    const message = `Order ${order._id} has ${MAX_PROBLEM_REPORT_COUNT} problem reports`;
+  if (order.problemReports.length >= LIMITS.orderProblemReportCount) {
+    const message = `Order ${order._id} has ${LIMITS.orderProblemReportCount} problem reports`;
     throw new ApiError('limit_exceeded', message);
   }
 }

@@ -1,4 +1,9 @@
-import { ACTIVE_ORDER_STATUSES, type Order, type ProgressUpdateFields } from '@toile/contract';
+import {
+  ACTIVE_ORDER_STATUSES,
+  LIMITS,
+  type Order,
+  type ProgressUpdateFields,
+} from '@toile/contract';
 
 import { createItemFields, findExistingItem } from './embedded-idempotency.ts';
 import { notifyOrderUpdate } from './order-notifications.ts';
@@ -8,8 +13,6 @@ import { ApiError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { shareImages } from '../media/attachment-service.ts';
 import type { UserDocument } from '../users/user-collection.ts';
-
-const MAX_PROGRESS_UPDATE_COUNT = 30;
 
 export async function addProgressUpdate(
   context: Context,
@@ -25,8 +28,8 @@ export async function addProgressUpdate(
   if (!ACTIVE_ORDER_STATUSES.includes(status)) {
     throw new ApiError('invalid_transition', `Order ${orderId} is ${status}`);
   }
-  if (progressUpdates.length >= MAX_PROGRESS_UPDATE_COUNT) {
-    const message = `Order ${orderId} has ${MAX_PROGRESS_UPDATE_COUNT} progress updates`;
+  if (progressUpdates.length >= LIMITS.orderProgressUpdateCount) {
+    const message = `Order ${orderId} has ${LIMITS.orderProgressUpdateCount} progress updates`;
     throw new ApiError('limit_exceeded', message);
   }
 

@@ -2,8 +2,6 @@ import { REPORT_PERIOD_DAYS, addDays } from '@toile/contract';
 
 import type { OrderDocument } from './order-collection.ts';
 
-export const MAX_PROBLEM_REPORT_COUNT = 10;
-
 /** The end of `dueDate` in UTC. */
 function getOverdueTime(dueDate: string): Date {
   return addDays(new Date(dueDate), 1);

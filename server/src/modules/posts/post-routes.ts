@@ -6,6 +6,7 @@ import {
   getPost,
   listOwnPosts,
   listPosts,
+  listStorePosts,
   updatePost,
 } from './post-service.ts';
 import type { Context } from '../../context.ts';
@@ -14,7 +15,7 @@ import type { Router } from '../../http/router.ts';
 export function registerPostRoutes(router: Router, context: Context): void {
   router.addRoute(routes.listFeed, ({ user, query }) => listPosts(context, user, query));
   router.addRoute(routes.listStorePosts, ({ user, params, query }) =>
-    listPosts(context, user, { ...query, storeId: params.id }),
+    listStorePosts(context, user, params.id, query.cursor),
   );
   router.addRoute(routes.listOwnPosts, ({ user, query }) => listOwnPosts(context, user, query));
   router.addRoute(routes.listDependentPosts, ({ user, params, query }) =>

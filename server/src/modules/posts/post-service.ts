@@ -5,11 +5,13 @@ import { presentPosts, presentVisiblePosts } from './post-presenter.ts';
 import { createFieldError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { assertBelowLimit } from '../../persistence/document-limit.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { createOnce } from '../../persistence/idempotency.ts';
 import { createId, removeDuplicates } from '../../persistence/ids.ts';
 import { findPage } from '../../persistence/pagination.ts';
 import { createSearchTokens } from '../../persistence/search-tokens.ts';
 import { resolvePublicImages } from '../media/attachment-service.ts';
+import { requireOpenStore } from '../stores/store-service.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 import { requireStoreId } from '../users/user-service.ts';
 
@@ -19,11 +21,14 @@ async function resolveOwnProductIds(
   productIds: string[],
 ): Promise<string[]> {
   const distinctIds = removeDuplicates(productIds);
-  const ownedCount = await context.database.products.countDocuments({
-    _id: { $in: distinctIds },
-    ownerId,
-    active: true,
-  });
+  const ownedCount = await context.database.products.countDocuments(
+    {
+      _id: { $in: distinctIds },
+      ownerId,
+      active: true,
+    },
+    GROUP_OPTIONS,
+  );
   if (ownedCount < distinctIds.length) {
     throw createFieldError('productIds', "Expected active products of the caller's store");
   }
@@ -41,6 +46,19 @@ export async function listPosts(
     { cursor, projection: { searchTokens: 0 } },
   );
   return { items: await presentVisiblePosts(context, user, items), nextCursor };
+}
+
+export async function listStorePosts(
+  context: Context,
+  user: UserDocument,
+  storeId: string,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  const [page] = await Promise.all([
+    listPosts(context, user, { storeId, cursor }),
+    requireOpenStore(context, storeId),
+  ]);
+  return page;
 }
 
 /** Includes hidden posts. With `onlyProductId`, lists the posts that have no other product. */

@@ -5,6 +5,7 @@ import {
   deleteProduct,
   getProduct,
   listProducts,
+  listStoreProducts,
   updateProduct,
 } from './product-service.ts';
 import type { Context } from '../../context.ts';
@@ -13,7 +14,7 @@ import type { Router } from '../../http/router.ts';
 export function registerProductRoutes(router: Router, context: Context): void {
   router.addRoute(routes.listProducts, ({ user, query }) => listProducts(context, user, query));
   router.addRoute(routes.listStoreProducts, ({ user, params, query }) =>
-    listProducts(context, user, { ...query, storeId: params.id, sort: 'newest' }),
+    listStoreProducts(context, user, params.id, query),
   );
   router.addRoute(routes.createProduct, ({ user, body, idempotencyKey }) =>
     createProduct(context, user, body, idempotencyKey),

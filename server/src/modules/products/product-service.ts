@@ -24,7 +24,7 @@ import { NEWEST_FIRST, type PageOrder, findPage } from '../../persistence/pagina
 import { createSearchFilter, createSearchTokens } from '../../persistence/search-tokens.ts';
 import { resolvePublicImages } from '../media/attachment-service.ts';
 import { removeProductFromPosts } from '../posts/post-service.ts';
-import { requireOpenStore } from '../stores/store-service.ts';
+import { lockStoreCurrency, requireOpenStore } from '../stores/store-service.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 import { requireStoreId } from '../users/user-service.ts';
 
@@ -83,6 +83,19 @@ export async function listProducts(
   return { items: await presentProducts(context, user, items), nextCursor };
 }
 
+export async function listStoreProducts(
+  context: Context,
+  user: UserDocument,
+  storeId: string,
+  listQuery: { query?: string; cursor?: string },
+): Promise<Page<Product>> {
+  const [page] = await Promise.all([
+    listProducts(context, user, { ...listQuery, storeId, sort: 'newest' }),
+    requireOpenStore(context, storeId),
+  ]);
+  return page;
+}
+
 export async function createProduct(
   context: Context,
   user: UserDocument,
@@ -91,24 +104,21 @@ export async function createProduct(
 ): Promise<ProductDetail> {
   const { products } = context.database;
   const { imageUrls, variants = [], requiredMeasurementKeys = [], ...fields } = input;
-  const store = await requireOpenStore(context, requireStoreId(user));
+  const storeId = requireStoreId(user);
 
   const request = { userId: user._id, idempotencyKey, input };
   const product = await createOnce(products, request, async (idempotencyFields) => {
-    await assertBelowLimit(
-      products,
-      { storeId: store._id, active: true },
-      LIMITS.storeProductCount,
-    );
+    await assertBelowLimit(products, { storeId, active: true }, LIMITS.storeProductCount);
     const document: ProductDocument = {
       _id: createId(),
-      storeId: store._id,
+      storeId,
       ownerId: user._id,
       ...fields,
-      currency: store.currency,
       images: await resolvePublicImages(context, user._id, 'imageUrls', imageUrls),
       requiredMeasurementKeys: removeDuplicates(requiredMeasurementKeys),
       variants: assignVariantIds(variants),
+      // After the fields that can be refused, so that a refused product locks nothing.
+      currency: await lockStoreCurrency(context, storeId),
       active: true,
       isSuspended: false,
       searchTokens: createSearchTokens(fields.name, fields.category, fields.description),
@@ -142,7 +152,7 @@ export async function updateProduct(
   return getProduct(context, user, productId);
 }
 
-/** Safe to repeat. The document stays, so that the store's currency remains fixed. */
+/** Safe to repeat. The document stays, inactive. */
 export async function deactivateProduct(context: Context, productId: string): Promise<void> {
   // Posts first: after a crash between the two writes, the product is still listed for a retry.
   await removeProductFromPosts(context, productId);

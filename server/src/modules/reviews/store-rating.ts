@@ -1,6 +1,7 @@
 import { MAX_RATING, type Store } from '@toile/contract';
 
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 
 export type StoreRating = Pick<Store, 'ratingSum' | 'ratingCount' | 'ratingDistribution'>;
 
@@ -10,10 +11,10 @@ export async function calculateStoreRating(
   storeId: string,
 ): Promise<StoreRating> {
   const groups = await context.database.reviews
-    .aggregate<{ _id: number; count: number }>([
-      { $match: { storeId } },
-      { $group: { _id: '$rating', count: { $sum: 1 } } },
-    ])
+    .aggregate<{ _id: number; count: number }>(
+      [{ $match: { storeId } }, { $group: { _id: '$rating', count: { $sum: 1 } } }],
+      GROUP_OPTIONS,
+    )
     .toArray();
 
   const rating = { ratingSum: 0, ratingCount: 0, ratingDistribution: Array(MAX_RATING).fill(0) };

@@ -4,6 +4,7 @@ import type { SavedItemDocument } from './saved-item-collection.ts';
 import { createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { assertBelowLimit } from '../../persistence/document-limit.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { createId } from '../../persistence/ids.ts';
 import { encodeCursor, findPage } from '../../persistence/pagination.ts';
 import { VISIBLE_POST_FILTER, createListedPostFilter } from '../posts/post-collection.ts';
@@ -78,10 +79,10 @@ export async function countSavedItems(
     _id: { $in: await savedItems.distinct('targetId', { userId: user._id, kind }) },
   };
   return kind === 'post'
-    ? posts.countDocuments({ ...createListedPostFilter(user), ...idFilter })
+    ? posts.countDocuments({ ...createListedPostFilter(user), ...idFilter }, GROUP_OPTIONS)
     : products.countDocuments(
         { ...createListedProductFilter(user), ...idFilter },
-        { hint: '_id_' },
+        { hint: '_id_', ...GROUP_OPTIONS },
       );
 }
 
@@ -97,7 +98,7 @@ async function assertSaveCapacity(
 ): Promise<void> {
   const { posts, products, savedItems } = context.database;
   const filter = { userId, targetId: { $ne: targetId } };
-  if ((await savedItems.countDocuments(filter)) < LIMITS.savedItemCount) return;
+  if ((await savedItems.countDocuments(filter, GROUP_OPTIONS)) < LIMITS.savedItemCount) return;
 
   // The user cannot see a deleted target to unsave it, so it must not count toward the limit.
   const idFilter = { _id: { $in: await savedItems.distinct('targetId', { userId }) } };

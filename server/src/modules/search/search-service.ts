@@ -2,6 +2,7 @@ import { LIMITS, type SearchResults } from '@toile/contract';
 import type { Collection, Document, Filter } from 'mongodb';
 
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { createSearchTokens } from '../../persistence/search-tokens.ts';
 import { createListedPostFilter } from '../posts/post-collection.ts';
 import { presentVisiblePosts } from '../posts/post-presenter.ts';
@@ -31,7 +32,10 @@ async function selectIndexFilter<Schema extends Document>(
     .map(createPrefixFilter);
   const matchCounts = await Promise.all(
     filters.map((filter) =>
-      collection.countDocuments(filter as Filter<Schema>, { limit: MAX_ESTIMATED_MATCH_COUNT }),
+      collection.countDocuments(filter as Filter<Schema>, {
+        limit: MAX_ESTIMATED_MATCH_COUNT,
+        ...GROUP_OPTIONS,
+      }),
     ),
   );
   return filters[matchCounts.indexOf(Math.min(...matchCounts))];

@@ -10,6 +10,8 @@ export interface StoreDocument extends IdempotencyFields {
   bio: string;
   categories: Category[];
   currency: string;
+  /** Set before the store's first product is inserted. */
+  isCurrencyLocked?: true;
   bannerUrl: string | null;
   bannerThumbhash: string | null;
   deliveryArea: string;

@@ -30,12 +30,7 @@ async function registerPayoutAccount(
   context: Context,
   account: PayoutAccount,
 ): Promise<PayoutFields> {
-  const result = await requirePaymentProvider(context)
-    .createPayoutAccount(account)
-    .catch((error: unknown) => {
-      context.logger.error({ err: error }, 'createPayoutAccount failed');
-      throw new ApiError('payments_unavailable', 'The payment provider did not answer');
-    });
+  const result = await requirePaymentProvider(context).createPayoutAccount(account);
   if (!result.ok) {
     throw new ApiError('payout_account_invalid', 'The payment provider refused payoutAccount');
   }
@@ -117,15 +112,17 @@ export async function getStore(
   return presentStore(context, user, await requireOpenStore(context, storeId));
 }
 
-async function assertCurrencyAllowed(
-  context: Context,
-  storeId: string,
-  currency: string,
-): Promise<void> {
-  const product = await context.database.products.findOne({ storeId });
-  if (product && product.currency !== currency) {
-    throw new ApiError('currency_locked', `Store ${storeId} has products in ${product.currency}`);
-  }
+/**
+ * Returns the currency of a product that is about to be inserted. One write reads and locks it, so a
+ * concurrent `updateStore` cannot make the store pay out in another currency than it was paid in.
+ */
+export async function lockStoreCurrency(context: Context, storeId: string): Promise<string> {
+  const store = await context.database.stores.findOneAndUpdate(
+    { _id: storeId, status: 'open' },
+    { $set: { isCurrencyLocked: true } },
+  );
+  if (!store) throw createNotFoundError('Store', storeId);
+  return store.currency;
 }
 
 export async function updateStore(
@@ -135,7 +132,6 @@ export async function updateStore(
   { payoutAccount, bannerUrl, ...changes }: Partial<StoreFields>,
 ): Promise<Store> {
   if (storeId !== user.storeId) throw createNotFoundError('Store', storeId);
-  if (changes.currency) await assertCurrencyAllowed(context, storeId, changes.currency);
 
   const update = {
     ...changes,
@@ -143,8 +139,14 @@ export async function updateStore(
     ...(bannerUrl !== undefined && (await resolveBanner(context, user._id, bannerUrl))),
     ...(payoutAccount && (await registerPayoutAccount(context, payoutAccount))),
   };
-  await context.database.stores
-    .updateOne({ _id: storeId }, { $set: update })
+  const currencyFilter = changes.currency && {
+    $or: [{ currency: changes.currency }, { isCurrencyLocked: { $exists: false } }],
+  };
+  const { matchedCount } = await context.database.stores
+    .updateOne({ _id: storeId, ...currencyFilter }, { $set: update })
     .catch(translateDuplicateKeyError);
+  if (matchedCount === 0) {
+    throw new ApiError('currency_locked', `Store ${storeId} has had a product in its currency`);
+  }
   return getStore(context, user, storeId);
 }

@@ -9,7 +9,7 @@ export function registerTicketRoutes(router: Router, context: Context): void {
     listTickets(context, user._id, query.cursor),
   );
   router.addRoute(routes.createTicket, ({ user, body, idempotencyKey }) =>
-    createTicket(context, user._id, body, idempotencyKey),
+    createTicket(context, user, body, idempotencyKey),
   );
   router.addRoute(routes.getTicket, ({ user, params }) => getTicket(context, user._id, params.id));
   router.addRoute(routes.reportContent, ({ user, body, idempotencyKey }) =>

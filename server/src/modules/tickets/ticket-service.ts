@@ -16,6 +16,8 @@ import { assertBelowLimit } from '../../persistence/document-limit.ts';
 import { type IdempotencyFields, createOnce } from '../../persistence/idempotency.ts';
 import { createId } from '../../persistence/ids.ts';
 import { findPage } from '../../persistence/pagination.ts';
+import { requireOwnOrder } from '../orders/order-service.ts';
+import type { UserDocument } from '../users/user-collection.ts';
 
 /** The reporter reads these in their list of tickets. */
 const REPORT_REASON_LABELS: Record<ReportReason, string> = {
@@ -59,24 +61,16 @@ async function insertTicket(
   return ticket;
 }
 
-async function assertOrderParty(context: Context, userId: string, orderId: string): Promise<void> {
-  const order = await context.database.orders.findOne(
-    { _id: orderId, $or: [{ customerId: userId }, { designerId: userId }] },
-    { projection: { _id: 1 } },
-  );
-  if (!order) throw createNotFoundError('Order', orderId);
-}
-
 export async function createTicket(
   context: Context,
-  userId: string,
+  user: UserDocument,
   input: TicketFields,
   idempotencyKey?: string,
 ): Promise<Ticket> {
-  const request = { userId, idempotencyKey, input };
+  const request = { userId: user._id, idempotencyKey, input };
   const ticket = await createOnce(context.database.tickets, request, async (idempotencyFields) => {
-    if (input.orderId) await assertOrderParty(context, userId, input.orderId);
-    return insertTicket(context, userId, { ...input, ...idempotencyFields });
+    if (input.orderId) await requireOwnOrder(context, user, input.orderId);
+    return insertTicket(context, user._id, { ...input, ...idempotencyFields });
   });
   return presentTicket(ticket);
 }

@@ -4,6 +4,7 @@ import type { UserDocument } from './user-collection.ts';
 import { presentUser } from './user-presenter.ts';
 import { createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { countSavedItems } from '../saved-items/saved-item-service.ts';
 import { isWishlistPublic } from '../wishlists/wishlist-service.ts';
 
@@ -29,10 +30,10 @@ export async function getAccountSummary(
   const { measurementSets, reviews } = context.database;
   const [measurementSetCount, savedPostCount, savedProductCount, reviewCount, isPublic] =
     await Promise.all([
-      measurementSets.countDocuments({ authorId: user._id, clientId: null }),
+      measurementSets.countDocuments({ authorId: user._id, clientId: null }, GROUP_OPTIONS),
       countSavedItems(context, user, 'post'),
       countSavedItems(context, user, 'product'),
-      reviews.countDocuments({ authorId: user._id }),
+      reviews.countDocuments({ authorId: user._id }, GROUP_OPTIONS),
       isWishlistPublic(context, user._id),
     ]);
   return {

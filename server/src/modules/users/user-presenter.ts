@@ -10,18 +10,23 @@ export function presentUser(user: UserDocument): User {
   return { ...user, id: user._id, email: user.authId, createdAt: user.createdAt.toISOString() };
 }
 
-/** Reads the users in one query and returns a lookup that also covers deleted accounts. */
+/**
+ * Reads the users in at most one query and returns a lookup that also covers deleted accounts.
+ * `knownUser`, usually the caller, is not read again.
+ */
 export async function loadUserSummaries(
   context: Context,
   userIds: string[],
+  knownUser?: UserDocument,
 ): Promise<(userId: string) => UserSummary> {
-  const users = await context.database.users
-    .find(
-      { _id: { $in: removeDuplicates(userIds) } },
-      { projection: { displayName: 1, avatarUrl: 1 } },
-    )
-    .toArray();
-  const usersById = indexById(users);
+  const unknownIds = removeDuplicates(userIds).filter((id) => id !== knownUser?._id);
+  const users =
+    unknownIds.length === 0
+      ? []
+      : await context.database.users
+          .find({ _id: { $in: unknownIds } }, { projection: { displayName: 1, avatarUrl: 1 } })
+          .toArray();
+  const usersById = indexById(knownUser ? [...users, knownUser] : users);
   return (id) => {
     const user = usersById.get(id);
     return {

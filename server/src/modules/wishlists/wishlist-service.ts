@@ -3,6 +3,7 @@ import { LIMITS, type Page, type Product } from '@toile/contract';
 import type { WishlistDocument } from './wishlist-collection.ts';
 import { ApiError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
+import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { indexById } from '../../persistence/ids.ts';
 import { decodeCursor, encodeCursor } from '../../persistence/pagination.ts';
 import { createListedProductFilter } from '../products/product-collection.ts';
@@ -60,7 +61,12 @@ export async function listWishlistItems(
 }
 
 export async function isWishlistPublic(context: Context, userId: string): Promise<boolean> {
-  return (await context.database.wishlists.countDocuments({ _id: userId, isPublic: true })) > 0;
+  return (
+    (await context.database.wishlists.countDocuments(
+      { _id: userId, isPublic: true },
+      GROUP_OPTIONS,
+    )) > 0
+  );
 }
 
 export async function setWishlistVisibility(

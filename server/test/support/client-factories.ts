@@ -1,4 +1,4 @@
-import { requireSuccess } from '../support/factories.ts';
+import { requireSuccess } from './factories.ts';
 
 export function createClient(designer, fields) {
   return requireSuccess(designer.post('/clients', { name: 'Ngozi Eze', ...fields }));

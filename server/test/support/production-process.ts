@@ -4,8 +4,9 @@ import path from 'node:path';
 
 import { onTestFinished, vi } from 'vitest';
 
-import { WAIT_OPTIONS } from '../events/socket-client.ts';
-import { connectToApi } from '../support/api-client.ts';
+import { connectToApi } from './api-client.ts';
+import { COMPILE_CACHE_VARIABLES } from './compile-cache.ts';
+import { WAIT_OPTIONS } from './socket-client.ts';
 
 const ENTRY_POINT = path.join(import.meta.dirname, '../../src/main.ts');
 
@@ -22,6 +23,7 @@ export const REQUIRED_VARIABLES = {
 export function spawnProduction(server, variables, nodeArguments = []) {
   const child = spawn(process.execPath, [...nodeArguments, ENTRY_POINT], {
     env: {
+      ...COMPILE_CACHE_VARIABLES,
       ...REQUIRED_VARIABLES,
       MONGODB_URL: server.databaseUrl,
       MEDIA_DIRECTORY: server.mediaDirectory,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createCustomer, createDesigner, requireSuccess } from '../support/factories.ts';
+import { createCustomer, createDesigner, requireSuccess } from './factories.ts';
+import { createMany } from './list-helpers.ts';
 
 export function openChannel(customer, designer) {
   return requireSuccess(customer.post('/channels', { storeId: designer.storeId }));
@@ -28,7 +29,7 @@ export function sendMessage(user, channel, text = 'Hello') {
 }
 
 export function sendMessages(user, channel, messageCount) {
-  return Promise.all(Array.from({ length: messageCount }, () => sendMessage(user, channel)));
+  return createMany(messageCount, () => sendMessage(user, channel));
 }
 
 export function getSequenceNumbers(messages) {

@@ -1,4 +1,4 @@
-import { createProduct, requireSuccess, uploadImage } from '../support/factories.ts';
+import { createProduct, requireSuccess, uploadImage } from './factories.ts';
 
 /** Calls `createItem(index)` concurrently. */
 export function createMany(itemCount, createItem) {
@@ -10,10 +10,14 @@ export async function createProducts(designer, productCount, fields) {
   return createMany(productCount, () => createProduct(designer, { imageUrls, ...fields }));
 }
 
+/** The items on the first page of a list. */
+export async function listItems(user, url) {
+  return (await requireSuccess(user.get(url))).items;
+}
+
 /** The ids on the first page of a list. */
 export async function listIds(user, url) {
-  const { items } = await requireSuccess(user.get(url));
-  return items.map((item) => item.id);
+  return (await listItems(user, url)).map((item) => item.id);
 }
 
 /** The items of every page of a list. */

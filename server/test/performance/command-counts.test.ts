@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { createMany } from '../lists/list-helpers.ts';
 import {
   createCustomer,
   createDesigner,
@@ -9,6 +8,7 @@ import {
   createProduct,
   requireSuccess,
 } from '../support/factories.ts';
+import { createMany } from '../support/list-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const server = setUpTestServer();

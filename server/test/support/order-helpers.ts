@@ -1,6 +1,3 @@
-import { MILLISECONDS_PER_DAY } from '@toile/contract';
-import { vi } from 'vitest';
-
 import {
   APPROVED_CARD,
   buildOrderFields,
@@ -48,53 +45,7 @@ export function getOrder(user, order) {
   return requireSuccess(user.get(`/orders/${order.id}`));
 }
 
-export async function listItems(user, url) {
-  return (await requireSuccess(user.get(url))).items;
-}
-
 export function postProblemReport(customer, order, fields, headers) {
   const body = { kind: 'fit', text: 'The waist is tight.', ...fields };
   return customer.post(`/orders/${order.id}/problem-reports`, body, headers);
-}
-
-export function advanceTimeAndRunJobs(server, durationMs) {
-  server.clock.advanceBy(durationMs);
-  return server.runJobs();
-}
-
-/** Moves the clock in steps shorter than a session's lifetime, renewing the sessions of `users`. */
-export async function advanceDays(server, dayCount, users) {
-  for (let remainingCount = dayCount; remainingCount > 0; remainingCount -= 20) {
-    server.clock.advanceBy(Math.min(remainingCount, 20) * MILLISECONDS_PER_DAY);
-    await Promise.all(users.map((user) => requireSuccess(user.get('/me'))));
-  }
-}
-
-/** The next call of the provider's method takes effect, but its caller gets an error. */
-export function dropNextResponse(server, methodName) {
-  const callMethod = server.paymentProvider[methodName].bind(server.paymentProvider);
-  vi.spyOn(server.paymentProvider, methodName).mockImplementationOnce(async (input) => {
-    await callMethod(input);
-    throw new Error('Connection reset');
-  });
-}
-
-/** The next call of the provider's method fails without effect. Returns the spy. */
-export function dropNextRequest(server, methodName) {
-  return vi
-    .spyOn(server.paymentProvider, methodName)
-    .mockRejectedValueOnce(new Error('Connection refused'));
-}
-
-/** Suspends the next call of `target[methodName]`, before it takes effect, until `resume()`. */
-export function pauseNextCall(target, methodName) {
-  const callMethod = target[methodName].bind(target);
-  const started = Promise.withResolvers();
-  const resumed = Promise.withResolvers();
-  vi.spyOn(target, methodName).mockImplementationOnce(async (...parameters) => {
-    started.resolve();
-    await resumed.promise;
-    return callMethod(...parameters);
-  });
-  return { startedPromise: started.promise, resume: resumed.resolve };
 }
