@@ -14,6 +14,12 @@ interface UploadPreviewProps {
   radius: number;
 }
 
+/** At 0 the photo is queued or being compressed; at 1 the server is still encoding it. */
+function describeProgress(progress: number): string {
+  if (progress === 0) return 'Waiting';
+  return progress === 1 ? 'Finishing' : `${Math.round(progress * 100)}%`;
+}
+
 /** A picked photo, with its progress while it uploads and "Retry" if that failed. */
 export function UploadPreview({ photo, width, height, radius }: UploadPreviewProps): ReactElement {
   const styles = useStyles();
@@ -28,8 +34,14 @@ export function UploadPreview({ photo, width, height, radius }: UploadPreviewPro
       <Image source={source} style={StyleSheet.absoluteFill} />
       {photo.status === 'uploading' && (
         <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <Text variant="captionStrong" color="onPhoto" isTabular>
-            {`${Math.round(photo.progress * 100)}%`}
+          <Text
+            variant="captionStrong"
+            color="onPhoto"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {describeProgress(photo.progress)}
           </Text>
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${photo.progress * 100}%` }]} />

@@ -30,6 +30,9 @@ export function ClientsScreen(): ReactElement {
     { keepsPreviousItems: useIsOnline() },
   );
 
+  const isSearching = searchText !== '' || clientsQuery.isPlaceholderData;
+  const hasNoClients = !isSearching && clientsQuery.data?.length === 0;
+
   function addClient(): void {
     navigation.navigate('ClientForm', {});
   }
@@ -45,17 +48,17 @@ export function ClientsScreen(): ReactElement {
       title="Clients"
       actions={<IconButton icon={UserPlus} label="Add client" onPress={addClient} />}
     >
-      <Column hasGutter style={styles.search}>
-        <DebouncedSearchField placeholder="Search by name" onSearch={setSearchText} />
-      </Column>
+      {!hasNoClients && (
+        <Column hasGutter style={styles.search}>
+          <DebouncedSearchField placeholder="Search by name" onSearch={setSearchText} />
+        </Column>
+      )}
       <SearchBody>
         <PagedList
           query={clientsQuery}
           renderItem={({ item }) => <ClientRow client={item} />}
           skeleton={<SkeletonRows leading="avatar" />}
-          emptyState={
-            searchText || clientsQuery.isPlaceholderData ? NO_MATCH_STATE : noClientsState
-          }
+          emptyState={isSearching ? NO_MATCH_STATE : noClientsState}
         />
       </SearchBody>
     </TabScreen>

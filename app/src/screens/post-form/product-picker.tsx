@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { ProductCheckbox, type ProductSelection } from './product-checkbox';
 import { useIsOnline } from '../../api/connectivity';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { PagedList } from '../../features/loading/paged-list';
+import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { useOwnStoreId } from '../../features/session/session-context';
 import { Column, SkeletonRows } from '../../ui';
 
