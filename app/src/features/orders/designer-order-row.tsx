@@ -1,6 +1,6 @@
 import type { Order } from '@toile/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { isAwaitingShipment, isOrderActive } from './order-state';
 import { OrderStatusChip } from './order-status-chip';
@@ -10,6 +10,9 @@ import { Column, Row, Text, Touchable, createStyles, spacing } from '../../ui';
 import { countDaysUntil } from '../formatting/dates';
 import { useAppNavigation } from '../navigation/screen-params';
 import { Photo } from '../photos/photo';
+
+/** With less room than this, scaled with the text, the chip wraps to a line of its own. */
+const MIN_LINK_WIDTH = 156;
 
 interface DesignerOrderRowProps {
   order: Order;
@@ -27,15 +30,16 @@ export function DesignerOrderRow({
 }: DesignerOrderRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const { text, isCritical } = describeOrderTiming(order);
   const isDueSoon = isAwaitingShipment(order) && countDaysUntil(order.dueDate) <= 1;
   const captionColor = isCritical || isDueSoon ? 'danger' : 'textSecondary';
 
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row isWrapping justify="flex-end" style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('ProjectDetail', { orderId: order.id })}
-        style={styles.link}
+        style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}
       >
         <Photo image={order.product.image} width={52} />
         <Column isFlexible>
@@ -63,9 +67,14 @@ export function DesignerOrderRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
+  row: {
+    columnGap: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
   link: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -74,5 +83,5 @@ const useStyles = createStyles((colors) => ({
   caption: { columnGap: spacing.xs },
   text: { flexShrink: 1 },
   // The padding contains the chip's hit slop, which Android clips at the parent's bounds.
-  chip: { maxWidth: '42%', paddingVertical: spacing.sm },
+  chip: { paddingVertical: spacing.sm },
 }));

@@ -1,14 +1,17 @@
 import type { Client } from '@toile/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatShortDate } from '../../features/formatting/dates';
 import { formatCount } from '../../features/formatting/numbers';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { OrderStatusChip } from '../../features/orders/order-status-chip';
 import { Avatar } from '../../features/photos/avatar';
-import { Column, Icon, Text, Touchable, createStyles, spacing } from '../../ui';
+import { Column, Icon, Row, Text, Touchable, createStyles, spacing } from '../../ui';
+
+/** With less room than this, scaled with the text, the chip wraps to a line of its own. */
+const MIN_TEXT_WIDTH = 120;
 
 function describeClient({ source, orderCount, lastMeasuredAt }: Client): string {
   if (source === 'purchase') return `Ordered · ${formatCount(orderCount, 'project')}`;
@@ -19,27 +22,25 @@ function describeClient({ source, orderCount, lastMeasuredAt }: Client): string 
 export function ClientRow({ client }: { client: Client }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
       style={styles.row}
     >
       <Avatar name={client.name} imageUrl={client.avatarUrl} size={48} />
-      <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {client.name}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {describeClient(client)}
-        </Text>
-      </Column>
-      {client.activeOrderStatus ? (
-        <Column style={styles.chip}>
-          <OrderStatusChip status={client.activeOrderStatus} />
+      <Row isFlexible isWrapping gap="sm">
+        <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {client.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {describeClient(client)}
+          </Text>
         </Column>
-      ) : (
-        <Icon source={ChevronRight} size={18} color="textSecondary" />
-      )}
+        {client.activeOrderStatus && <OrderStatusChip status={client.activeOrderStatus} />}
+      </Row>
+      {!client.activeOrderStatus && <Icon source={ChevronRight} size={18} color="textSecondary" />}
     </Touchable>
   );
 }
@@ -54,5 +55,5 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  chip: { maxWidth: '36%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

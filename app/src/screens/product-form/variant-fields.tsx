@@ -3,12 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ProductFormControl } from './product-form-schema';
 import { FormTextField } from '../../features/forms/form-text-field';
 import { FormMoneyField } from '../../features/money/form-money-field';
 import { Button, Card, Column, Field, IconButton, Row, Text, spacing } from '../../ui';
+
+/** Scaled with the text. The two fields stack when they do not fit side by side. */
+const MIN_NAME_WIDTH = 150;
+const MIN_PRICE_WIDTH = 130;
 
 interface VariantFieldsProps {
   control: ProductFormControl;
@@ -17,6 +21,7 @@ interface VariantFieldsProps {
 
 export function VariantFields({ control, currency }: VariantFieldsProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'variants' });
+  const { fontScale } = useWindowDimensions();
   return (
     <Field
       label="Fabrics or colours"
@@ -40,7 +45,7 @@ export function VariantFields({ control, currency }: VariantFieldsProps): ReactE
               />
             </Row>
             <Row gap="md" align="flex-start" isWrapping>
-              <Column style={styles.name}>
+              <Column style={[styles.field, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
                 <FormTextField
                   control={control}
                   name={`variants.${index}.name`}
@@ -50,7 +55,7 @@ export function VariantFields({ control, currency }: VariantFieldsProps): ReactE
                   enterKeyHint="next"
                 />
               </Column>
-              <Column style={styles.extraPrice}>
+              <Column style={[styles.field, { flexBasis: MIN_PRICE_WIDTH * fontScale }]}>
                 <FormMoneyField
                   control={control}
                   name={`variants.${index}.extraPriceMinor`}
@@ -81,7 +86,6 @@ export function VariantFields({ control, currency }: VariantFieldsProps): ReactE
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   removeButton: { marginRight: -spacing.md },
-  name: { flexGrow: 1, flexBasis: 150 },
-  extraPrice: { flexGrow: 1, flexBasis: 130 },
+  field: { flexGrow: 1, flexShrink: 1 },
   addButton: { alignSelf: 'flex-start' },
 });

@@ -37,8 +37,8 @@ function WithdrawalRow({ withdrawal }: { withdrawal: Withdrawal }): ReactElement
   const progress = describeProgress(withdrawal);
   return (
     <Column accessible gap="xs" style={styles.row}>
-      <Row gap="md">
-        <Column isFlexible>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Column style={styles.amount}>
           <Text variant="bodyStrong" isTabular>
             {formatAmount(withdrawal.amountMinor, withdrawal.currency)}
           </Text>
@@ -74,4 +74,5 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
+  amount: { flexShrink: 1 },
 }));
