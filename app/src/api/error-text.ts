@@ -9,7 +9,7 @@ export const OFFLINE_TITLE = "You're offline";
 
 const UNEXPECTED_ERROR: ErrorText = {
   title: 'Something went wrong',
-  description: 'The problem is on our side. Try again.',
+  description: 'The problem is on our side.',
 };
 
 /** Each code's title and description, in the user's words. */

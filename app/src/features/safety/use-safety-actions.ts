@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 
+import { REPORTED_KIND_NAMES } from './reported-kind-names';
 import { useBlocking } from './use-blocking';
 import type { MenuAction } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
@@ -42,7 +43,7 @@ export function useSafetyActions(): (target: SafetyTarget) => MenuAction[] {
     if (!kind || !targetId) return [blockAction];
 
     const reportAction: MenuAction = {
-      label: `Report ${kind}`,
+      label: `Report ${REPORTED_KIND_NAMES[kind]}`,
       icon: Flag,
       onPress: () => navigation.navigate('ContentReport', { kind, targetId }),
     };

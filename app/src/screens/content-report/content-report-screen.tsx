@@ -14,6 +14,7 @@ import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { useCloseForm } from '../../features/forms/use-close-form';
 import type { ScreenProps } from '../../features/navigation/screen-params';
+import { REPORTED_KIND_NAMES } from '../../features/safety/reported-kind-names';
 import { Column, Field, Header, OptionCard, Screen, useToast } from '../../ui';
 
 const REASON_TEXTS: Record<ReportReason, { title: string; description?: string }> = {
@@ -26,6 +27,7 @@ const REASON_TEXTS: Record<ReportReason, { title: string; description?: string }
 
 export function ContentReportScreen({ route }: ScreenProps<'ContentReport'>): ReactElement {
   const { kind, targetId } = route.params;
+  const kindName = REPORTED_KIND_NAMES[kind];
   const showToast = useToast();
   const { control, formState, handleSubmit } = useAppForm({
     schema: contentReportFieldsSchema,
@@ -43,7 +45,7 @@ export function ContentReportScreen({ route }: ScreenProps<'ContentReport'>): Re
 
   return (
     <Screen>
-      <Header title={`Report ${kind}`} />
+      <Header title={`Report ${kindName}`} />
       <FormBody
         footer={
           <SubmitButton
@@ -58,7 +60,7 @@ export function ContentReportScreen({ route }: ScreenProps<'ContentReport'>): Re
           control={control}
           name="reason"
           render={({ field, fieldState }) => (
-            <Field label={`What's wrong with this ${kind}?`} error={fieldState.error?.message}>
+            <Field label={`What's wrong with this ${kindName}?`} error={fieldState.error?.message}>
               <Column role="radiogroup" gap="sm">
                 {reportReasonSchema.options.map((reason) => (
                   <OptionCard

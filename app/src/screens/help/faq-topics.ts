@@ -129,7 +129,7 @@ export const FAQ_TOPICS: FaqTopic[] = [
       {
         question: 'How do I report or block someone?',
         answer:
-          "You can report a post, product, store, review or message from its menu, and follow the report in My tickets. Blocking takes a person's posts and pieces out of your lists and stops messages, unless you have an open project together. Unblock them in Settings.",
+          "You can report a post, piece, store, review or message from its menu, and follow the report in My tickets. Blocking takes a person's posts and pieces out of your lists and stops messages, unless you have an open project together. Unblock them in Settings.",
       },
       {
         question: 'How do I delete my account?',
