@@ -1,10 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useDeviceServices } from '../../services/device-services';
-import { Button, Column, type FieldProps, SelectField, useColors } from '../../ui';
+import { Column, type FieldProps, SelectField, useColors } from '../../ui';
 import { formatLongDate, parseDate, toLocalCalendarDate } from '../formatting/dates';
 
 interface DateFieldProps extends FieldProps {
@@ -45,6 +44,7 @@ export function DateField({
           Keyboard.dismiss();
           setIsPicking(!isPicking);
         }}
+        onClear={fieldProps.isOptional && value !== undefined ? clearDate : undefined}
       />
       {isPicking && (
         <DatePicker
@@ -55,18 +55,6 @@ export function DateField({
           onDismiss={() => setIsPicking(false)}
         />
       )}
-      {fieldProps.isOptional && value !== undefined && (
-        <Button
-          label="Clear date"
-          variant="secondary"
-          icon={X}
-          isSmall
-          onPress={clearDate}
-          style={styles.clearButton}
-        />
-      )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ clearButton: { alignSelf: 'flex-start' } });

@@ -50,6 +50,8 @@ export function ContentReportScreen({ route }: ScreenProps<'ContentReport'>): Re
         footer={
           <SubmitButton
             label="Send report"
+            // The field's own error is under five cards, out of view on a small phone.
+            disabledReason={formState.errors.reason && 'Choose a reason to continue.'}
             isPending={reportContent.isPending}
             error={reportContent.error}
             onPress={handleSubmit((body) => reportContent.mutate({ body }))}

@@ -3,11 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { TicketRow } from './ticket-row';
+import { TicketsSkeleton } from './tickets-skeleton';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { PagedList } from '../../features/loading/paged-list';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { useRefetchOnFocus } from '../../features/navigation/use-refetch-on-focus';
-import { Header, IconButton, Screen, SkeletonRows } from '../../ui';
+import { Header, IconButton, Screen } from '../../ui';
 
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>): ReactElement {
   const ticketsQuery = usePagedQuery('listTickets', { query: {} });
@@ -24,7 +25,7 @@ export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>): ReactElem
       </Header>
       <PagedList
         query={ticketsQuery}
-        skeleton={<SkeletonRows />}
+        skeleton={<TicketsSkeleton />}
         emptyState={{
           icon: Mail,
           title: 'No tickets yet',
