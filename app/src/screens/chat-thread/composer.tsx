@@ -20,7 +20,7 @@ import {
   playSelectionHaptic,
   sizes,
   spacing,
-  useColors,
+  useTextInputColors,
 } from '../../ui';
 
 const MAX_PHOTO_COUNT = 4;
@@ -55,7 +55,7 @@ export const Composer = observer(function Composer({
   isDisabled,
 }: ComposerProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useTextInputColors();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
   const openPhotoPicker = usePhotoPicker();
@@ -111,8 +111,7 @@ export const Composer = observer(function Composer({
           autoCapitalize="sentences"
           autoComplete="off"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          {...inputColors}
           style={[styles.input, !isEditable && styles.disabledInput]}
         />
         <IconButton

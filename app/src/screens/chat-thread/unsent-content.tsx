@@ -17,6 +17,7 @@ import {
   radii,
   sizes,
   spacing,
+  useAnnouncement,
   useDialogs,
 } from '../../ui';
 
@@ -26,6 +27,8 @@ function FailureActions({ message }: { message: UnsentMessage }): ReactElement {
   const { runIfOnline } = useWriteGuard();
   const { error } = message;
   const isRefused = error !== undefined && !isOutcomeUnknown(error);
+  const failureText = isRefused ? describeError(error).title : 'Not sent';
+  useAnnouncement(failureText);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -40,7 +43,7 @@ function FailureActions({ message }: { message: UnsentMessage }): ReactElement {
   return (
     <Row justify="flex-end" isWrapping style={styles.failure}>
       <Text role="alert" variant="caption" color="danger">
-        {isRefused ? describeError(error).title : 'Not sent'}
+        {failureText}
       </Text>
       <Touchable onPress={() => void confirmDeletion()} style={styles.action}>
         <Text variant="captionStrong" color="textSecondary">
