@@ -47,7 +47,7 @@ function closeReports(order: Order): Order {
 
 function closeStore(order: Order): Order {
   const store = { ...order.store, name: 'Closed store' };
-  return { ...order, store, hasDeletedParty: true, isReviewInvited: false, progressUpdates: [] };
+  return { ...order, store, hasDeletedParty: true, isReviewInvited: false, trackingNote: '' };
 }
 
 function eraseCustomer(order: Order): Order {
@@ -57,7 +57,7 @@ function eraseCustomer(order: Order): Order {
     hasDeletedParty: true,
     address: '',
     notes: '',
-    progressUpdates: [],
+    trackingNote: '',
     measurementSnapshot: { ...order.measurementSnapshot, values: {}, customValues: [] },
   };
 }

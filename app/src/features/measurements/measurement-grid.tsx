@@ -7,7 +7,8 @@ import { formatMeasurementWithUnit } from './measurement-labels';
 import { Row, Text, spacing } from '../../ui';
 
 const MIN_COLUMN_WIDTH = 88;
-const MAX_COLUMN_COUNT = 4;
+/** The nine standard measurements fill three rows. */
+const MAX_COLUMN_COUNT = 3;
 
 function describeChange(
   { value, previousValue }: MeasurementEntry,

@@ -1,12 +1,15 @@
 import type { MeasurementKey } from '@toile/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { MeasurementField, type MeasurementFieldProps } from './measurement-field';
 import type { MeasurementForm } from './use-measurement-form';
-import { IconButton, type IconSource, Row, Text, sizes } from '../../ui';
+import { Column, IconButton, type IconSource, Row, Text, sizes } from '../../ui';
+
+/** The window width, divided by the font scale, that a name and its field need side by side. */
+const MIN_INLINE_WIDTH = 300;
 
 interface MeasurementRowProps extends Pick<
   MeasurementFieldProps,
@@ -28,25 +31,31 @@ export function MeasurementRow({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const heading = (
+    <Row isFlexible={isInline} justify="space-between" style={styles.heading}>
+      <Text style={styles.label}>{fieldProps.label}</Text>
+      <IconButton {...action} color="inputBorder" style={styles.action} />
+    </Row>
+  );
   return (
-    <MeasurementField
-      {...fieldProps}
-      ref={ref}
-      isLabelHidden
-      value={value.text}
-      error={fieldState.error?.message}
-      onChangeText={(text) => onChange({ text })}
-      onBlur={onBlur}
-      enterKeyHint="next"
-      submitBehavior="submit"
-      onSubmitEditing={() => KeyboardController.setFocusTo('next')}
-      before={
-        <Row isFlexible justify="space-between" style={styles.heading}>
-          <Text style={styles.label}>{fieldProps.label}</Text>
-          <IconButton {...action} color="inputBorder" style={styles.action} />
-        </Row>
-      }
-    />
+    <Column>
+      {!isInline && heading}
+      <MeasurementField
+        {...fieldProps}
+        ref={ref}
+        isLabelHidden
+        value={value.text}
+        error={fieldState.error?.message}
+        onChangeText={(text) => onChange({ text })}
+        onBlur={onBlur}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+        before={isInline && heading}
+      />
+    </Column>
   );
 }
 

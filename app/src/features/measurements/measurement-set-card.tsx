@@ -5,7 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { listMeasurementEntries } from './measurement-entries';
 import { MeasurementGrid } from './measurement-grid';
-import { formatMeasurementNames, formatMeasurementWithUnit } from './measurement-labels';
+import {
+  UNIT_NAMES,
+  formatMeasurementNames,
+  formatMeasurementWithUnit,
+} from './measurement-labels';
 import { Card, Icon, Row, Text, Touchable, spacing } from '../../ui';
 import { formatLongDate } from '../formatting/dates';
 
@@ -34,8 +38,8 @@ export function MeasurementSetCard({ set, onPress }: MeasurementSetCardProps): R
           <Text variant="bodyStrong" style={styles.text}>
             {set.label}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {`${formatLongDate(set.updatedAt)} · ${set.unit}`}
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {`${formatLongDate(set.updatedAt)} · ${UNIT_NAMES[set.unit]}`}
           </Text>
         </Row>
         <MeasurementGrid snapshot={set} isUnitHidden />

@@ -36,13 +36,15 @@ function ChangeList({ order, corrected }: { order: Order; corrected: Measurement
           isWrapping
         >
           <Text style={styles.name}>{entry.name}</Text>
-          <Text color="textSecondary" isTabular>
-            {formatValue(entry.previousValue)}
-          </Text>
-          <Icon source={ArrowRight} size={16} color="textSecondary" />
-          <Text variant="bodyStrong" color="accent" isTabular>
-            {formatValue(entry.value)}
-          </Text>
+          <Row gap="sm" isWrapping style={styles.values}>
+            <Text color="textSecondary" isTabular>
+              {formatValue(entry.previousValue)}
+            </Text>
+            <Icon source={ArrowRight} size={16} color="textSecondary" />
+            <Text variant="bodyStrong" color="accent" isTabular>
+              {formatValue(entry.value)}
+            </Text>
+          </Row>
         </Row>
       ))}
     </Card>
@@ -126,4 +128,7 @@ export function CorrectionSheet({
   );
 }
 
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 1 },
+  values: { flexShrink: 1 },
+});

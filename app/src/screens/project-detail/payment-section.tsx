@@ -22,9 +22,12 @@ function describeRelease(order: Order): string {
 export function PaymentSection({ order, role }: ProjectProps): ReactElement {
   const { product, variant, amountMinor, currency, refundStatus } = order;
   const hasEarnings = role === 'designer' && refundStatus === null;
+  const hasBreakdown = hasEarnings || amountMinor !== product.priceMinor;
   return (
     <Section title="Payment">
-      <AmountRow label="Price" amountMinor={product.priceMinor} currency={currency} />
+      {hasBreakdown && (
+        <AmountRow label="Price" amountMinor={product.priceMinor} currency={currency} />
+      )}
       {variant && variant.extraPriceMinor > 0 && (
         <AmountRow label={variant.name} amountMinor={variant.extraPriceMinor} currency={currency} />
       )}

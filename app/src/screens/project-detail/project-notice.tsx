@@ -64,8 +64,8 @@ function DesignerNotice({ order }: ProjectProps): ReactElement {
         <Notice
           tone="info"
           icon={Clock}
-          title={`Confirm by ${formatLongDate(deadline)}`}
-          description={`Otherwise it is cancelled and refunded at ${formatTime(deadline)} that day.`}
+          title={`Confirm by ${formatLongDate(deadline)}, ${formatTime(deadline)}`}
+          description="Otherwise it is cancelled and refunded."
         />
       ) : null}
       {canCorrectMeasurements(order) && order.replacedMeasurementSnapshots.length > 0 && (

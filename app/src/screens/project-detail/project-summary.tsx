@@ -25,6 +25,7 @@ export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryPr
         aria-label={role === 'customer' ? 'View the piece' : 'View the product'}
         disabled={role === 'customer' && order.hasDeletedParty}
         onPress={() => navigation.navigate('ProductDetail', { productId: order.productId })}
+        style={styles.photo}
       >
         <Photo image={order.product.image} width={SUMMARY_PHOTO_WIDTH} />
       </Touchable>
@@ -47,5 +48,6 @@ export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryPr
 }
 
 const styles = StyleSheet.create({
+  photo: { alignSelf: 'flex-start' },
   chip: { alignItems: 'flex-start', paddingVertical: spacing.sm },
 });
