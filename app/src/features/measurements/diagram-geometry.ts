@@ -108,7 +108,7 @@ const BODY_GEOMETRIES: Record<Exclude<MeasurementKey, 'length'>, DiagramGeometry
   },
   neck: {
     description: 'A tape round the base of the neck',
-    view: { top: 8, bottom: 166, centreX: 0 },
+    view: { top: 6, bottom: 216, centreX: 0 },
     ...createGirth(101, 17),
   },
   height: {

@@ -44,7 +44,8 @@ export function FractionKeys({ value, onChange }: FractionKeysProps): ReactEleme
   const idleColor = isDisabled ? 'inputBorder' : 'text';
   // On a narrow phone the row extends into the gutters.
   const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
-  const marginHorizontal = Math.min(0, (contentWidth - MIN_ROW_WIDTH) / 2);
+  const missingWidth = Math.max(0, MIN_ROW_WIDTH - contentWidth);
+  const marginHorizontal = -Math.min(missingWidth / 2, spacing.md);
   return (
     <Row style={[styles.row, { marginHorizontal }]}>
       {FRACTIONS.map((fraction) => {
