@@ -58,6 +58,8 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   registerJsonParser(server);
   server.addHook('onRequest', async (request, reply) => {
     reply.header('x-request-id', request.id);
+    // Otherwise iOS keeps responses in its URL cache after sign-out. Media sets its own value.
+    reply.header('cache-control', 'no-store');
   });
   await server.register(fastifyHelmet, {
     contentSecurityPolicy: {

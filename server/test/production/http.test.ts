@@ -18,6 +18,7 @@ test.each(['/health', '/me', '/unknown'])('sends security headers on %s', async 
   const { headers } = await createApiClient(server).get(url);
 
   expect(headers).toMatchObject({
+    'cache-control': 'no-store',
     'content-security-policy': "default-src 'none';frame-ancestors 'none'",
     'cross-origin-resource-policy': 'same-origin',
     'strict-transport-security': expect.stringContaining('max-age'),
