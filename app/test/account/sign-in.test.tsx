@@ -5,9 +5,10 @@ import { createApiClient } from '../../../server/test/support/api-client.ts';
 import { parseMarkdownBlocks } from '../../src/screens/legal-document/markdown-blocks';
 import { extractCode } from '../../src/screens/sign-in-code/code-text';
 import { launchApp } from '../support/launch-app';
+import { readStoredText } from '../support/test-device';
 import { failRequests, interceptRequests } from '../support/test-network';
 import { createCustomer, createDesigner, createPost, server } from '../support/test-server';
-import { fillField, openTab, pressButton, pressControl } from '../support/user-actions';
+import { fillField, openTab, pressButton, pressControl, signOut } from '../support/user-actions';
 
 const EMAIL = 'ada@example.com';
 
@@ -26,14 +27,6 @@ async function requestCode(email = EMAIL, buttonName = 'Sign in') {
   await submitEmail(email, buttonName);
   await screen.findByText('Check your email');
   return server.getSignInCode(EMAIL);
-}
-
-async function signOut() {
-  await openTab('Account');
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
 }
 
 describe('signing in', () => {
@@ -140,11 +133,11 @@ describe('signing in', () => {
     const device = await launchApp();
 
     await fillField('Code', await requestCode());
-    await waitFor(() => expect([...device.storage.values.values()].join()).toContain('listFeed'));
+    await waitFor(() => expect(readStoredText(device)).toContain('listFeed'));
 
     const token = device.secureStorage.values.get('session.token');
     expect((await createApiClient(server, token).get('/me')).body.email).toBe(EMAIL);
-    expect([...device.storage.values.values()].join()).not.toContain(token);
+    expect(readStoredText(device)).not.toContain(token);
   });
 
   test('the terms can be read before signing up', async () => {
@@ -172,7 +165,7 @@ describe('signing out', () => {
     await createPost(await createDesigner(server), { caption: 'Gold silk' });
     const user = await createCustomer(server);
     const device = await launchApp({ user });
-    await waitFor(() => expect([...device.storage.values.values()].join()).toContain('Gold silk'));
+    await waitFor(() => expect(readStoredText(device)).toContain('Gold silk'));
 
     await signOut();
     await screen.findByRole('button', { name: 'Sign up' });

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { launchApp } from '../support/launch-app';
+import { readStoredText } from '../support/test-device';
 import { holdResponses, requestLog } from '../support/test-network';
 import {
   createCustomer,
@@ -57,7 +58,7 @@ describe('feed', () => {
 
   test('draws the cached posts on a cold start, before any response', async () => {
     const { device } = await launchFeed();
-    await waitFor(() => expect([...device.storage.values.values()].join()).toContain(CAPTION));
+    await waitFor(() => expect(readStoredText(device)).toContain(CAPTION));
     holdResponses(/./);
 
     await launchApp({ device });

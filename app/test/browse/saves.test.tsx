@@ -14,7 +14,7 @@ import { SessionStore } from '../../src/features/session/session-store';
 import { DeviceServicesContext } from '../../src/services/device-services';
 import { OverlayProvider } from '../../src/ui';
 import { launchApp } from '../support/launch-app';
-import { createTestDevice } from '../support/test-device';
+import { createTestDevice, readStoredText } from '../support/test-device';
 import { failRequests, holdResponses, loseResponses, requestLog } from '../support/test-network';
 import {
   createCustomer,
@@ -137,9 +137,7 @@ test('a refetch that read the earlier state does not undo a save', async () => {
   await waitFor(async () => expect(await listSavedPostIds(customer)).toEqual([post.id]));
   release();
 
-  await waitFor(() =>
-    expect([...device.storage.values.values()].join()).toMatch(/Refetched\..*"isSaved":true/),
-  );
+  await waitFor(() => expect(readStoredText(device)).toMatch(/Refetched\..*"isSaved":true/));
   expect(screen.getByRole('button', { name: UNSAVE_POST })).toBeOnTheScreen();
 });
 
@@ -189,13 +187,12 @@ test('saving a post re-renders one card', async () => {
   await createPost(designer, { caption: 'Tapped post' });
   const onRender = jest.fn();
   const device = await renderProfiledFeed(customer, onRender);
-  const readCache = () => [...device.storage.values.values()].join();
   await screen.findByText('Other post');
-  await waitFor(() => expect(readCache()).toContain('Other post'));
+  await waitFor(() => expect(readStoredText(device)).toContain('Other post'));
   onRender.mockClear();
 
   await pressButton(SAVE_POST);
-  await waitFor(() => expect(readCache().match(/"isSaved":true/g)).toHaveLength(2));
+  await waitFor(() => expect(readStoredText(device).match(/"isSaved":true/g)).toHaveLength(2));
 
   expect(new Set(onRender.mock.calls.map(([id]) => id))).toEqual(new Set(['Tapped post']));
 });

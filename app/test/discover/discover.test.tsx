@@ -2,8 +2,8 @@ import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { signOut } from './session-actions';
 import { launchApp } from '../support/launch-app';
+import { readStoredText } from '../support/test-device';
 import { failRequests, holdResponses, requestLog } from '../support/test-network';
 import {
   createCustomer,
@@ -18,6 +18,7 @@ import {
   pressButton,
   pressControl,
   pressHardwareBack,
+  signOut,
 } from '../support/user-actions';
 
 const SEARCH_LABEL = 'Search pieces and designers';
@@ -39,10 +40,6 @@ async function submitSearch(text) {
   await focusSearch();
   await fillField(SEARCH_LABEL, text);
   await fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
-}
-
-function readStoredText(device) {
-  return [...device.storage.values.values()].join();
 }
 
 describe('a category', () => {

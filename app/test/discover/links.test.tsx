@@ -1,7 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { signIn, signOut } from './session-actions';
 import { parseLink } from '../../src/features/links/link-format';
 import { launchApp } from '../support/launch-app';
 import { createTestDevice } from '../support/test-device';
@@ -13,7 +12,7 @@ import {
   requireSuccess,
   server,
 } from '../support/test-server';
-import { fillField, pressButton } from '../support/user-actions';
+import { fillField, pressButton, signIn, signOut } from '../support/user-actions';
 
 const ID = '0123456789abcdef01234567';
 

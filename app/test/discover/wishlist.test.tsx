@@ -14,6 +14,7 @@ import { fillField, openTab, pressButton, pressControl } from '../support/user-a
 
 const ADD_LABEL = 'Add Silk gown to wishlist';
 const REMOVE_LABEL = 'Remove Silk gown from wishlist';
+const PUBLIC_TEXT = 'Anyone on Toile can see it on your profile.';
 
 async function createGown() {
   return createProduct(await createDesigner(server), { name: 'Silk gown' });
@@ -44,8 +45,8 @@ async function launchAtLink(url, user) {
 }
 
 async function switchToPrivate() {
-  const visibilitySwitch = await screen.findByRole('switch', { checked: true });
-  await fireEvent(visibilitySwitch, 'valueChange', false);
+  await screen.findByText(PUBLIC_TEXT);
+  await fireEvent(screen.getByLabelText('Public wishlist'), 'valueChange', false);
 }
 
 test('acceptance 6: + on a product puts it in the Wishlist', async () => {
@@ -136,7 +137,7 @@ describe('the Wishlist', () => {
     await switchToPrivate();
 
     expect(await screen.findByText(/Couldn't connect/)).toBeOnTheScreen();
-    expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+    expect(await screen.findByText(PUBLIC_TEXT)).toBeOnTheScreen();
   });
 });
 

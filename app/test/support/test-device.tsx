@@ -92,3 +92,8 @@ export function createTestDevice() {
     },
   };
 }
+
+/** Every value in the device's unencrypted storage, which holds the persisted query cache. */
+export function readStoredText(device) {
+  return [...device.storage.values.values()].join();
+}
