@@ -16,6 +16,12 @@ export const wishlistRoutes = {
     query: pageQuerySchema,
     response: productPageSchema,
   },
+  listWishlistProductIds: {
+    method: 'GET',
+    path: '/wishlist/product-ids',
+    summary: "Lists the id of every product in the caller's wishlist, deleted ones included.",
+    response: z.object({ productIds: z.array(idSchema) }),
+  },
   updateWishlist: {
     method: 'PATCH',
     path: '/wishlist',

@@ -112,6 +112,7 @@ export const ROUTE_CASES = {
   listStoreProducts: defineSignedIn('customer', selectStore()),
   listStoreReviews: defineSignedIn('customer', selectStore()),
   listTickets: defineSignedIn('customer'),
+  listWishlistProductIds: defineSignedIn('customer'),
   listWithdrawals: defineSignedIn('designer'),
   registerPushToken: defineSignedIn('customer', sendBody({ token: 'ExpoPushToken[device]' })),
   removeWishlistItem: defineSignedIn('customer', selectWishlistItem),

@@ -44,6 +44,15 @@ test('starts empty', async () => {
   expect(body).toEqual({ items: [], nextCursor: null });
 });
 
+test("lists the product ids of the caller's wishlist only", async () => {
+  const { customer, product } = await createWishlist();
+  await createWishlist();
+
+  const { body } = await customer.get('/wishlist/product-ids');
+
+  expect(body).toEqual({ productIds: [product.id] });
+});
+
 test('marks an added product in its detail', async () => {
   const { customer, product } = await createWishlist();
 

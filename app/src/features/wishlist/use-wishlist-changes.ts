@@ -37,7 +37,12 @@ export function useChangeWishlist(): (change: WishlistChange, onSend?: () => voi
       }),
     onSuccess: (_response, change) => storeWishlistChange(queryClient, userId, change),
     onError: showError,
-    onSettled: () => void invalidateRoutes(queryClient, ['listWishlistItems', 'getProduct']),
+    onSettled: () =>
+      void invalidateRoutes(queryClient, [
+        'listWishlistItems',
+        'listWishlistProductIds',
+        'getProduct',
+      ]),
   });
 
   return (change, onSend) =>

@@ -3,18 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useChangeWishlist, usePendingWishlistChanges } from './use-wishlist-changes';
 import { WishlistToggle } from './wishlist-toggle';
-import { type IconButtonVariant, useToast } from '../../ui';
+import { useToast } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
 
-interface WishlistButtonProps {
-  product: ProductDetail;
-  variant?: IconButtonVariant;
-}
-
-export function WishlistButton({
-  product,
-  variant = 'floating',
-}: WishlistButtonProps): ReactElement {
+export function WishlistButton({ product }: { product: ProductDetail }): ReactElement {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const changeWishlist = useChangeWishlist();
@@ -38,7 +30,7 @@ export function WishlistButton({
     <WishlistToggle
       productName={product.name}
       isInWishlist={isInWishlist}
-      variant={variant}
+      variant="floating"
       onPress={() => changeWishlist({ product, isInWishlist: !isInWishlist }, announceChange)}
     />
   );

@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Page, Product, ProductDetail } from '@toile/contract';
 
-import type { ApiInput } from '../../api/api-client';
+import type { ApiInput, ApiResponse } from '../../api/api-client';
 import { createQueryKey } from '../../api/query-cache';
 
 export interface WishlistChange {
@@ -14,7 +14,7 @@ export function createWishlistInput(ownerId: string): ApiInput<'listWishlistItem
 }
 
 /** An added product goes first, as on the server. */
-export function applyWishlistChange(
+export function applyChangeToProducts(
   products: Product[],
   { product, isInWishlist }: WishlistChange,
 ): Product[] {
@@ -22,12 +22,25 @@ export function applyWishlistChange(
   return isInWishlist ? [product, ...otherProducts] : otherProducts;
 }
 
+export function applyChangeToProductIds(
+  productIds: string[],
+  { product, isInWishlist }: WishlistChange,
+): string[] {
+  const otherIds = productIds.filter((id) => id !== product.id);
+  return isInWishlist ? [product.id, ...otherIds] : otherIds;
+}
+
 /** Writes a change that the server has confirmed to the cached product and the cached wishlist. */
 export function storeWishlistChange(
   queryClient: QueryClient,
   ownerId: string,
-  { product, isInWishlist }: WishlistChange,
+  change: WishlistChange,
 ): void {
+  const { product, isInWishlist } = change;
+  queryClient.setQueryData<ApiResponse<'listWishlistProductIds'>>(
+    createQueryKey('listWishlistProductIds', {}),
+    (data) => data && { productIds: applyChangeToProductIds(data.productIds, change) },
+  );
   queryClient.setQueryData<ProductDetail>(
     createQueryKey('getProduct', { params: { id: product.id } }),
     (detail) => detail && { ...detail, isInWishlist },
@@ -39,7 +52,7 @@ export function storeWishlistChange(
         ...data,
         pages: data.pages.map((page, pageIndex) => ({
           ...page,
-          items: applyWishlistChange(page.items, {
+          items: applyChangeToProducts(page.items, {
             product,
             isInWishlist: isInWishlist && pageIndex === 0,
           }),

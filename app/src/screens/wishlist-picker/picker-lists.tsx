@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Product } from '@toile/contract';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { WishlistSelection } from './use-wishlist-selection';
-import { type PagedQuery, usePagedQuery } from '../../api/use-paged-query';
+import { usePagedQuery } from '../../api/use-paged-query';
 import { QueryView } from '../../features/loading/query-view';
 import {
   PRODUCT_COLUMN_COUNT,
@@ -14,6 +13,7 @@ import {
   ProductGridCell,
   ProductGridSkeleton,
 } from '../../features/products/product-grid';
+import { useSavedItems } from '../../features/saves/use-saved-items';
 import { NoSearchResults } from '../../features/search/no-search-results';
 import { useSearchQuery } from '../../features/search/use-search-query';
 import { spacing } from '../../ui';
@@ -34,11 +34,11 @@ export function NewestProducts(selection: WishlistSelection): ReactElement {
 }
 
 export function SavedProducts(selection: WishlistSelection): ReactElement {
-  const savedQuery = usePagedQuery('listSavedItems', { query: { kind: 'product' } });
+  const savedQuery = useSavedItems('product');
   return (
     <ProductGrid
       {...selection}
-      query={savedQuery as PagedQuery<Product>}
+      query={savedQuery}
       emptyState={{
         icon: Bookmark,
         title: 'No saved products',

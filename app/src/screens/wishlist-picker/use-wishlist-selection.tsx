@@ -1,8 +1,12 @@
 import type { Product } from '@toile/contract';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
-import { useOwnWishlist } from '../../features/wishlist/use-own-wishlist';
-import { useChangeWishlist } from '../../features/wishlist/use-wishlist-changes';
+import { useApiQuery } from '../../api/use-api-query';
+import {
+  useChangeWishlist,
+  usePendingWishlistChanges,
+} from '../../features/wishlist/use-wishlist-changes';
+import { applyChangeToProductIds } from '../../features/wishlist/wishlist-cache';
 import { WishlistToggle } from '../../features/wishlist/wishlist-toggle';
 
 /** The `ProductGrid` props that make each tile add its product to the wishlist or remove it. */
@@ -13,13 +17,10 @@ export interface WishlistSelection {
 
 export function useWishlistSelection(): WishlistSelection {
   const changeWishlist = useChangeWishlist();
-  const { data: products, hasNextPage, isFetching, isError, fetchNextPage } = useOwnWishlist();
-  const productIds = new Set(products?.map(({ id }) => id));
-
-  // A listed product does not say whether it is in the wishlist, so this needs every page.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage({ cancelRefetch: false });
-  }, [productIds.size, hasNextPage, isFetching, isError, fetchNextPage]);
+  const confirmedIds = useApiQuery('listWishlistProductIds', {}).data?.productIds ?? [];
+  const productIds = new Set(
+    usePendingWishlistChanges().reduce(applyChangeToProductIds, confirmedIds),
+  );
 
   function toggleProduct(product: Product): void {
     changeWishlist({ product, isInWishlist: !productIds.has(product.id) });

@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
+import { useOwnWishlist } from './use-own-wishlist';
 import { VisibilitySettings } from './visibility-settings';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { ProductGrid } from '../../features/products/product-grid';
-import { useOwnWishlist } from '../../features/wishlist/use-own-wishlist';
 import { useChangeWishlist } from '../../features/wishlist/use-wishlist-changes';
 import { Header, IconButton, Screen, useToast } from '../../ui';
 

@@ -3,6 +3,7 @@ import { routes } from '@toile/contract';
 import {
   addWishlistItem,
   listWishlistItems,
+  listWishlistProductIds,
   removeWishlistItem,
   setWishlistVisibility,
 } from './wishlist-service.ts';
@@ -13,6 +14,9 @@ export function registerWishlistRoutes(router: Router, context: Context): void {
   router.addRoute(routes.listWishlistItems, ({ user, params, query }) =>
     listWishlistItems(context, user, params.id, query.cursor),
   );
+  router.addRoute(routes.listWishlistProductIds, async ({ user }) => ({
+    productIds: await listWishlistProductIds(context, user._id),
+  }));
   router.addRoute(routes.updateWishlist, async ({ user, body }) => {
     await setWishlistVisibility(context, user._id, body.isPublic);
     return body;

@@ -60,6 +60,10 @@ export async function listWishlistItems(
   };
 }
 
+export function listWishlistProductIds(context: Context, userId: string): Promise<string[]> {
+  return context.database.wishlists.distinct('items.productId', { _id: userId });
+}
+
 export async function isWishlistPublic(context: Context, userId: string): Promise<boolean> {
   return (
     (await context.database.wishlists.countDocuments(
@@ -96,7 +100,7 @@ async function insertItem(context: Context, userId: string, productId: string): 
 /** The owner cannot see a deleted product to remove it, so it must not count toward the limit. */
 async function removeDeletedProducts(context: Context, userId: string): Promise<void> {
   const { products, wishlists } = context.database;
-  const productIds = await wishlists.distinct('items.productId', { _id: userId });
+  const productIds = await listWishlistProductIds(context, userId);
   const deletedIds = await products.distinct('_id', { _id: { $in: productIds }, active: false });
   await wishlists.updateOne(
     { _id: userId },

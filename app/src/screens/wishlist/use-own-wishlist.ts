@@ -1,14 +1,14 @@
 import type { Product } from '@toile/contract';
 
-import { usePendingWishlistChanges } from './use-wishlist-changes';
-import { applyWishlistChange, createWishlistInput } from './wishlist-cache';
+import { usePendingWishlistChanges } from '../../features/wishlist/use-wishlist-changes';
+import { applyChangeToProducts, createWishlistInput } from '../../features/wishlist/wishlist-cache';
 import { type PagedQuery, usePagedQuery } from '../../api/use-paged-query';
-import { useCurrentUser } from '../session/session-context';
+import { useCurrentUser } from '../../features/session/session-context';
 
 /** The user's wishlist, with the changes that the server has not confirmed yet already applied. */
 export function useOwnWishlist(): PagedQuery<Product> {
   const query = usePagedQuery('listWishlistItems', createWishlistInput(useCurrentUser().id));
   const pendingChanges = usePendingWishlistChanges();
   if (!query.data) return query;
-  return { ...query, data: pendingChanges.reduce(applyWishlistChange, query.data) };
+  return { ...query, data: pendingChanges.reduce(applyChangeToProducts, query.data) };
 }
