@@ -5,22 +5,9 @@ import type { ReactElement } from 'react';
 import { ReviewForm } from './review-form';
 import { listCachedItems } from '../../api/query-cache';
 import { useApiQuery } from '../../api/use-api-query';
-import { QueryView } from '../../features/loading/query-view';
+import { FormQueryView } from '../../features/forms/form-query-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
-import { Column, EmptyState, Header, Row, Screen, SkeletonBlock, radii } from '../../ui';
-
-function ReviewFormSkeleton(): ReactElement {
-  return (
-    <Column hasGutter gap="xxl">
-      <Row gap="lg">
-        <SkeletonBlock width={56} height={56} radius={radii.pill} />
-        <SkeletonBlock width="50%" height={20} />
-      </Row>
-      <SkeletonBlock width={250} height={40} />
-      <SkeletonBlock height={96} radius={radii.input} />
-    </Column>
-  );
-}
+import { EmptyState, Header, Screen } from '../../ui';
 
 export function ReviewFormScreen({ navigation, route }: ScreenProps<'ReviewForm'>): ReactElement {
   const { storeId } = route.params;
@@ -41,16 +28,10 @@ export function ReviewFormScreen({ navigation, route }: ScreenProps<'ReviewForm'
   return (
     <Screen>
       <Header title={ownReviewQuery.data?.review ? 'Edit review' : 'Write review'} />
-      <QueryView
-        query={ownReviewQuery}
-        skeleton={<ReviewFormSkeleton />}
-        itemName="store"
-        hasBanner={false}
-      >
+      <FormQueryView query={ownReviewQuery} itemName="store">
         {({ review, canReview }) =>
           canReview ? (
-            // The key refills the form if the cached review was changed on another phone.
-            <ReviewForm key={review?.updatedAt} storeId={storeId} review={review} />
+            <ReviewForm storeId={storeId} review={review} />
           ) : (
             <EmptyState
               icon={Star}
@@ -60,7 +41,7 @@ export function ReviewFormScreen({ navigation, route }: ScreenProps<'ReviewForm'
             />
           )
         }
-      </QueryView>
+      </FormQueryView>
     </Screen>
   );
 }

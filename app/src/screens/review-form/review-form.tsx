@@ -11,11 +11,10 @@ import { FormBody } from '../../features/forms/form-body';
 import { FormTextField } from '../../features/forms/form-text-field';
 import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
-import { useDiscardGuard } from '../../features/forms/use-discard-guard';
-import { useAppNavigation } from '../../features/navigation/screen-params';
+import { useCloseForm } from '../../features/forms/use-close-form';
 import { Avatar } from '../../features/photos/avatar';
 import { REVIEW_DEPENDENT_ROUTES } from '../../features/reviews/review-cache';
-import { Column, Row, Text, playSuccessHaptic } from '../../ui';
+import { Column, Row, Text } from '../../ui';
 
 interface ReviewFormProps {
   storeId: string;
@@ -24,7 +23,6 @@ interface ReviewFormProps {
 }
 
 export function ReviewForm({ storeId, review }: ReviewFormProps): ReactElement {
-  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const params = { id: storeId };
   const store = useApiQuery('getStore', { params }, { enabled: !review }).data ?? review?.store;
@@ -33,13 +31,11 @@ export function ReviewForm({ storeId, review }: ReviewFormProps): ReactElement {
     defaultValues: { rating: review?.rating ?? 0, text: review?.text ?? '' },
     messages: { rating: 'Choose a rating' },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const closeForm = useCloseForm(formState.isDirty);
   const saveReview = useApiMutation('saveReview', {
     invalidatedRoutes: REVIEW_DEPENDENT_ROUTES,
     onSuccess(savedReview) {
-      playSuccessHaptic();
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
       const ownReview = { review: savedReview, canReview: true };
       setCachedResponse(queryClient, 'getOwnReview', { params }, ownReview);
     },
