@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Image } from '@toile/contract';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -19,7 +20,7 @@ import {
 } from '../../ui';
 
 interface PhotoViewerProps {
-  images: { url: string; thumbhash?: string }[];
+  images: Image[];
   /** The photo to open on; null while the viewer is closed. */
   index: number | null;
   onClose: () => void;

@@ -1,4 +1,5 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { Image } from '@toile/contract';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -23,16 +24,17 @@ interface Zoom {
   y: number;
 }
 
-/** Keeps the edges of `length` scaled by `scale` outside the page. */
-function clampOffset(offset: number, length: number, scale: number): number {
-  const maxOffset = (length * (scale - 1)) / 2;
+/** Centres a photo that is shorter than the page, and keeps a longer one's edges outside it. */
+function clampOffset(offset: number, photoLength: number, pageLength: number): number {
+  const maxOffset = Math.max(photoLength - pageLength, 0) / 2;
   return Math.min(Math.max(offset, -maxOffset), maxOffset);
 }
 
-interface ZoomablePhotoProps extends Pick<
-  ComponentProps<typeof Photo>,
-  'image' | 'width' | 'accessibilityLabel'
-> {
+interface ZoomablePhotoProps {
+  image: Image;
+  accessibilityLabel: string;
+  /** The size of the page, in points. */
+  width: number;
   height: number;
   /** While true, a drag moves the photo instead of turning the page. */
   isZoomed: boolean;
@@ -46,11 +48,16 @@ export function ZoomablePhoto({
   onZoomChange,
   ...photoProps
 }: ZoomablePhotoProps): ReactElement {
-  const { width } = photoProps;
+  const { image, width } = photoProps;
+  const pointsPerPixel = Math.min(width / image.width, height / image.height);
   const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
 
   function clampZoom({ scale, x, y }: Zoom): Zoom {
-    return { scale, x: clampOffset(x, width, scale), y: clampOffset(y, height, scale) };
+    return {
+      scale,
+      x: clampOffset(x, image.width * pointsPerPixel * scale, width),
+      y: clampOffset(y, image.height * pointsPerPixel * scale, height),
+    };
   }
 
   /** The zoom at `requestedScale` that leaves the point under (`focalX`, `focalY`) in position. */
