@@ -41,7 +41,12 @@ function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactElement | n
 
 export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'numColumns' | 'extraData' | 'onScroll' | 'onViewableItemsChanged'
+  | 'renderItem'
+  | 'numColumns'
+  | 'extraData'
+  | 'onScroll'
+  | 'onViewableItemsChanged'
+  | 'viewabilityConfig'
 > {
   query: PagedQuery<Item>;
   skeleton: ReactNode;

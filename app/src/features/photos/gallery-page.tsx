@@ -33,6 +33,7 @@ export function GalleryPage({
         <PhotoCarousel
           images={images}
           indicator="dots"
+          initialPhotoCount={2}
           accessibilityHint="Opens the photo full screen"
           onPressPhoto={setViewerIndex}
         />

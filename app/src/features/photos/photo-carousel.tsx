@@ -1,6 +1,6 @@
 import type { Image } from '@toile/contract';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Photo } from './photo';
 import { calculatePageIndex, describePhotoPosition } from './photo-pages';
@@ -17,7 +17,7 @@ interface PageIndicatorProps {
 function PageCounter({ index, pageCount }: PageIndicatorProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.indicator, styles.counter]}>
+    <View aria-hidden style={styles.counter}>
       <Text variant="microStrong" color="onPhoto" isTabular>
         {`${index + 1}/${pageCount}`}
       </Text>
@@ -28,7 +28,7 @@ function PageCounter({ index, pageCount }: PageIndicatorProps): ReactElement {
 function PageDots({ index, pageCount }: PageIndicatorProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.indicator, styles.dots]}>
+    <View aria-hidden style={styles.dots}>
       {Array.from({ length: pageCount }, (_, dotIndex) => (
         <View key={dotIndex} style={[styles.dot, dotIndex !== index && styles.inactiveDot]} />
       ))}
@@ -39,21 +39,25 @@ function PageDots({ index, pageCount }: PageIndicatorProps): ReactElement {
 interface PhotoCarouselProps {
   images: Image[];
   indicator: 'counter' | 'dots';
+  /** The number of photos that are requested before any swipe. */
+  initialPhotoCount: number;
   /** What a press does, for screen readers. */
   accessibilityHint: string;
   onPressPhoto: (index: number) => void;
 }
 
-/** Full-width photos that page horizontally. Only the first is requested until the user swipes. */
+/** Full-width photos that page horizontally. A swipe requests them up to one page ahead. */
 export function PhotoCarousel({
   images,
   indicator,
+  initialPhotoCount,
   accessibilityHint,
   onPressPhoto,
 }: PhotoCarouselProps): ReactElement {
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
-  const [lastRequestedIndex, setLastRequestedIndex] = useState(0);
+  const [swipedPhotoCount, setSwipedPhotoCount] = useState(0);
+  const requestedPhotoCount = Math.max(initialPhotoCount, swipedPhotoCount);
   const PageIndicator = indicator === 'counter' ? PageCounter : PageDots;
 
   return (
@@ -68,7 +72,7 @@ export function PhotoCarousel({
         onScroll={(event) => {
           const index = calculatePageIndex(event, images.length);
           setPageIndex(index);
-          setLastRequestedIndex((previous) => Math.max(previous, index + 1));
+          setSwipedPhotoCount((count) => Math.max(count, index + 2));
         }}
       >
         {images.map((image, index) => (
@@ -79,7 +83,12 @@ export function PhotoCarousel({
             unstable_pressDelay={PRESS_DELAY_MS}
             onPress={() => onPressPhoto(index)}
           >
-            <Photo image={image} width={width} radius={0} isDeferred={index > lastRequestedIndex} />
+            <Photo
+              image={image}
+              width={width}
+              radius={0}
+              isDeferred={index >= requestedPhotoCount}
+            />
           </Touchable>
         ))}
       </ScrollView>
@@ -89,14 +98,32 @@ export function PhotoCarousel({
 }
 
 const useStyles = createStyles((colors) => ({
-  indicator: {
+  counter: {
     position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
     borderRadius: radii.pill,
     backgroundColor: colors.photoScrim,
     pointerEvents: 'none',
   },
-  counter: { top: spacing.md, right: spacing.md, paddingHorizontal: 10, paddingVertical: 5 },
-  dots: { bottom: spacing.md, alignSelf: 'center', flexDirection: 'row', gap: 6, padding: 6 },
-  dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.onPhoto },
-  inactiveDot: { opacity: 0.45 },
+  dots: {
+    position: 'absolute',
+    bottom: spacing.lg,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: 6,
+    pointerEvents: 'none',
+  },
+  // The outline keeps a dot visible on a white photograph.
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.photoScrim,
+    backgroundColor: colors.onPhoto,
+  },
+  inactiveDot: { opacity: 0.5 },
 }));

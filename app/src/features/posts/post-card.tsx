@@ -31,12 +31,15 @@ interface PostCardProps {
   isOnStorePage?: boolean;
   /** Lists every product under the caption, instead of tagging the first on the photo. */
   hasProductStrip?: boolean;
+  /** Draws only the thumbhashes of the cover and the tag, without requesting their files. */
+  arePhotosDeferred?: boolean;
 }
 
 export const PostCard = memo(function PostCard({
   post,
   isOnStorePage,
   hasProductStrip,
+  arePhotosDeferred,
 }: PostCardProps): ReactElement {
   const navigation = useAppNavigation();
   const isOwnPost = useCurrentUser().storeId === post.storeId;
@@ -60,10 +63,13 @@ export const PostCard = memo(function PostCard({
           key={post.id}
           images={post.images}
           indicator="counter"
+          initialPhotoCount={arePhotosDeferred ? 0 : 1}
           accessibilityHint="Opens the post"
           onPressPhoto={openPost}
         />
-        {!hasProductStrip && <ProductTag products={post.products} />}
+        {!hasProductStrip && (
+          <ProductTag products={post.products} isPhotoDeferred={arePhotosDeferred} />
+        )}
       </View>
       <Row align="flex-start" justify="flex-end" style={styles.footer}>
         {post.caption ? (

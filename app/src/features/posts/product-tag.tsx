@@ -8,8 +8,13 @@ import { Photo } from '../photos/photo';
 
 const THUMBNAIL_WIDTH = 32;
 
+interface ProductTagProps {
+  products: ProductSummary[];
+  isPhotoDeferred?: boolean;
+}
+
 /** Names a post's first product over the corner of its photo, and opens that product. */
-export function ProductTag({ products }: { products: ProductSummary[] }): ReactElement | null {
+export function ProductTag({ products, isPhotoDeferred }: ProductTagProps): ReactElement | null {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [product, ...otherProducts] = products;
@@ -24,7 +29,7 @@ export function ProductTag({ products }: { products: ProductSummary[] }): ReactE
       onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
       style={styles.tag}
     >
-      <Photo image={product.images[0]} width={THUMBNAIL_WIDTH} />
+      <Photo image={product.images[0]} width={THUMBNAIL_WIDTH} isDeferred={isPhotoDeferred} />
       <Column style={styles.texts}>
         <Text variant="captionStrong" numberOfLines={1}>
           {product.name}
