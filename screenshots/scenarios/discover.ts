@@ -112,7 +112,7 @@ export const scenarios: Scenario[] = [
     setUp: (preview) => preview.replaceResponse('listFeed', EMPTY_PAGE),
     async show(preview) {
       await openCategoryPosts(preview);
-      await preview.waitForText('New work in this category will appear here.');
+      await preview.waitForText('New work will appear here.');
     },
   },
 ];

@@ -8,6 +8,12 @@ async function openPost(preview: Preview): Promise<void> {
   await preview.pressButton('Photo 1 of 3');
 }
 
+/** Only a link opens a post that no list has cached. */
+async function openUncachedPost(preview: Preview): Promise<void> {
+  await preview.waitForText('Maison Verte');
+  await preview.page.evaluate(`location.hash = 'posts/${'0'.repeat(24)}'`);
+}
+
 async function openProductFromStore(preview: Preview): Promise<void> {
   await preview.pressButton('Maison Verte');
   await preview.pressButton('Emerald wrap gown');
@@ -25,6 +31,24 @@ export const scenarios: Scenario[] = [
     async show(preview) {
       await openPost(preview);
       await preview.waitForText('In this post');
+    },
+  },
+  {
+    ...POST,
+    state: 'loading',
+    setUp: (preview) => preview.holdRequests('getPost'),
+    async show(preview) {
+      await openUncachedPost(preview);
+      await preview.waitForSkeleton();
+    },
+  },
+  {
+    ...POST,
+    state: 'error',
+    setUp: (preview) => preview.failRequests('getPost', 'internal_error'),
+    async show(preview) {
+      await openUncachedPost(preview);
+      await preview.waitForText('Try again');
     },
   },
   {

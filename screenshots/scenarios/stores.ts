@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
     async show(preview) {
       await openReviews(preview);
       await preview.waitForText('Edit your review');
-      await preview.scrollBy(330);
+      await preview.scrollBy(290);
     },
   },
   {

@@ -16,7 +16,12 @@ interface AvatarProps {
 export function Avatar({ name, imageUrl, size }: AvatarProps): ReactElement {
   const colors = useColors();
   if (imageUrl) {
-    return <Photo image={{ url: imageUrl }} width={size} aspectRatio={1} radius={size / 2} />;
+    return (
+      <View style={{ width: size }}>
+        <Photo image={{ url: imageUrl }} width={size} aspectRatio={1} radius={size / 2} />
+        <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.divider }]} />
+      </View>
+    );
   }
 
   const [initial = ''] = name.toUpperCase();
@@ -41,4 +46,6 @@ export function Avatar({ name, imageUrl, size }: AvatarProps): ReactElement {
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  // A photograph can have the colour of the background at its edge.
+  outline: { borderWidth: 1, borderRadius: radii.pill },
 });

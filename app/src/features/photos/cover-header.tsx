@@ -1,21 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentProps, type ReactElement, type ReactNode, useId, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { PhotoScrim } from './photo-scrim';
 import { useIsOnline } from '../../api/connectivity';
-import {
-  FloatingHeader,
-  MOTION_DURATION_MS,
-  Text,
-  createStyles,
-  sizes,
-  spacing,
-  useColors,
-} from '../../ui';
+import { FloatingHeader, MOTION_DURATION_MS, Text, createStyles, sizes, spacing } from '../../ui';
 import { RefreshBanner } from '../loading/refresh-banner';
 
 /** The back button and its margins. */
@@ -40,23 +32,11 @@ export function useCoverScroll(coverHeight: number): {
 
 /** Darkens the top of any photograph enough for a light status bar. */
 function StatusBarScrim(): ReactElement {
-  const gradientId = useId();
-  const { photoScrim } = useColors();
   const isFocused = useIsFocused();
   return (
     <>
       {isFocused && <StatusBar style="light" />}
-      <Svg aria-hidden width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={photoScrim} stopOpacity={0.62} />
-            <Stop offset="0.4" stopColor={photoScrim} stopOpacity={0.4} />
-            <Stop offset="0.75" stopColor={photoScrim} stopOpacity={0.1} />
-            <Stop offset="1" stopColor={photoScrim} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <PhotoScrim edge="top" />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 
 import { Photo } from './photo';
 import { calculatePageIndex, describePhotoPosition } from './photo-pages';
+import { PhotoScrim } from './photo-scrim';
 import { Text, Touchable, createStyles, radii, spacing } from '../../ui';
 
 /** Delays the pressed state, so that the start of a swipe does not dim the photo. */
@@ -28,7 +29,10 @@ function PageCounter({ index, pageCount }: PageIndicatorProps): ReactElement {
 function PageDots({ index, pageCount }: PageIndicatorProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.dots}>
+    <View aria-hidden style={styles.dotArea}>
+      <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+        <PhotoScrim edge="bottom" />
+      </View>
       {Array.from({ length: pageCount }, (_, dotIndex) => (
         <View key={dotIndex} style={[styles.dot, dotIndex !== index && styles.inactiveDot]} />
       ))}
@@ -108,22 +112,19 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.photoScrim,
     pointerEvents: 'none',
   },
-  dots: {
+  dotArea: {
     position: 'absolute',
-    bottom: spacing.lg,
-    alignSelf: 'center',
+    bottom: 0,
+    left: 0,
+    right: 0,
     flexDirection: 'row',
+    justifyContent: 'center',
     gap: 6,
+    paddingTop: spacing.xxxl,
+    paddingBottom: spacing.lg,
     pointerEvents: 'none',
   },
-  // The outline keeps a dot visible on a white photograph.
-  dot: {
-    width: 8,
-    height: 8,
-    borderRadius: radii.pill,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.photoScrim,
-    backgroundColor: colors.onPhoto,
-  },
+  scrim: { opacity: 0.7 },
+  dot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.onPhoto },
   inactiveDot: { opacity: 0.5 },
 }));

@@ -83,7 +83,7 @@ function CategoryPosts({ category, emptyAction }: CategoryListProps): ReactEleme
       emptyState={{
         icon: Images,
         title: 'No posts yet',
-        description: 'New work in this category will appear here.',
+        description: 'New work will appear here.',
         action: emptyAction,
       }}
     />

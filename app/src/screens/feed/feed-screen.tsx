@@ -14,7 +14,7 @@ export function FeedScreen(): ReactElement {
         emptyState={{
           icon: Shirt,
           title: 'No posts yet',
-          description: 'New work from designers will appear here.',
+          description: "Designers' new work appears here.",
           action: {
             label: 'Refresh',
             isPending: feedQuery.isRefetching,

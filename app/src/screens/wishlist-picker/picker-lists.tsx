@@ -27,7 +27,7 @@ export function NewestProducts(selection: WishlistSelection): ReactElement {
       emptyState={{
         icon: Shirt,
         title: 'No pieces yet',
-        description: 'New work from designers will appear here.',
+        description: "Designers' new work appears here.",
       }}
     />
   );
