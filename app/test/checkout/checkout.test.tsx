@@ -2,8 +2,8 @@ import { describe, expect, test } from '@jest/globals';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 
 import { getCacheStorageKey } from '../../src/api/cache-persistence';
-import { signOut } from '../discover/session-actions';
 import { launchApp } from '../support/launch-app';
+import { readStoredText } from '../support/test-device';
 import {
   failRequests,
   interceptRequests,
@@ -19,7 +19,7 @@ import {
   createProduct,
   server,
 } from '../support/test-server';
-import { fillField, openTab, pressButton, pressControl } from '../support/user-actions';
+import { fillField, openTab, pressButton, pressControl, signOut } from '../support/user-actions';
 
 const DECLINED_CARD_NUMBER = '4000 0000 0000 0002';
 const UNKNOWN_RESULT_TITLE = "We don't know yet if you've paid";
@@ -314,16 +314,12 @@ describe('a payment without a response', () => {
     return { ...scenario, restoreOrders, restoreNetwork };
   }
 
-  function getStoredText(device) {
-    return [...device.storage.values.values()].join();
-  }
-
   test('has its key in storage before the request is sent', async () => {
     const { device } = await openProduct();
     await fillAddress();
     let sentRequest;
     interceptRequests('POST /orders', (forward, { headers }) => {
-      sentRequest = { key: headers['idempotency-key'], storedText: getStoredText(device) };
+      sentRequest = { key: headers['idempotency-key'], storedText: readStoredText(device) };
       return forward();
     });
 
@@ -336,8 +332,8 @@ describe('a payment without a response', () => {
   test('is stored without its card', async () => {
     const { device } = await payWithoutResponse(failRequests, '5555 5555 5555 4444');
 
-    expect(getStoredText(device)).toMatch('14 Alder Street');
-    expect(getStoredText(device)).not.toMatch(/5555 ?5555|securityCode/);
+    expect(readStoredText(device)).toMatch('14 Alder Street');
+    expect(readStoredText(device)).not.toMatch(/5555 ?5555|securityCode/);
   });
 
   test('is erased at sign-out', async () => {
@@ -347,7 +343,7 @@ describe('a payment without a response', () => {
     await signOut();
 
     await screen.findByRole('button', { name: 'Sign up' });
-    expect(getStoredText(device)).not.toMatch('14 Alder Street');
+    expect(readStoredText(device)).not.toMatch('14 Alder Street');
   });
 
   test('is charged once when it is tried again', async () => {

@@ -105,7 +105,7 @@ export function ZoomablePhoto({
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
       <View collapsable={false} style={{ width, height, overflow: 'hidden' }}>
         <Animated.View style={zoomStyle}>
           <Photo
