@@ -23,7 +23,7 @@ export function ReviewCard({ review, heading, action, children }: ReviewCardProp
     <Column gap="sm" style={styles.card}>
       <Row>
         <Column isFlexible>{heading}</Column>
-        <View style={styles.action}>{action}</View>
+        {action ? <View style={styles.action}>{action}</View> : null}
       </Row>
       <Row gap="sm" isWrapping>
         <StarRow rating={review.rating} />
