@@ -15,7 +15,7 @@ export const MEASUREMENT_KEYS = [
   'height',
 ] as const;
 
-export const CENTIMETRES_PER_INCH = 2.54;
+const CENTIMETRES_PER_INCH = 2.54;
 export const MIN_MEASUREMENT_CM = 1;
 export const MAX_MEASUREMENT_CM = 300;
 

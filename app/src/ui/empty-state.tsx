@@ -9,7 +9,7 @@ import { createStyles, radii, spacing } from './theme';
 const ARCH_WIDTH = 120;
 
 /** An icon in an arch, the shape behind each garment in the artwork. */
-export function EmptyStateIllustration({ icon }: { icon: IconSource }): ReactElement {
+function EmptyStateIllustration({ icon }: { icon: IconSource }): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.arch}>

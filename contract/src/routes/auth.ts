@@ -8,7 +8,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((text) => normalizeTypedNumber(text).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Expected 6 digits');

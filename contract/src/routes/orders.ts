@@ -95,7 +95,7 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-export const orderPageSchema = createPageSchema(orderSchema);
+const orderPageSchema = createPageSchema(orderSchema);
 
 const orderListQuerySchema = pageQuerySchema.extend({
   role: roleSchema.default('customer'),

@@ -31,7 +31,7 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const postPageSchema = createPageSchema(postSchema);
+const postPageSchema = createPageSchema(postSchema);
 
 export const postFieldsSchema = z.object({
   caption: createTextSchema(0, LIMITS.postCaptionLength),

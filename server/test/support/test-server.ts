@@ -17,7 +17,7 @@ import { connectDatabase } from '../../src/persistence/database.ts';
 import { applySchema } from '../../src/persistence/schema.ts';
 
 /** Far in the future, so that MongoDB's TTL monitor never deletes a test's documents. */
-export const TEST_START_TIME = new Date('2040-01-10T12:00:00Z');
+const TEST_START_TIME = new Date('2040-01-10T12:00:00Z');
 
 /**
  * Gives each test of the file a new server, with new fakes, on an empty database.

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useDialogs } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
 
-export const DISCARD_CONFIRMATION = {
+const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
   description: "What you've entered here hasn't been saved.",
   confirmLabel: 'Discard',
