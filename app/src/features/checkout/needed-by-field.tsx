@@ -37,7 +37,7 @@ export function NeededByField({ control, product }: NeededByFieldProps): ReactEl
   const readyDate = calculateDueDate(new Date(), product.leadDays);
   const lateDayCount = countLateDays(product, field.value);
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <DateField
         label="Needed by"
         isOptional

@@ -31,7 +31,7 @@ export function ResendButton({ isPending, onPress }: ResendButtonProps): ReactEl
   const remainingSeconds = useRemainingSeconds(RESEND_DELAY_SECONDS);
   return (
     <Row isWrapping style={styles.row}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
         No email? Check your spam folder.
       </Text>
       {remainingSeconds > 0 ? (
@@ -58,4 +58,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  hint: { flexShrink: 1 },
 });
