@@ -47,7 +47,7 @@ export async function applyLongText(page: Page): Promise<void> {
 /** Doubles all text, including the headers and tab labels whose scale a phone caps. */
 export async function applyLargeText(page: Page): Promise<void> {
   await page.evaluate(`
-    [...document.querySelectorAll('[dir], input, textarea')]
+    [...document.querySelectorAll('[dir], [dir] span, input, textarea')]
       .map((element) => ({ element, ...Object.fromEntries(
         ['fontSize', 'lineHeight'].map((name) => [name, parseFloat(getComputedStyle(element)[name])]),
       ) }))

@@ -9,6 +9,7 @@ export * from './header';
 export * from './icon';
 export * from './icon-button';
 export * from './layout';
+export * from './list-row';
 export * from './menu-row';
 export * from './notice';
 export * from './option-card';

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createConversation, openThread, setAppState, waitForSocket } from './chat-helpers';
 import { launchApp } from '../support/launch-app';
+import { readStoredText } from '../support/test-device';
 import { dropSockets, failRequests, holdResponses, requestLog } from '../support/test-network';
 import {
   createCustomer,
@@ -13,7 +14,7 @@ import {
   requireSuccess,
   server,
 } from '../support/test-server';
-import { fillField, openTab, pressButton } from '../support/user-actions';
+import { fillField, openTab, pressButton, signOut } from '../support/user-actions';
 
 const OFFLINE = "You're offline";
 const CAPTION = 'New in the studio.';
@@ -43,19 +44,6 @@ async function showProjects() {
 async function restartOffline(device) {
   await device.goOffline();
   await launchApp({ device });
-}
-
-async function signOut() {
-  await openTab('Account');
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
-}
-
-function readStoredText(device) {
-  return [...device.storage.values.values()].join();
 }
 
 /** The native view of the first photo that displays the file at `url`, in any size. */

@@ -6,17 +6,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { searchCurrencies } from './currency-search';
-import {
-  Column,
-  EmptyState,
-  Icon,
-  SearchField,
-  Text,
-  Touchable,
-  createStyles,
-  sizes,
-  spacing,
-} from '../../ui';
+import { Column, EmptyState, Icon, ListRow, SearchField, Text } from '../../ui';
 import { DEVICE_LOCALE } from '../formatting/numbers';
 
 interface CurrencyPickerProps {
@@ -29,15 +19,13 @@ function CurrencyRow({
   selectedCode,
   onPick,
 }: CurrencyPickerProps & { currency: Currency }): ReactElement {
-  const styles = useStyles();
   const isSelected = code === selectedCode;
   return (
-    <Touchable
+    <ListRow
       role="radio"
       aria-label={`${name}, ${code}`}
       aria-checked={isSelected}
       onPress={() => onPick(code)}
-      style={styles.row}
     >
       <Text variant="captionStrong" color="textSecondary" style={styles.code}>
         {code}
@@ -46,7 +34,7 @@ function CurrencyRow({
         {name}
       </Text>
       {isSelected && <Icon source={Check} size={20} />}
-    </Touchable>
+    </ListRow>
   );
 }
 
@@ -83,17 +71,7 @@ export function CurrencyPicker(props: CurrencyPickerProps): ReactElement {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.control,
-    marginHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-  },
+const styles = StyleSheet.create({
   code: { minWidth: 40 },
   name: { flex: 1 },
-}));
+});

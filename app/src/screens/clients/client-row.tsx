@@ -8,7 +8,7 @@ import { formatCount } from '../../features/formatting/numbers';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { OrderStatusChip } from '../../features/orders/order-status-chip';
 import { Avatar } from '../../features/photos/avatar';
-import { Column, Icon, Row, Text, Touchable, createStyles, spacing } from '../../ui';
+import { Column, Icon, ListRow, Row, Text } from '../../ui';
 
 /** With less room than this, scaled with the text, the chip wraps to a line of its own. */
 const MIN_TEXT_WIDTH = 120;
@@ -20,14 +20,10 @@ function describeClient({ source, orderCount, lastMeasuredAt }: Client): string 
 }
 
 export function ClientRow({ client }: { client: Client }): ReactElement {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   return (
-    <Touchable
-      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
-      style={styles.row}
-    >
+    <ListRow onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}>
       <Avatar name={client.name} imageUrl={client.avatarUrl} size={48} />
       <Row isFlexible isWrapping gap="sm">
         <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
@@ -41,19 +37,10 @@ export function ClientRow({ client }: { client: Client }): ReactElement {
         {client.activeOrderStatus && <OrderStatusChip status={client.activeOrderStatus} />}
       </Row>
       {!client.activeOrderStatus && <Icon source={ChevronRight} size={18} color="textSecondary" />}
-    </Touchable>
+    </ListRow>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-  },
+const styles = StyleSheet.create({
   texts: { flexGrow: 1, flexShrink: 1 },
-}));
+});

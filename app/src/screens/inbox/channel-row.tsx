@@ -9,7 +9,7 @@ import { useOutbox } from '../../features/chat/outbox-provider';
 import { formatAge } from '../../features/formatting/dates';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { Avatar } from '../../features/photos/avatar';
-import { Badge, Column, Row, Text, Touchable, createStyles, spacing } from '../../ui';
+import { Badge, Column, ListRow, Row, Text } from '../../ui';
 
 function describeLastMessage({ lastMessage }: Channel, peerId: string): string {
   if (!lastMessage) return 'No messages yet';
@@ -22,7 +22,6 @@ export const ChannelRow = observer(function ChannelRow({
 }: {
   channel: Channel;
 }): ReactElement {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const hasFailedMessage = useOutbox().messages.some(
     ({ channelId, status }) => channelId === channel.id && status === 'failed',
@@ -34,11 +33,10 @@ export const ChannelRow = observer(function ChannelRow({
   const summaryColor = isUnread ? 'text' : 'textSecondary';
 
   return (
-    <Touchable
+    <ListRow
       aria-label={peer.name}
       aria-valuetext={isUnread ? `${unreadCount} unread. ${summary}` : summary}
       onPress={() => navigation.navigate('ChatThread', { channelId: channel.id })}
-      style={styles.row}
     >
       <Avatar name={peer.name} imageUrl={peer.imageUrl} size={48} />
       <Column isFlexible style={styles.texts}>
@@ -63,20 +61,11 @@ export const ChannelRow = observer(function ChannelRow({
           <Badge count={unreadCount} />
         </Row>
       </Column>
-    </Touchable>
+    </ListRow>
   );
 });
 
-const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-  },
+const styles = StyleSheet.create({
   texts: { gap: 2 },
   flexibleText: { flex: 1 },
-}));
+});
