@@ -71,8 +71,10 @@ export class Preview {
   async goOffline(): Promise<void> {
     await this.page.waitForLoadState('networkidle');
     // `networkidle` fires once for each navigation, so it does not cover a later screen's images.
-    await this.page.evaluate(`for (const image of document.images) image.loading = 'eager'`);
-    await this.page.waitForFunction(`[...document.images].every((image) => image.complete)`);
+    await this.page.waitForFunction(`{
+      for (const image of document.images) image.loading = 'eager';
+      [...document.images].every((image) => image.complete);
+    }`);
     await this.page.context().setOffline(true);
   }
 

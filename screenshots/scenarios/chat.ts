@@ -117,10 +117,11 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'earlier-messages',
+    // The seeded thread nearly fits a larger screen.
+    setUp: (preview) => preview.page.setViewportSize({ width: 360, height: 640 }),
     async show(preview) {
       await showMessages(preview);
-      // The seeded thread nearly fits a larger screen.
-      await preview.page.setViewportSize({ width: 360, height: 640 });
+      await preview.findControl('button', /^Photo/).hover();
       await preview.scrollBy(-300);
       await preview.findControl('button', 'Go to latest message').waitFor();
     },
