@@ -34,6 +34,8 @@ export interface SheetPanelProps {
   accessory?: ReactNode;
   /** Pinned under the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** For content that is long enough to scroll under the footer. */
+  hasFooterDivider?: boolean;
   /** For a list: `children` fill a full-height sheet, without padding, and scroll themselves. */
   isFullHeight?: boolean;
   children?: ReactNode;
@@ -50,6 +52,7 @@ export function SheetPanel({
   subtitle,
   accessory,
   footer,
+  hasFooterDivider,
   isFullHeight,
   children,
 }: SheetPanelProps): ReactElement {
@@ -139,7 +142,11 @@ export function SheetPanel({
             <SheetScrollView>{children}</SheetScrollView>
           )}
           {footer ? (
-            <Column hasGutter gap="sm" style={styles.footer}>
+            <Column
+              hasGutter
+              gap="sm"
+              style={[styles.footer, hasFooterDivider && styles.dividedFooter]}
+            >
               {footer}
             </Column>
           ) : null}
@@ -172,4 +179,9 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.mark,
   },
   footer: { paddingTop: spacing.sm },
+  dividedFooter: {
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
 }));

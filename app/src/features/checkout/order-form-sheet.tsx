@@ -64,9 +64,9 @@ export function OrderFormSheet({
       isOpen={isOpen}
       onClose={onClose}
       title="Your order"
+      hasFooterDivider
       footer={
         <>
-          <Divider />
           <MissedDateReminder control={control} product={product} />
           <SubmitButton
             label={`Pay ${totalText}`}
