@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 
 import { launchApp } from '../support/launch-app';
 import { readStoredText } from '../support/test-device';
-import { holdResponses, requestLog } from '../support/test-network';
+import { holdResponses, listRequests } from '../support/test-network';
 import {
   createCustomer,
   createDesigner,
@@ -28,10 +28,6 @@ async function launchFeed({ postFields, productFields } = {}) {
   const device = await launchApp({ user: await createCustomer(server) });
   await screen.findByText('Maison Léa');
   return { designer, product, post, device };
-}
-
-function listRequests(pattern) {
-  return requestLog.filter((request) => pattern.test(request));
 }
 
 describe('feed', () => {

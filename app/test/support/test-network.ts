@@ -88,3 +88,7 @@ const heldReleases = [];
 export function releaseHeldResponses() {
   for (const release of heldReleases.splice(0)) release();
 }
+
+export function listRequests(pattern) {
+  return requestLog.filter((request) => pattern.test(request));
+}
