@@ -10,7 +10,7 @@ export function useMarkOrderSeen(order: Order): void {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { mutate } = useApiMutation('markOrderSeen', {
-    invalidatedRoutes: ['getBadges', 'getOrder', 'listOrders', 'getDashboard'],
+    invalidatedRoutes: ['getBadges', 'listOrders', 'getDashboard'],
   });
   useEffect(() => {
     if (order.isUnseen && isFocused && isOnline) mutate({ params: { id: order.id } });
