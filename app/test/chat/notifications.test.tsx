@@ -10,7 +10,7 @@ import {
 } from './chat-helpers';
 import { launchApp } from '../support/launch-app';
 import { createTestDevice } from '../support/test-device';
-import { socketLog } from '../support/test-network';
+import { holdResponses, socketLog } from '../support/test-network';
 import {
   advanceOrder,
   createCustomer,
@@ -170,6 +170,18 @@ describe('the push token', () => {
     await waitForPushTokens(['ExponentPushToken[first]']);
 
     await device.push.changeToken('ExponentPushToken[second]');
+
+    await waitForPushTokens(['ExponentPushToken[second]']);
+  });
+
+  test('is registered again when it changes during its registration', async () => {
+    const device = createPushDevice({ permission: 'granted' });
+    const releaseResponse = holdResponses('PUT /push-token');
+    await launchApp({ user: await createCustomer(server), device });
+    await waitForPushTokens(['ExponentPushToken[first]']);
+
+    await device.push.changeToken('ExponentPushToken[second]');
+    releaseResponse();
 
     await waitForPushTokens(['ExponentPushToken[second]']);
   });

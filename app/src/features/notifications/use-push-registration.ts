@@ -15,6 +15,13 @@ export function usePushRegistration(): void {
   const { settings } = usePushSettings();
   const isTurnedOn = settings?.preference !== 'off';
 
+  /** Repeats if the token changed during the request, since that change restarts nothing. */
+  async function registerToken(token: string): Promise<void> {
+    await apiClient.request('registerPushToken', { body: { token } });
+    const currentToken = await push.getToken();
+    if (currentToken !== token) await registerToken(currentToken);
+  }
+
   // A query, so that a failure is repeated on reconnecting or returning to the foreground.
   useQuery({
     queryKey: [QUERY_NAME, isTurnedOn],
@@ -23,7 +30,7 @@ export function usePushRegistration(): void {
     gcTime: 0,
     async queryFn() {
       await (isTurnedOn
-        ? apiClient.request('registerPushToken', { body: { token: await push.getToken() } })
+        ? registerToken(await push.getToken())
         : apiClient.request('unregisterPushToken', {}));
       return isTurnedOn;
     },
