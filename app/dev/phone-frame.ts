@@ -7,10 +7,9 @@ const FRAME_STYLES = `
   body { display: grid; place-items: center; background: light-dark(#dedad5, #2e2b28) }
   iframe {
     width: ${PHONE_WIDTH}px;
-    height: min(${PHONE_HEIGHT - 36}px, 100vh - 68px);
-    padding: 24px 0 12px;
+    height: min(${PHONE_HEIGHT}px, 100vh - 32px);
     border: 0;
-    border-radius: 40px;
+    border-radius: 24px;
     background: light-dark(#ffffff, #121110);
   }`;
 
