@@ -42,6 +42,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/support/start-test-apis.cjs',
   globalTeardown: '<rootDir>/test/support/stop-test-apis.cjs',
-  testTimeout: 60_000,
+  // On a cold cache, the first test of a worker also compiles the modules that it loads lazily.
+  testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -6,6 +6,10 @@ import { server } from './test-server';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The query persister's throttle timer cannot be cancelled, and must not keep a worker alive.
+const startTimer = setTimeout;
+globalThis.setTimeout = (...args) => startTimer(...args).unref();
+
 beforeEach(async () => {
   // Responses from the real server update the app outside `act`, as they do on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
