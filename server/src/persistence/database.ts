@@ -62,6 +62,8 @@ export async function connectDatabase(
     serverSelectionTimeoutMS: SERVER_SELECTION_TIMEOUT_MS,
     // An omitted field of a partial update stays unchanged instead of becoming null.
     ignoreUndefined: true,
+    // The driver encoded every stored string, so validating them on each read only costs time.
+    enableUtf8Validation: false,
     ...options,
   });
   try {

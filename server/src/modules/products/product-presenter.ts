@@ -1,10 +1,10 @@
 import type { Product, ProductDetail } from '@toile/contract';
 
-import type { ProductDocument } from './product-collection.ts';
+import { type ProductDocument, VISIBLE_PRODUCT_FILTER } from './product-collection.ts';
 import type { Context } from '../../context.ts';
 import { calculateStoreRating } from '../reviews/store-rating.ts';
 import { findSavedIds } from '../saved-items/saved-item-lookup.ts';
-import { requireOpenStore } from '../stores/store-service.ts';
+import type { StoreDocument } from '../stores/store-collection.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 
 function presentProduct(product: ProductDocument, savedIds: Set<string>): Product {
@@ -26,23 +26,31 @@ export async function presentProducts(
   return products.map((product) => presentProduct(product, savedIds));
 }
 
-export async function presentProductDetail(
+/** Null unless the product is visible. For one product, `$lookup` is cheaper than more queries. */
+export async function findProductDetail(
   context: Context,
   viewer: UserDocument,
-  product: ProductDocument,
-): Promise<ProductDetail> {
-  const [store, rating, savedIds, wishlist] = await Promise.all([
-    requireOpenStore(context, product.storeId),
-    calculateStoreRating(context, product.storeId),
-    findSavedIds(context, viewer._id, [product._id]),
-    context.database.wishlists.findOne(
-      { _id: viewer._id, 'items.productId': product._id },
-      { projection: { _id: 1 } },
-    ),
+  productId: string,
+): Promise<ProductDetail | null> {
+  const wishlistMatch = { $match: { _id: viewer._id, 'items.productId': productId } };
+  const [product] = await context.database.products
+    .aggregate<ProductDocument & { stores: StoreDocument[]; wishlists: unknown[] }>([
+      { $match: { _id: productId, ...VISIBLE_PRODUCT_FILTER } },
+      { $lookup: { from: 'stores', localField: 'storeId', foreignField: '_id', as: 'stores' } },
+      { $lookup: { from: 'wishlists', pipeline: [wishlistMatch], as: 'wishlists' } },
+      { $unset: ['searchTokens', 'wishlists.items'] },
+    ])
+    .toArray();
+  const store = product?.stores[0];
+  if (!product || store?.status !== 'open') return null;
+
+  const [rating, savedIds] = await Promise.all([
+    calculateStoreRating(context, store._id),
+    findSavedIds(context, viewer._id, [productId]),
   ]);
   return {
     ...presentProduct(product, savedIds),
     store: { ...store, ...rating, id: store._id },
-    isInWishlist: wishlist !== null,
+    isInWishlist: product.wishlists.length > 0,
   };
 }

@@ -14,7 +14,7 @@ import {
   VISIBLE_PRODUCT_FILTER,
   createListedProductFilter,
 } from './product-collection.ts';
-import { presentProductDetail, presentProducts } from './product-presenter.ts';
+import { findProductDetail, presentProducts } from './product-presenter.ts';
 import { createFieldError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { assertBelowLimit } from '../../persistence/document-limit.ts';
@@ -27,6 +27,14 @@ import { removeProductFromPosts } from '../posts/post-service.ts';
 import { lockStoreCurrency, requireOpenStore } from '../stores/store-service.ts';
 import type { UserDocument } from '../users/user-collection.ts';
 import { requireStoreId } from '../users/user-service.ts';
+
+const UNLISTED_FIELDS = {
+  ownerId: 0,
+  isSuspended: 0,
+  searchTokens: 0,
+  idempotencyKey: 0,
+  inputHash: 0,
+};
 
 const PAGE_ORDERS: Record<ProductSort, PageOrder> = {
   newest: NEWEST_FIRST,
@@ -61,7 +69,9 @@ export async function getProduct(
   user: UserDocument,
   productId: string,
 ): Promise<ProductDetail> {
-  return presentProductDetail(context, user, await requireVisibleProduct(context, productId));
+  const product = await findProductDetail(context, user, productId);
+  if (!product) throw createNotFoundError('Product', productId);
+  return product;
 }
 
 export async function listProducts(
@@ -78,7 +88,7 @@ export async function listProducts(
   const { items, nextCursor } = await findPage(
     context.database.products,
     { ...createListedProductFilter(user), ...createSearchFilter(query), storeId, category },
-    { cursor, order: PAGE_ORDERS[sort], projection: { searchTokens: 0 } },
+    { cursor, order: PAGE_ORDERS[sort], projection: UNLISTED_FIELDS },
   );
   return { items: await presentProducts(context, user, items), nextCursor };
 }
@@ -128,7 +138,7 @@ export async function createProduct(
     await products.insertOne(document);
     return document;
   });
-  return presentProductDetail(context, user, product);
+  return getProduct(context, user, product._id);
 }
 
 export async function updateProduct(
