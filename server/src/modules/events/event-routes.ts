@@ -9,18 +9,27 @@ import type { Context } from '../../context.ts';
 
 const SOCKET_OPTIONS = { maxPayload: 1024, closeTimeout: 2000 };
 
-/** Terminates a socket that has not answered one ping by the time of the next. */
-function startHeartbeat(server: FastifyInstance, context: Context, registry: SocketRegistry): void {
-  const socketsAwaitingPong = new WeakSet<WebSocket>();
-  server.websocketServer.on('connection', (socket) => {
-    socket.on('pong', () => socketsAwaitingPong.delete(socket));
-  });
+/**
+ * Terminates a socket that has not answered one ping by the time of the next. Each socket has its
+ * own timer, because pinging thousands at once blocks the event loop.
+ */
+function startHeartbeat(context: Context, socket: WebSocket): void {
+  let isAwaitingPong = false;
   const timer = setInterval(() => {
-    for (const socket of server.websocketServer.clients) {
-      if (socketsAwaitingPong.has(socket)) socket.terminate();
-      else socket.ping();
-      socketsAwaitingPong.add(socket);
-    }
+    if (isAwaitingPong) socket.terminate();
+    else socket.ping();
+    isAwaitingPong = true;
+  }, context.settings.socketTimings.heartbeatIntervalMs);
+  socket.on('pong', () => (isAwaitingPong = false));
+  socket.once('close', () => clearInterval(timer));
+}
+
+function startSessionChecks(
+  server: FastifyInstance,
+  context: Context,
+  registry: SocketRegistry,
+): void {
+  const timer = setInterval(() => {
     closeEndedSessions(context, registry).catch((error: unknown) =>
       context.logger.warn({ err: error }, 'closeEndedSessions failed'),
     );
@@ -28,7 +37,7 @@ function startHeartbeat(server: FastifyInstance, context: Context, registry: Soc
   server.websocketServer.once('close', () => clearInterval(timer));
 }
 
-/** Serves the WebSocket. Delivery and the heartbeat run while the server listens. */
+/** Serves the WebSocket. Delivery and the session checks run while the server listens. */
 export async function registerEventRoutes(
   server: FastifyInstance,
   context: Context,
@@ -43,12 +52,13 @@ export async function registerEventRoutes(
     // `ws` has already sent the close code for a protocol error, such as 1009 for a large frame.
     errorHandler: (error, _socket, request) => request.log.info({ err: error }, 'Socket failed'),
   });
-  server.get(EVENTS_PATH, { websocket: true }, (socket) =>
-    handleSocket(context, { registry, deliveryStarted }, socket),
-  );
+  server.get(EVENTS_PATH, { websocket: true }, (socket) => {
+    startHeartbeat(context, socket);
+    handleSocket(context, { registry, deliveryStarted }, socket);
+  });
   server.addHook('onListen', async () => {
     deliveryLoop = deliverEvents(context, registry, { signal: controller.signal, onOpen });
-    startHeartbeat(server, context, registry);
+    startSessionChecks(server, context, registry);
   });
   server.addHook('onClose', async () => {
     controller.abort();
