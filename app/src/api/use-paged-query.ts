@@ -50,7 +50,7 @@ export function usePagedQuery<Name extends PagedRouteName>(
     ...options,
   });
 
-  function refresh(): Promise<unknown> {
+  function refetchFirstPage(): Promise<unknown> {
     queryClient.setQueryData<InfiniteData<unknown>>(
       queryKey,
       (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
@@ -58,5 +58,5 @@ export function usePagedQuery<Name extends PagedRouteName>(
     );
     return query.refetch();
   }
-  return { ...query, refresh };
+  return { ...query, refresh: refetchFirstPage };
 }

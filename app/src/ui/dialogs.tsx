@@ -54,7 +54,9 @@ interface DialogState {
   openDialog?: 'menu' | 'confirmation';
 }
 
-const DialogStateContext = createContext<{ state: DialogState; close: () => void } | null>(null);
+const DialogStateContext = createContext<{ state: DialogState; closeDialog: () => void } | null>(
+  null,
+);
 
 /** Wraps the `PortalHost`, so that a sheet's content can open dialogs too. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
@@ -73,13 +75,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
     }),
     [],
   );
-  function close(): void {
+  function closeDialog(): void {
     setState((previous) => ({ ...previous, openDialog: undefined }));
   }
 
   return (
     <DialogContext value={dialogs}>
-      <DialogStateContext value={{ state, close }}>{children}</DialogStateContext>
+      <DialogStateContext value={{ state, closeDialog }}>{children}</DialogStateContext>
     </DialogContext>
   );
 }
@@ -88,18 +90,18 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
 export function DialogOutlet(): ReactElement {
   const context = use(DialogStateContext);
   if (!context) throw new Error('DialogOutlet requires a DialogProvider ancestor');
-  const { state, close } = context;
+  const { state, closeDialog } = context;
   const { menu, confirmation, openDialog } = state;
 
   function answerConfirmation(isConfirmed: boolean): void {
-    close();
+    closeDialog();
     confirmation?.resolve(isConfirmed);
   }
 
   return (
     <>
       {menu && (
-        <Sheet isOpen={openDialog === 'menu'} onClose={close} title={menu.title}>
+        <Sheet isOpen={openDialog === 'menu'} onClose={closeDialog} title={menu.title}>
           <Column>
             {menu.actions.map((action) => (
               <MenuRow
@@ -107,7 +109,7 @@ export function DialogOutlet(): ReactElement {
                 {...action}
                 hasChevron={false}
                 onPress={() => {
-                  close();
+                  closeDialog();
                   action.onPress();
                 }}
               />

@@ -24,7 +24,7 @@ class LoggedWebSocket extends RealWebSocket {
 export function dropSockets() {
   areSocketsRefused = true;
   for (const socket of socketLog) socket.close();
-  return function restore() {
+  return function removeInterceptor() {
     areSocketsRefused = false;
   };
 }
@@ -49,7 +49,7 @@ export function resetNetwork() {
 export function interceptRequests(pattern, handle) {
   const interceptor = { pattern, handle };
   interceptors.push(interceptor);
-  return function restore() {
+  return function removeInterceptor() {
     interceptors = interceptors.filter((other) => other !== interceptor);
   };
 }

@@ -37,7 +37,7 @@ export async function startMongod(resources, extraArguments = []) {
   let child;
   let exitPromise;
 
-  async function start() {
+  async function startProcess() {
     child = spawn('mongod', commandLine, { stdio: ['ignore', 'pipe', 'inherit'] });
     exitPromise = once(child, 'exit');
     await new Promise((resolve, reject) => {
@@ -48,12 +48,12 @@ export async function startMongod(resources, extraArguments = []) {
     });
   }
 
-  async function kill() {
+  async function killProcess() {
     child.kill('SIGKILL');
     await exitPromise;
   }
 
-  await start();
-  resources.defer(kill);
-  return { address: `127.0.0.1:${port}`, start, kill };
+  await startProcess();
+  resources.defer(killProcess);
+  return { address: `127.0.0.1:${port}`, start: startProcess, kill: killProcess };
 }

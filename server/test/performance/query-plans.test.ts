@@ -18,7 +18,7 @@ beforeAll(async () => {
   const { context, dataset } = environment;
   const { db } = context.database;
   const callRoute = createRouteCaller(api.origin);
-  function call(token, routeName, ...rest) {
+  function recordCall(token, routeName, ...rest) {
     calledRouteNames.add(routeName);
     return callRoute(token, routeName, ...rest);
   }
@@ -26,7 +26,7 @@ beforeAll(async () => {
   await db.createCollection('system.profile', { capped: true, size: PROFILE_COLLECTION_BYTES });
   await db.setProfilingLevel('all');
   await walkRoutes({
-    call,
+    call: recordCall,
     context,
     designer: dataset.designers[0],
     customer: dataset.customers[0],

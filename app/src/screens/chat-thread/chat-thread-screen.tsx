@@ -32,7 +32,7 @@ export function ChatThreadScreen(props: ScreenProps<'ChatThread'>): ReactElement
   const isUnavailable = isOnline && (connection.isUnreachable || isOutcomeUnknown(error));
   const hasFooter = channel !== undefined || error === null || isUnavailable;
 
-  function retry(): void {
+  function retryConnection(): void {
     connection.reconnect();
     void blockingQuery.refetch();
   }
@@ -56,7 +56,7 @@ export function ChatThreadScreen(props: ScreenProps<'ChatThread'>): ReactElement
         ) : (
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fallback}>
             {isUnavailable ? (
-              <UnavailableState error={error} onRetry={retry} />
+              <UnavailableState error={error} onRetry={retryConnection} />
             ) : (
               <QueryFallback
                 query={blockingQuery}
@@ -68,7 +68,9 @@ export function ChatThreadScreen(props: ScreenProps<'ChatThread'>): ReactElement
         )}
         {hasFooter && (
           <Column gap="sm" style={[styles.footer, { paddingBottom: bottomPadding }]}>
-            {messages && isUnavailable && <UnavailableNotice error={error} onRetry={retry} />}
+            {messages && isUnavailable && (
+              <UnavailableNotice error={error} onRetry={retryConnection} />
+            )}
             {channel?.canSend === false ? (
               <ClosedNotice channel={channel} />
             ) : (

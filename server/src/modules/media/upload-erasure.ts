@@ -25,8 +25,8 @@ export async function eraseUploads(
   storeId: string | null,
 ): Promise<void> {
   const { uploads } = context.database;
-  const keptUrls = storeId === null ? [] : await findOrderedImageUrls(context, storeId);
-  const urls = await uploads.distinct('_id', { ownerId, _id: { $nin: keptUrls } });
+  const retainedUrls = storeId === null ? [] : await findOrderedImageUrls(context, storeId);
+  const urls = await uploads.distinct('_id', { ownerId, _id: { $nin: retainedUrls } });
   for (let startIndex = 0; startIndex < urls.length; startIndex += BATCH_SIZE) {
     await deleteUploads(context, urls.slice(startIndex, startIndex + BATCH_SIZE));
   }
