@@ -5,7 +5,7 @@ import { Profiler } from 'react';
 import { createConversation, openThread, postMessage, waitForSocket } from '../chat/chat-helpers';
 import { prepareOrder } from '../orders/order-setup';
 import { launchApp } from '../support/launch-app';
-import { holdResponses, listRequests } from '../support/test-network';
+import { dropSockets, holdResponses, listRequests } from '../support/test-network';
 import { openTab, pressButton } from '../support/user-actions';
 
 const mockOnListRender = jest.fn();
@@ -78,13 +78,13 @@ describe('typing', () => {
 
 test('the dashboard needs one request for its content', async () => {
   const { designer } = await prepareOrder();
+  // A socket that connects refreshes the screen, in case it missed an event.
+  dropSockets();
 
   await launchApp({ user: designer });
 
   await screen.findByText('Emerald wrap gown');
-  expect(new Set(listRequests(/dashboard|orders|balance|stores/))).toEqual(
-    new Set(['GET /dashboard']),
-  );
+  expect(listRequests(/dashboard|orders|balance|stores/)).toEqual(['GET /dashboard']);
 });
 
 describe('project detail', () => {
