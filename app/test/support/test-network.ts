@@ -24,7 +24,7 @@ class LoggedWebSocket extends RealWebSocket {
 export function dropSockets() {
   areSocketsRefused = true;
   for (const socket of socketLog) socket.close();
-  return function removeInterceptor() {
+  return function acceptSockets() {
     areSocketsRefused = false;
   };
 }
