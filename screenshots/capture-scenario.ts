@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -7,9 +8,7 @@ import { getScenarioName } from './load-scenarios.ts';
 import type { PreviewServer } from './preview-server.ts';
 import { Preview } from './preview.ts';
 import type { Scenario } from './scenario.ts';
-import { applyLargeText, applyLongText } from './stress-modes.ts';
-
-export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'output');
+import { applyLargeText, applyLongText, reportLargeFontScale } from './stress-modes.ts';
 
 const ACTION_TIMEOUT_MS = 15_000;
 const NAVIGATION_TIMEOUT_MS = 60_000;
@@ -18,6 +17,7 @@ const SETTLE_DELAY_MS = 450;
 const NOTCHED_PHONE_MIN_HEIGHT = 800;
 
 export interface CaptureOptions {
+  outputDirectory: string;
   viewport: ViewportSize;
   hasLongText: boolean;
   hasLargeText: boolean;
@@ -36,7 +36,7 @@ async function storeSession(page: Page, server: PreviewServer, scenario: Scenari
   await page.addInitScript(`Object.assign(localStorage, ${JSON.stringify(entries)})`);
 }
 
-async function saveScreenshots(page: Page, name: string): Promise<void> {
+async function saveScreenshots(page: Page, pathPrefix: string): Promise<void> {
   await sleep(SETTLE_DELAY_MS);
   await page.waitForFunction(
     `[...document.images].every((image) => image.complete || image.loading === 'lazy')`,
@@ -44,7 +44,7 @@ async function saveScreenshots(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await sleep(SETTLE_DELAY_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}--${colorScheme}.png`) });
+    await page.screenshot({ path: `${pathPrefix}--${colorScheme}.png` });
   }
 }
 
@@ -52,10 +52,12 @@ async function saveScreenshots(page: Page, name: string): Promise<void> {
 export async function captureScenario(
   browser: Browser,
   server: PreviewServer,
-  { viewport, hasLongText, hasLargeText }: CaptureOptions,
+  { outputDirectory, viewport, hasLongText, hasLargeText }: CaptureOptions,
   scenario: Scenario,
 ): Promise<void> {
   const name = getScenarioName(scenario);
+  const pathPrefix = path.join(outputDirectory, name);
+  await rm(`${pathPrefix}--failed.png`, { force: true });
   const page = await browser.newPage({
     viewport,
     deviceScaleFactor: 2,
@@ -74,14 +76,15 @@ export async function captureScenario(
     // Opening a screen must not change the badges that later scenarios show.
     await preview.replaceResponse('markOrderSeen', undefined);
     await preview.replaceResponse('markChannelRead', undefined);
+    if (hasLargeText) await reportLargeFontScale(page);
     await scenario.setUp?.(preview);
     await page.goto(server.url);
     await scenario.show(preview);
     if (hasLongText) await applyLongText(page);
     if (hasLargeText) await applyLargeText(page);
-    await saveScreenshots(page, name);
+    await saveScreenshots(page, pathPrefix);
   } catch (error) {
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}--failed.png`) });
+    await page.screenshot({ path: `${pathPrefix}--failed.png` });
     throw error;
   } finally {
     await preview.abortHeldRequests();

@@ -1,18 +1,17 @@
 // Usage: npm run screenshots -- [PATTERN] [--size 320x568] [--long-text] [--large-text]
-//   [--photo-directory DIR] [--reuse-data]
+//   [--photo-directory DIR] [--reuse-data] [--output-directory DIR]
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { chromium } from 'playwright-core';
 
-import { OUTPUT_DIRECTORY, captureScenario } from './capture-scenario.ts';
+import { captureScenario } from './capture-scenario.ts';
 import { getScenarioName, loadScenarios } from './load-scenarios.ts';
 import { startPreviewServer } from './preview-server.ts';
 import { exitWithError } from '../server/src/run-server.ts';
 
-const PARALLEL_PAGE_COUNT = 3;
+const PARALLEL_PAGE_COUNT = 4;
 const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'];
 
 function findChromium(): string {
@@ -32,11 +31,13 @@ async function main(): Promise<void> {
       'long-text': { type: 'boolean', default: false },
       'large-text': { type: 'boolean', default: false },
       'photo-directory': { type: 'string' },
+      'output-directory': { type: 'string', default: path.join(import.meta.dirname, 'output') },
       'reuse-data': { type: 'boolean', default: false },
     },
   });
   const [width = 0, height = 0] = values.size.split('x').map(Number);
   const options = {
+    outputDirectory: values['output-directory'],
     viewport: { width, height },
     hasLongText: values['long-text'],
     hasLargeText: values['large-text'],
@@ -59,7 +60,6 @@ async function main(): Promise<void> {
   async function drainQueue(): Promise<void> {
     for (let scenario = queue.shift(); scenario; scenario = queue.shift()) {
       const name = getScenarioName(scenario);
-      await rm(path.join(OUTPUT_DIRECTORY, `${name}--failed.png`), { force: true });
       await captureScenario(browser, server, options, scenario).catch((error: Error) => {
         failureCount += 1;
         console.error(`${name} failed: ${error.message}`);
@@ -71,7 +71,7 @@ async function main(): Promise<void> {
   await server.close();
 
   console.log(
-    `${scenarioCount - failureCount} of ${scenarioCount} scenarios are in ${OUTPUT_DIRECTORY}`,
+    `${scenarioCount - failureCount} of ${scenarioCount} scenarios are in ${options.outputDirectory}`,
   );
   if (failureCount > 0) process.exitCode = 1;
 }

@@ -1,4 +1,4 @@
-// Changes that `--long-text` and `--large-text` apply once a scenario shows its state.
+// The changes that `--long-text` and `--large-text` apply to a scenario.
 import { LIMITS } from '@toile/contract';
 import type { Page } from 'playwright-core';
 
@@ -6,6 +6,7 @@ const MIXED_SCRIPT_TEXT =
   'Aṣọ-òkè Ìbàdàn hand-woven ceremonial wear बनारसी रेशम साड़ी قفطان مغربي مطرز 🧵✨ ';
 const LARGE_AMOUNT_MINOR = 1_250_000_000;
 const REFETCH_DELAY_MS = 1500;
+const LARGE_FONT_SCALE = 2;
 
 const TEXT_LENGTHS: Record<string, number> = {
   address: LIMITS.addressLength,
@@ -44,15 +45,47 @@ export async function applyLongText(page: Page): Promise<void> {
   await page.waitForTimeout(REFETCH_DELAY_MS);
 }
 
-/** Doubles all text, including the headers and tab labels whose scale a phone caps. */
+/** Makes `useWindowDimensions` report the large font scale, which a browser does not have. */
+export async function reportLargeFontScale(page: Page): Promise<void> {
+  await page.route('**/*.js', async (route) => {
+    const response = await route.fetch();
+    const script = await response.text();
+    const body = script.replaceAll('fontScale: 1,', `fontScale: ${LARGE_FONT_SCALE},`);
+    await route.fulfill({ response, body });
+  });
+}
+
+// The DOM has no attribute for a text's scale limit, so the script reads it from the React props.
+const SCALE_TEXT_SCRIPT = `{
+  function getFontScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(maxFontSizeMultiplier, ${LARGE_FONT_SCALE});
+    }
+    return ${LARGE_FONT_SCALE};
+  }
+  function scaleNewText() {
+    const elements = document.querySelectorAll(
+      ':is([dir], [dir] span, input, textarea):not([data-scaled])',
+    );
+    const sizes = [...elements].map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
+    for (const { element, fontSize, lineHeight } of sizes) {
+      const fontScale = getFontScale(element);
+      element.dataset.scaled = '';
+      element.style.fontSize = fontScale * fontSize + 'px';
+      if (lineHeight) element.style.lineHeight = fontScale * lineHeight + 'px';
+    }
+  }
+  scaleNewText();
+  new MutationObserver(scaleNewText).observe(document.body, { childList: true, subtree: true });
+}`;
+
+/** Scales present and future text as a phone does, up to each text's `maxFontSizeMultiplier`. */
 export async function applyLargeText(page: Page): Promise<void> {
-  await page.evaluate(`
-    [...document.querySelectorAll('[dir], [dir] span, input, textarea')]
-      .map((element) => ({ element, ...Object.fromEntries(
-        ['fontSize', 'lineHeight'].map((name) => [name, parseFloat(getComputedStyle(element)[name])]),
-      ) }))
-      .forEach(({ element, fontSize, lineHeight }) => {
-        element.style.fontSize = 2 * fontSize + 'px';
-        if (lineHeight) element.style.lineHeight = 2 * lineHeight + 'px';
-      })`);
+  await page.evaluate(SCALE_TEXT_SCRIPT);
 }
