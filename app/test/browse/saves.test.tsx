@@ -115,12 +115,12 @@ test('a save whose response is lost ends in the state of the server', async () =
 
 test('rapid taps reach the server in order', async () => {
   const { customer, post } = await launchFeed();
-  const release = holdResponses('PUT /saved-items');
+  const releaseResponses = holdResponses('PUT /saved-items');
 
   await pressButton(SAVE_POST);
   await pressButton(UNSAVE_POST);
   await pressButton(SAVE_POST);
-  release();
+  releaseResponses();
 
   const listMethods = () => requestLog.flatMap((request) => request.match(/^(PUT|DELETE)/g) ?? []);
   await waitFor(() => expect(listMethods()).toEqual(['PUT', 'DELETE', 'PUT']));
@@ -130,12 +130,12 @@ test('rapid taps reach the server in order', async () => {
 test('a refetch that read the earlier state does not undo a save', async () => {
   const { designer, customer, post, device } = await launchFeed();
   await requireSuccess(designer.patch(`/posts/${post.id}`, { caption: 'Refetched.' }));
-  const release = holdResponses('GET /feed');
+  const releaseResponses = holdResponses('GET /feed');
   await act(() => focusManager.onFocus());
 
   await pressButton(SAVE_POST);
   await waitFor(async () => expect(await listSavedPostIds(customer)).toEqual([post.id]));
-  release();
+  releaseResponses();
 
   await waitFor(() => expect(readStoredText(device)).toMatch(/Refetched\..*"isSaved":true/));
   expect(screen.getByRole('button', { name: UNSAVE_POST })).toBeOnTheScreen();

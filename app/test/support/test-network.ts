@@ -2,6 +2,7 @@ const realFetch = globalThis.fetch;
 const RealWebSocket = globalThis.WebSocket;
 let interceptors = [];
 let areSocketsRefused = false;
+const releaseCallbacks = [];
 
 /** Every request that the app has started, as `GET /feed?cursor=…`. */
 export const requestLog = [];
@@ -20,7 +21,7 @@ class LoggedWebSocket extends RealWebSocket {
   }
 }
 
-/** Closes the app's socket and refuses new ones, so that no event arrives. Returns `restore`. */
+/** Closes the app's socket and refuses new ones, so that no event arrives until `acceptSockets`. */
 export function dropSockets() {
   areSocketsRefused = true;
   for (const socket of socketLog) socket.close();
@@ -45,7 +46,7 @@ export function resetNetwork() {
   };
 }
 
-/** Handles the requests that match `pattern`, such as `'POST /orders'`. Returns `restore`. */
+/** Handles the requests that match `pattern`, such as `'POST /orders'`, until it is removed. */
 export function interceptRequests(pattern, handle) {
   const interceptor = { pattern, handle };
   interceptors.push(interceptor);
@@ -67,26 +68,24 @@ export function loseResponses(pattern) {
   });
 }
 
-/** The server answers, but the app waits until the returned `release` is called or it times out. */
+/** The server answers, but the app waits for `releaseResponses` or its own timeout. */
 export function holdResponses(pattern) {
   const { promise: released, resolve } = Promise.withResolvers();
-  const restore = interceptRequests(pattern, async (forward, { signal }) => {
+  const removeInterceptor = interceptRequests(pattern, async (forward, { signal }) => {
     const aborted = new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
     const [response] = await Promise.race([Promise.all([forward(), released]), aborted]);
     return response;
   });
-  function release() {
-    restore();
+  function releaseResponses() {
+    removeInterceptor();
     resolve();
   }
-  heldReleases.push(release);
-  return release;
+  releaseCallbacks.push(releaseResponses);
+  return releaseResponses;
 }
 
-const heldReleases = [];
-
 export function releaseHeldResponses() {
-  for (const release of heldReleases.splice(0)) release();
+  for (const releaseResponses of releaseCallbacks.splice(0)) releaseResponses();
 }
 
 export function listRequests(pattern) {
