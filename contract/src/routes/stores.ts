@@ -34,6 +34,8 @@ export const storeSchema = storeSummarySchema.extend({
   isBlocked: z.boolean(),
   /** Present only for the owner; null if no payout details were given. */
   payoutAccountLast4: z.string().nullable().optional(),
+  /** Present only for the owner; true once the store has had a product, even a deleted one. */
+  isCurrencyLocked: z.boolean().optional(),
   createdAt: timestampSchema,
 });
 export type Store = z.infer<typeof storeSchema>;
@@ -78,7 +80,7 @@ export const storeRoutes = {
   updateStore: {
     method: 'PATCH',
     path: '/stores/:id',
-    summary: "Changes the caller's store. `currency` is fixed once the store has a product.",
+    summary: "Changes the caller's store. `currency` is fixed once the store has had a product.",
     params: idParamsSchema,
     body: storeFieldsSchema.partial(),
     response: storeSchema,

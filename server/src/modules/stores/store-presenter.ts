@@ -15,12 +15,14 @@ export async function presentStore(
   viewer: UserDocument,
   store: StoreDocument,
 ): Promise<Store> {
+  const isOwner = store.ownerId === viewer._id;
   return {
     ...store,
     ...(await calculateStoreRating(context, store._id)),
     id: store._id,
     isBlocked: viewer.blockedUserIds.includes(store.ownerId),
-    payoutAccountLast4: store.ownerId === viewer._id ? store.payoutAccountLast4 : undefined,
+    payoutAccountLast4: isOwner ? store.payoutAccountLast4 : undefined,
+    isCurrencyLocked: isOwner ? store.isCurrencyLocked === true : undefined,
     createdAt: store.createdAt.toISOString(),
   };
 }
