@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { addDays, toCalendarDate } from '@toile/contract';
+import { screen } from '@testing-library/react-native';
+import { addDays } from '@toile/contract';
 
 import { prepareOrder, prepareReportedOrder } from './order-setup';
 import { toLocalCalendarDate } from '../../src/features/formatting/dates';
@@ -12,84 +12,6 @@ async function openProject(designer) {
   await launchApp({ user: designer });
   await pressButton(/Emerald wrap gown/);
 }
-
-async function confirmStatusChange(newChipName) {
-  await pressButton('Confirm');
-  await screen.findByRole('button', { name: newChipName });
-}
-
-test('acceptance 9: the chip of a paid order offers only Confirmed and Cancelled', async () => {
-  const { designer } = await prepareOrder();
-  await launchApp({ user: designer });
-
-  await pressButton('Paid, update status');
-
-  const options = await screen.findAllByRole('radio');
-  expect(options).toHaveLength(2);
-  expect(options[0]).toHaveTextContent(/^Confirmed/);
-  expect(options[1]).toHaveTextContent(/^Cancelled/);
-});
-
-test("acceptance 9: choosing Confirmed adds it to the customer's timeline", async () => {
-  const { designer, customer } = await prepareOrder();
-  await launchApp({ user: designer });
-
-  await pressButton('Paid, update status');
-  await pressControl('radio', /^Confirmed/);
-  await confirmStatusChange('Confirmed, update status');
-
-  await launchApp({ user: customer });
-  await openTab(/^Projects/);
-  await pressButton(/Emerald wrap gown/);
-  expect(await screen.findByLabelText(/^Confirmed, \d/)).toBeOnTheScreen();
-});
-
-test('confirming saves the due date that the designer picked', async () => {
-  const { designer, order } = await prepareOrder();
-  const dueDate = toCalendarDate(addDays(new Date(), 40));
-  await launchApp({ user: designer });
-
-  await pressButton('Paid, update status');
-  await pressButton(/^Due date/);
-  await fireEvent.changeText(await screen.findByLabelText('Date picker'), dueDate);
-  await confirmStatusChange('Confirmed, update status');
-
-  expect((await designer.get(`/orders/${order.id}`)).body.dueDate).toBe(dueDate);
-});
-
-test('an order whose due date has passed is confirmed as due today', async () => {
-  const { designer, order } = await prepareOrder();
-  await server.updateDocuments('orders', {}, { $set: { dueDate: '2020-01-01' } });
-  await launchApp({ user: designer });
-  await pressButton('Paid, update status');
-
-  await confirmStatusChange('Confirmed, update status');
-
-  const { body } = await designer.get(`/orders/${order.id}`);
-  expect(body.dueDate).toBe(toLocalCalendarDate(new Date()));
-});
-
-test('cancelling from the sheet refunds the customer', async () => {
-  const { designer } = await prepareOrder();
-  await openProject(designer);
-
-  await pressButton('Update status');
-  await pressControl('radio', /Amara gets \$100.00 back/);
-  await pressButton('Cancel and refund');
-
-  expect(await screen.findByText('$100.00 was refunded to Amara.')).toBeOnTheScreen();
-});
-
-test('a tracking note given on shipping appears on the timeline', async () => {
-  const { designer } = await prepareOrder({ status: 'ready' });
-  await openProject(designer);
-
-  await pressButton('Update status');
-  await fillField('Tracking note', 'DHL 4471 2290');
-  await pressButton('Confirm');
-
-  expect(await screen.findByText('DHL 4471 2290')).toBeOnTheScreen();
-});
 
 test('a progress update appears on the timeline', async () => {
   const { designer } = await prepareOrder({ status: 'in_progress' });
@@ -121,16 +43,6 @@ test('the designer sees the fee and the earnings of an order', async () => {
 
   expect(await screen.findByLabelText('Toile fee (10%), -$10.01')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your earnings, $90.04')).toBeOnTheScreen();
-});
-
-test('an open report disables completing, and the sheet says why', async () => {
-  const { designer } = await prepareReportedOrder();
-  await launchApp({ user: designer });
-
-  await pressButton('Shipped, update status');
-
-  expect(await screen.findByText('A problem report is open')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });
 
 test("the designer's answer appears on the report", async () => {

@@ -14,25 +14,30 @@ export const ORDER_DEPENDENT_ROUTES: readonly RouteName[] = [
   'getClient',
 ];
 
-type OrderPages = InfiniteData<Page<Order>>;
+type OrderList = InfiniteData<Page<Order>> | Dashboard;
+
+const ORDER_LIST_FILTER = createRouteFilter(['listOrders', 'getDashboard']);
+
+function listOrders(data: OrderList): Order[] {
+  return 'pages' in data ? data.pages.flatMap(({ items }) => items) : data.recentOrders;
+}
+
+function replaceOrder(data: OrderList, order: Order): OrderList {
+  const replaceItem = (orders: Order[]): Order[] =>
+    orders.map((other) => (other.id === order.id ? order : other));
+  return 'pages' in data
+    ? { ...data, pages: data.pages.map((page) => ({ ...page, items: replaceItem(page.items) })) }
+    : { ...data, recentOrders: replaceItem(data.recentOrders) };
+}
 
 /** Shows a write's result everywhere at once, before the invalidated lists have refetched. */
 export function updateCachedOrder(queryClient: QueryClient, order: Order): void {
-  const replaceOrder = (orders: Order[]): Order[] =>
-    orders.map((other) => (other.id === order.id ? order : other));
-
-  queryClient.setQueriesData<OrderPages>(
-    createRouteFilter(['listOrders']),
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: replaceOrder(page.items) })),
-      },
-  );
-  queryClient.setQueriesData<Dashboard>(
-    createRouteFilter(['getDashboard']),
-    (data) => data && { ...data, recentOrders: replaceOrder(data.recentOrders) },
-  );
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll(ORDER_LIST_FILTER)) {
+    // A new `updatedAt` would make findListedOrder prefer this list's stale copies of other orders.
+    queryClient.setQueryData<OrderList>(queryKey, (data) => data && replaceOrder(data, order), {
+      updatedAt: state.dataUpdatedAt,
+    });
+  }
   setCachedResponse(queryClient, 'getOrder', { params: { id: order.id } }, order);
 }
 
@@ -48,12 +53,10 @@ export function findListedOrder(
 ): ListedOrder | undefined {
   return queryClient
     .getQueryCache()
-    .findAll(createRouteFilter(['listOrders', 'getDashboard']))
+    .findAll(ORDER_LIST_FILTER)
     .flatMap(({ state }) => {
-      const data = state.data as OrderPages | Dashboard | undefined;
-      if (!data) return [];
-      const orders = 'pages' in data ? data.pages.flatMap(({ items }) => items) : data.recentOrders;
-      return orders
+      if (!state.data) return [];
+      return listOrders(state.data as OrderList)
         .filter(({ id }) => id === orderId)
         .map((order) => ({ order, updatedAt: state.dataUpdatedAt }));
     })

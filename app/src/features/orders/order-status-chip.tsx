@@ -2,6 +2,7 @@ import type { OrderStatus } from '@toile/contract';
 import type { ReactElement } from 'react';
 
 import { ORDER_STATUS_LABELS } from './order-text';
+import { useIsOnline } from '../../api/connectivity';
 import { StatusChip, type Tone } from '../../ui';
 
 const STATUS_TONES: Record<OrderStatus, Tone> = {
@@ -16,17 +17,18 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
 
 interface OrderStatusChipProps {
   status: OrderStatus;
-  /** Makes the chip the button that changes the status. */
+  /** Makes the chip the button that changes the status, while the phone is online. */
   onPress?: () => void;
 }
 
 export function OrderStatusChip({ status, onPress }: OrderStatusChipProps): ReactElement {
+  const isOnline = useIsOnline();
   const label = ORDER_STATUS_LABELS[status];
   return (
     <StatusChip
       label={label}
       tone={STATUS_TONES[status]}
-      onPress={onPress}
+      onPress={isOnline ? onPress : undefined}
       accessibilityLabel={`${label}, update status`}
     />
   );

@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   MAX_DUE_DATE_DAYS,
   type Order,
   type OrderStatus,
@@ -7,19 +6,17 @@ import {
   statusChangeSchema,
 } from '@toile/contract';
 import { type ReactElement, useState } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { calculateEarningsMinor, findOpenReport } from './order-state';
+import { findOpenReport, isOrderActive } from './order-state';
 import { ORDER_STATUS_LABELS } from './order-text';
+import { StatusFields } from './status-fields';
+import { useOrderQuery } from './use-order-query';
 import { useStatusChange } from './use-status-change';
-import { Column, Notice, OptionCard, Sheet } from '../../ui';
-import { countDaysUntil, formatLongDate, toLocalCalendarDate } from '../formatting/dates';
-import { formatAmount } from '../formatting/numbers';
-import { DateField } from '../forms/date-field';
-import { FormTextField } from '../forms/form-text-field';
+import { Button, Notice, Sheet } from '../../ui';
+import { countDaysUntil, toLocalCalendarDate } from '../formatting/dates';
 import { SubmitButton } from '../forms/submit-button';
 import { useAppForm } from '../forms/use-app-form';
-import { MeasurementWarnings } from '../measurements/measurement-warnings';
 
 const statusFormSchema = statusChangeSchema.refine(
   ({ status, dueDate }) =>
@@ -27,50 +24,53 @@ const statusFormSchema = statusChangeSchema.refine(
   { path: ['dueDate'], message: 'Choose a date within a year' },
 );
 
-function describeNextStatus(order: Order, status: OrderStatus): string {
-  const { customer, currency } = order;
-  switch (status) {
-    case 'in_progress':
-      return 'The measurements become final.';
-    case 'ready':
-      return 'The piece is finished and ready to send.';
-    case 'shipped':
-      return `The piece is on its way to ${customer.displayName}.`;
-    case 'completed':
-      return `${formatAmount(calculateEarningsMinor(order), currency)} is added to your balance.`;
-    case 'cancelled':
-      return `${customer.displayName} gets ${formatAmount(order.amountMinor, currency)} back.`;
-    default:
-      return 'You accept the order.';
-  }
+/** A short lead time can end before the order is confirmed, and the server refuses a past date. */
+function getInitialDueDate({ dueDate }: Order): string {
+  return countDaysUntil(dueDate) < 0 ? toLocalCalendarDate(new Date()) : dueDate;
 }
 
-function describeRequestedDate(order: Order, dueDate: string | undefined): string | undefined {
-  const { customer, requestedDeliveryDate } = order;
-  if (requestedDeliveryDate === null) return undefined;
-  const request = `${customer.displayName} needs it by ${formatLongDate(requestedDeliveryDate)}.`;
-  return dueDate && dueDate > requestedDeliveryDate ? `${request} This date is later.` : request;
+function canChangeTo(order: Order, status: OrderStatus): boolean {
+  return getNextStatuses('designer', order.status).includes(status);
+}
+
+function describeCurrentStatus({ status, cancelledBy, customer }: Order): string {
+  if (cancelledBy === 'customer') return `${customer.displayName} cancelled it and gets a refund.`;
+  return `It is now ${ORDER_STATUS_LABELS[status].toLowerCase()}.`;
 }
 
 interface StatusFormProps {
-  order: Order;
+  /** The order as it was displayed when the sheet opened. */
+  initialOrder: Order;
   isOpen: boolean;
   onClose: () => void;
 }
 
-function StatusForm({ order, isOpen, onClose }: StatusFormProps): ReactElement {
-  const nextStatuses = getNextStatuses('designer', order.status);
-  // A short lead time can end before the order is confirmed, and the server refuses a past dueDate.
-  const initialDueDate =
-    countDaysUntil(order.dueDate) < 0 ? toLocalCalendarDate(new Date()) : order.dueDate;
+function StatusForm({ initialOrder, isOpen, onClose }: StatusFormProps): ReactElement {
+  const statusChange = useStatusChange();
+  const latestOrder = useOrderQuery(initialOrder.id).data ?? initialOrder;
+  // Follows changes made elsewhere. The sheet's own change would swap its options as it closes.
+  const [order, setOrder] = useState(initialOrder);
+  const isChangeSent = statusChange.isPending || statusChange.isSuccess;
+  if (!isChangeSent && latestOrder !== order) setOrder(latestOrder);
+
   const { control, handleSubmit } = useAppForm({
     schema: statusFormSchema,
-    defaultValues: { status: nextStatuses[0], dueDate: initialDueDate, trackingNote: '' },
+    defaultValues: {
+      status: getNextStatuses('designer', initialOrder.status)[0],
+      dueDate: getInitialDueDate(initialOrder),
+      trackingNote: '',
+    },
   });
-  const { field: statusField } = useController({ control, name: 'status' });
-  const status = statusField.value;
-  const statusChange = useStatusChange();
+  const status = useWatch({ control, name: 'status' });
   const isHeldByReport = status === 'completed' && findOpenReport(order) !== undefined;
+  const sentStatus = statusChange.variables?.body.status;
+  // Otherwise a notice in the sheet already explains the failure.
+  const isErrorCurrent = sentStatus && canChangeTo(order, sentStatus) && !isHeldByReport;
+
+  function findDisabledReason(): string | undefined {
+    if (!canChangeTo(order, status)) return 'Choose a status.';
+    return isHeldByReport ? 'The report has to be closed first.' : undefined;
+  }
 
   function closeSheet(): void {
     if (statusChange.isError) statusChange.reset();
@@ -93,58 +93,28 @@ function StatusForm({ order, isOpen, onClose }: StatusFormProps): ReactElement {
       title="Update status"
       subtitle={`${order.product.name} for ${order.customer.displayName}`}
       footer={
-        <SubmitButton
-          label={status === 'cancelled' ? 'Cancel and refund' : 'Confirm'}
-          variant={status === 'cancelled' ? 'destructive' : 'primary'}
-          disabledReason={isHeldByReport ? 'The report has to be closed first.' : undefined}
-          isPending={statusChange.isPending}
-          error={statusChange.error}
-          onPress={submitChange}
-        />
+        isOrderActive(order) ? (
+          <SubmitButton
+            label={status === 'cancelled' ? 'Cancel and refund' : 'Confirm'}
+            variant={status === 'cancelled' ? 'destructive' : 'primary'}
+            disabledReason={findDisabledReason()}
+            isPending={statusChange.isPending}
+            error={isErrorCurrent ? statusChange.error : undefined}
+            onPress={submitChange}
+          />
+        ) : (
+          <Button label="Done" onPress={closeSheet} />
+        )
       }
     >
-      <Column role="radiogroup" gap="sm">
-        {nextStatuses.map((nextStatus) => (
-          <OptionCard
-            key={nextStatus}
-            title={ORDER_STATUS_LABELS[nextStatus]}
-            description={describeNextStatus(order, nextStatus)}
-            isSelected={nextStatus === status}
-            onPress={() => statusField.onChange(nextStatus)}
-          />
-        ))}
-      </Column>
-      {status === 'confirmed' && (
-        <>
-          <MeasurementWarnings snapshot={order.measurementSnapshot} />
-          <Controller
-            control={control}
-            name="dueDate"
-            render={({ field, fieldState }) => (
-              <DateField
-                label="Due date"
-                value={field.value}
-                hint={describeRequestedDate(order, field.value)}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </>
-      )}
-      {status === 'shipped' && (
-        <FormTextField
-          control={control}
-          name="trackingNote"
-          label="Tracking note"
-          isOptional
-          placeholder="Courier and tracking number"
-          lengthLimit={LIMITS.orderUpdateTextLength}
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
+      {order.status !== initialOrder.status && (
+        <Notice
+          tone="warning"
+          title="This project has moved on"
+          description={describeCurrentStatus(order)}
         />
       )}
+      {isOrderActive(order) && <StatusFields order={order} control={control} />}
       {isHeldByReport && (
         <Notice
           tone="warning"
@@ -171,7 +141,7 @@ export function StatusSheet({ order, onClose }: StatusSheetProps): ReactElement 
     displayedOrder && (
       <StatusForm
         key={`${displayedOrder.id}.${displayedOrder.status}`}
-        order={displayedOrder}
+        initialOrder={displayedOrder}
         isOpen={order !== null}
         onClose={onClose}
       />
