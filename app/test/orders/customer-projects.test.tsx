@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { prepareOrder, prepareReportedOrder } from './order-setup';
 import { TEST_CARD_NUMBERS } from '../../../server/dev/fake-payment-provider.ts';
 import { launchApp } from '../support/launch-app';
+import { failRequests } from '../support/test-network';
 import {
   APPROVED_CARD,
   advanceOrder,
@@ -24,9 +25,10 @@ async function openProjects(customer) {
 }
 
 async function openProject(customer, filter = 'Active') {
-  await openProjects(customer);
+  const device = await openProjects(customer);
   await pressControl('radio', filter);
   await pressButton(/Emerald wrap gown/);
+  return device;
 }
 
 async function placePendingOrder(cardNumber) {
@@ -61,6 +63,15 @@ test('a late decline is listed until it is dismissed', async () => {
   await pressButton('Dismiss');
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+});
+
+test('a failure to load pending payments is shown', async () => {
+  const customer = await createCustomer(server);
+  failRequests('GET /checkouts');
+
+  await openProjects(customer);
+
+  expect(await screen.findByText("Couldn't connect")).toBeOnTheScreen();
 });
 
 test('a project that was never opened opens offline from its list', async () => {
@@ -134,6 +145,26 @@ test.each([
 
   await screen.findByText('Measurements used');
   expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
+});
+
+test('offline, Cancel order is disabled', async () => {
+  const { customer } = await prepareOrder();
+  const device = await openProject(customer);
+
+  await device.goOffline();
+
+  expect(screen.getByRole('button', { name: 'Cancel order' })).toBeDisabled();
+});
+
+test('offline, the writes of a shipped project with a report are disabled', async () => {
+  const { customer } = await prepareReportedOrder();
+  const device = await openProject(customer);
+
+  await device.goOffline();
+
+  expect(screen.getByRole('button', { name: 'Confirm receipt' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Close report' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Ask Toile to step in' })).toBeDisabled();
 });
 
 test('confirming receipt releases the earnings', async () => {

@@ -4,38 +4,53 @@ import Flag from 'lucide-react-native/icons/flag';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 
-import { useConfirmedWrite } from './use-confirmed-write';
+import { useIsOnline } from '../../api/connectivity';
+import { OFFLINE_TITLE } from '../../api/error-text';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { useStatusChange } from '../../features/orders/use-status-change';
-import { Column, Divider, MenuRow, useToast } from '../../ui';
+import { Column, Divider, MenuRow, useDialogs, useToast } from '../../ui';
 
-export function CustomerActions({ order }: { order: Order }): ReactElement {
-  const navigation = useAppNavigation();
+function CancelOrderRow({ order }: { order: Order }): ReactElement {
+  const isOnline = useIsOnline();
   const showToast = useToast();
+  const { askConfirmation } = useDialogs();
   const { showError } = useWriteGuard();
-  const confirmWrite = useConfirmedWrite();
   const statusChange = useStatusChange();
 
-  function cancelOrder(): void {
+  async function cancelOrder(): Promise<void> {
     const amount = formatAmount(order.amountMinor, order.currency);
-    confirmWrite(
-      {
-        title: `Cancel ${order.product.name}?`,
-        description: `${amount} goes back to your card. This can't be undone.`,
-        confirmLabel: 'Cancel and refund',
-        cancelLabel: 'Keep order',
-        isDestructive: true,
-      },
-      () =>
-        statusChange.mutate(
-          { params: { id: order.id }, body: { status: 'cancelled' } },
-          { onSuccess: () => showToast({ message: 'Order cancelled' }), onError: showError },
-        ),
-    );
+    const isConfirmed = await askConfirmation({
+      title: `Cancel ${order.product.name}?`,
+      description: `${amount} goes back to your card. This can't be undone.`,
+      confirmLabel: 'Cancel and refund',
+      cancelLabel: 'Keep order',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Unlike the callbacks of `mutate`, the promise outlives this row, which a status change removes.
+    await statusChange
+      .mutateAsync({ params: { id: order.id }, body: { status: 'cancelled' } })
+      .then(() => showToast({ message: 'Order cancelled' }), showError);
   }
 
+  return (
+    <MenuRow
+      icon={CircleX}
+      label="Cancel order"
+      description={isOnline ? 'Full refund until the designer confirms.' : OFFLINE_TITLE}
+      isDestructive
+      hasChevron={false}
+      isDisabled={!isOnline || statusChange.isPending}
+      onPress={cancelOrder}
+    />
+  );
+}
+
+export function CustomerActions({ order }: { order: Order }): ReactElement | null {
+  const navigation = useAppNavigation();
+  if (order.hasDeletedParty && !order.canReportProblem) return null;
   return (
     <Column>
       <Divider />
@@ -54,15 +69,7 @@ export function CustomerActions({ order }: { order: Order }): ReactElement {
         />
       )}
       {getNextStatuses('customer', order.status).includes('cancelled') && (
-        <MenuRow
-          icon={CircleX}
-          label="Cancel order"
-          description="Full refund until the designer confirms."
-          isDestructive
-          hasChevron={false}
-          isDisabled={statusChange.isPending}
-          onPress={cancelOrder}
-        />
+        <CancelOrderRow order={order} />
       )}
     </Column>
   );

@@ -1,46 +1,41 @@
 import { type Order, getNextStatuses } from '@toile/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { type ProjectProps, getOtherPartyName } from './project-props';
-import { useConfirmedWrite } from './use-confirmed-write';
+import { SubmitButton } from '../../features/forms/submit-button';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { findOpenReport, isOrderActive } from '../../features/orders/order-state';
 import { useStatusChange } from '../../features/orders/use-status-change';
-import { ActionBar, Button, IconButton, Row } from '../../ui';
+import { ActionBar, Button, Column, IconButton, Row, useDialogs } from '../../ui';
 
 function ConfirmReceiptButton({ order }: { order: Order }): ReactElement {
   const { showError } = useWriteGuard();
-  const confirmWrite = useConfirmedWrite();
+  const { askConfirmation } = useDialogs();
   const statusChange = useStatusChange();
   const hasOpenReport = findOpenReport(order) !== undefined;
   const reportEffect = hasOpenReport ? ' and closes your problem report' : '';
 
-  function confirmReceipt(): void {
-    confirmWrite(
-      {
-        title: `Has your ${order.product.name} arrived?`,
-        description: `Confirming releases your payment to ${order.store.name}${reportEffect}, so try it on first.`,
-        confirmLabel: 'Yes, I have it',
-        cancelLabel: 'Not yet',
-      },
-      () =>
-        statusChange.mutate(
-          { params: { id: order.id }, body: { status: 'completed' } },
-          { onError: showError },
-        ),
-    );
+  async function confirmReceipt(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: `Has your ${order.product.name} arrived?`,
+      description: `Confirming releases your payment to ${order.store.name}${reportEffect}, so try it on first.`,
+      confirmLabel: 'Yes, I have it',
+      cancelLabel: 'Not yet',
+    });
+    if (!isConfirmed) return;
+    await statusChange
+      .mutateAsync({ params: { id: order.id }, body: { status: 'completed' } })
+      .catch(showError);
   }
 
   return (
-    <Button
+    <SubmitButton
       label="Confirm receipt"
       variant={hasOpenReport ? 'secondary' : 'primary'}
       isPending={statusChange.isPending}
       onPress={confirmReceipt}
-      style={styles.primaryButton}
     />
   );
 }
@@ -73,13 +68,15 @@ export function ProjectActionBar({
   return (
     <ActionBar>
       {canAdvance ? (
-        <Row gap="md">
+        <Row gap="md" align="flex-end">
           <IconButton variant="outlined" {...chatProps} />
-          {isDesigner ? (
-            <Button label="Update status" onPress={onChangeStatus} style={styles.primaryButton} />
-          ) : (
-            <ConfirmReceiptButton order={order} />
-          )}
+          <Column isFlexible>
+            {isDesigner ? (
+              <SubmitButton label="Update status" onPress={onChangeStatus} />
+            ) : (
+              <ConfirmReceiptButton order={order} />
+            )}
+          </Column>
         </Row>
       ) : (
         <Button variant="secondary" {...chatProps} />
@@ -87,5 +84,3 @@ export function ProjectActionBar({
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ primaryButton: { flex: 1 } });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProjectRowLayout } from './project-row-layout';
+import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
@@ -34,7 +35,8 @@ function CheckoutHeading({ checkout }: CheckoutRowProps): ReactElement {
 
 function DeclinedRow({ checkout }: CheckoutRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const { runIfOnline, showError } = useWriteGuard();
+  const isOnline = useIsOnline();
+  const { showError } = useWriteGuard();
   const dismissCheckout = useApiMutation('dismissCheckout', {
     invalidatedRoutes: ['listCheckouts'],
     onError: showError,
@@ -62,9 +64,9 @@ function DeclinedRow({ checkout }: CheckoutRowProps): ReactElement {
       <IconButton
         icon={X}
         label="Dismiss"
-        color="inputBorder"
-        isDisabled={dismissCheckout.isPending}
-        onPress={() => runIfOnline(() => dismissCheckout.mutate({ params: { id: checkout.id } }))}
+        color="textSecondary"
+        isDisabled={!isOnline || dismissCheckout.isPending}
+        onPress={() => dismissCheckout.mutate({ params: { id: checkout.id } })}
         style={styles.dismissButton}
       />
     </View>

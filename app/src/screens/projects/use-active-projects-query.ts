@@ -27,13 +27,24 @@ export function useActiveProjectsQuery(): PagedQuery<Checkout | Order> {
     previousPendingCountRef.current = pendingCount;
   }, [pendingCount, refetchOrders]);
 
+  const { isLoading: isLoadingCheckouts } = checkoutsQuery;
   const data = useMemo(() => {
+    // Without orders, only the checkouts can tell whether the list is empty.
+    if (!orders || (orders.length === 0 && isLoadingCheckouts)) return undefined;
     // An order has the id of its checkout, and can arrive before the next poll removes that.
-    const isUnsettled = ({ id }: Checkout): boolean => !orders?.some((order) => order.id === id);
-    return orders && [...(checkouts ?? []).filter(isUnsettled), ...orders];
-  }, [checkouts, orders]);
-  const refresh = (): Promise<unknown> =>
-    Promise.all([checkoutsQuery.refresh(), ordersQuery.refresh()]);
+    const isUnsettled = ({ id }: Checkout): boolean => !orders.some((order) => order.id === id);
+    return [...(checkouts ?? []).filter(isUnsettled), ...orders];
+  }, [checkouts, orders, isLoadingCheckouts]);
 
-  return { ...ordersQuery, data, refresh } as PagedQuery<Checkout | Order>;
+  return {
+    ...ordersQuery,
+    data,
+    error: ordersQuery.error ?? checkoutsQuery.error,
+    isRefetchError: ordersQuery.isRefetchError || checkoutsQuery.isError,
+    refetch(options) {
+      void checkoutsQuery.refetch(options);
+      return refetchOrders(options);
+    },
+    refresh: () => Promise.all([checkoutsQuery.refresh(), ordersQuery.refresh()]),
+  } as PagedQuery<Checkout | Order>;
 }
