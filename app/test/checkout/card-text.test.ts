@@ -5,6 +5,7 @@ import {
   findCardBrand,
   formatCardNumber,
   formatExpiry,
+  formatSecurityCode,
 } from '../../src/features/checkout/card-text';
 
 test.each([
@@ -41,6 +42,10 @@ test.each([
   ['04 / 291', '04 / 29'],
 ])('the expiry %j is shown as %j', (text, expectedText) => {
   expect(formatExpiry(text)).toBe(expectedText);
+});
+
+test('a security code keeps its first four digits', () => {
+  expect(formatSecurityCode('1 2345')).toBe('1234');
 });
 
 test.each([

@@ -18,9 +18,9 @@ export async function prepareOrder({ storeFields, ...orderFields } = {}) {
 
 /** Like `prepareOrder`, shipped and with an open fit report. */
 export async function prepareReportedOrder() {
-  const scenario = await prepareOrder({ status: 'shipped' });
+  const fixture = await prepareOrder({ status: 'shipped' });
   const body = { kind: 'fit', text: 'The waist is tight.' };
-  const reportsPath = `/orders/${scenario.order.id}/problem-reports`;
-  const report = await requireSuccess(scenario.customer.post(reportsPath, body));
-  return { ...scenario, reportPath: `${reportsPath}/${report.id}` };
+  const reportsPath = `/orders/${fixture.order.id}/problem-reports`;
+  const report = await requireSuccess(fixture.customer.post(reportsPath, body));
+  return { ...fixture, reportPath: `${reportsPath}/${report.id}` };
 }

@@ -1,6 +1,7 @@
 import { normalizeTypedNumber } from '@toile/contract';
 
 const MAX_CARD_DIGIT_COUNT = 19;
+const MAX_SECURITY_CODE_DIGIT_COUNT = 4;
 const CENTURY = 2000;
 
 interface CardBrand {
@@ -24,7 +25,7 @@ const CARD_BRANDS: CardBrand[] = [
   { name: 'UnionPay', prefixPattern: /^62/ },
 ];
 
-export function extractDigits(text: string): string {
+function extractDigits(text: string): string {
   return normalizeTypedNumber(text).replace(/\D/g, '');
 }
 
@@ -40,6 +41,10 @@ export function formatCardNumber(text: string): string {
   return (groups ?? digits.match(/\d{1,4}/g) ?? []).join(' ').trim();
 }
 
+export function formatSecurityCode(text: string): string {
+  return extractDigits(text).slice(0, MAX_SECURITY_CODE_DIGIT_COUNT);
+}
+
 export function hasValidLuhnChecksum(digits: string): boolean {
   const checksum = [...digits].reverse().reduce((sum, digit, index) => {
     const product = Number(digit) * (index % 2 === 0 ? 1 : 2);
@@ -48,13 +53,17 @@ export function hasValidLuhnChecksum(digits: string): boolean {
   return checksum % 10 === 0;
 }
 
+function shortenYear(digits: string): string {
+  if (!digits.startsWith('20')) return digits.slice(0, 2);
+  // "202" is kept, as it may be the start of a four-digit year.
+  return digits.length < 4 ? digits : digits.slice(2, 4);
+}
+
 /** "04 / 29", from "0429", "429", "4/29" or "04/2029". */
 export function formatExpiry(text: string): string {
-  const paddedText = normalizeTypedNumber(text).replace(/^(?=[2-9]|1\D)/, '0');
-  const digits = extractDigits(paddedText);
-  // "202" is kept, as it may be the start of a four-digit year.
-  const year = digits.slice(2).replace(/^20(\d\d).*|^((?!20)\d\d).*/, '$1$2');
-  return [digits.slice(0, 2), year].filter(Boolean).join(' / ');
+  const hasOneDigitMonth = /^([2-9]|1\D)/.test(normalizeTypedNumber(text));
+  const digits = (hasOneDigitMonth ? '0' : '') + extractDigits(text);
+  return [digits.slice(0, 2), shortenYear(digits.slice(2))].filter(Boolean).join(' / ');
 }
 
 /** Reads the output of `formatExpiry`. Undefined if it is incomplete or names no month. */

@@ -5,7 +5,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
 import { type SetSelection, findMissingBodyKeys } from './use-set-selection';
-import { OFFLINE_TITLE, describeError } from '../../api/error-text';
 import {
   Button,
   type ColorName,
@@ -15,12 +14,9 @@ import {
   OptionCard,
   SelectField,
   Sheet,
-  Skeleton,
-  SkeletonBlock,
-  radii,
-  sizes,
 } from '../../ui';
 import { formatLongDate } from '../formatting/dates';
+import { SectionFallback } from '../loading/section-fallback';
 import { formatMeasurementNames } from '../measurements/measurement-labels';
 import { useAppNavigation } from '../navigation/screen-params';
 
@@ -43,25 +39,6 @@ function describeCompleteness(
   }
   const countText = requiredKeys.length > 2 ? `all ${requiredKeys.length}` : 'what';
   return { text: `Has ${countText} this piece needs`, color: 'success' };
-}
-
-function SetsFallback({ query }: Pick<SetSelection, 'query'>): ReactElement {
-  if (query.isPaused) {
-    const description = "Your measurements will load as soon as you're connected again.";
-    return <Notice tone="neutral" title={OFFLINE_TITLE} description={description} />;
-  }
-  if (query.error) {
-    return (
-      <Notice tone="danger" {...describeError(query.error)}>
-        <Button label="Try again" variant="secondary" isSmall onPress={query.refetch} />
-      </Notice>
-    );
-  }
-  return (
-    <Skeleton>
-      <SkeletonBlock height={sizes.control} radius={radii.input} />
-    </Skeleton>
-  );
 }
 
 /** Omits `length`, which the order sheet checks itself. */
@@ -100,7 +77,7 @@ export function SetField({ product, selection }: SetFieldProps): ReactElement {
   if (!query.data) {
     return (
       <Field label={LABEL}>
-        <SetsFallback query={query} />
+        <SectionFallback query={query} />
       </Field>
     );
   }

@@ -8,9 +8,10 @@ export function selectReusableChanges(
   previous: Measurements,
   corrected: Measurements,
 ): Measurements {
-  const changedKeys = MEASUREMENT_KEYS.filter(
-    (key) => key !== 'length' && ![undefined, previous.values[key]].includes(corrected.values[key]),
-  );
+  const changedKeys = MEASUREMENT_KEYS.filter((key) => {
+    const value = corrected.values[key];
+    return key !== 'length' && value !== undefined && value !== previous.values[key];
+  });
   return {
     unit: corrected.unit,
     values: Object.fromEntries(changedKeys.map((key) => [key, corrected.values[key]])),

@@ -10,17 +10,18 @@ export function describeBalance(balance: Balance): string {
   if (availableMinor === 0) return 'Each project you complete adds to your balance.';
   if (payableMinor >= availableMinor) return 'All of it can be paid now.';
 
-  const hasPayablePart = payableMinor > 0;
-  const payableText = hasPayablePart && `${formatAmount(payableMinor, currency)} can be paid now.`;
   const heldPartMinor = Math.min(heldMinor, availableMinor - payableMinor);
-  const heldText =
-    heldPartMinor > 0 &&
-    `${formatAmount(heldPartMinor, currency)} is on hold while a problem report is open.`;
-  const upcomingText =
-    fullyPayableAt &&
-    payableMinor + heldPartMinor < availableMinor &&
-    `${hasPayablePart || heldText ? 'The rest' : 'It'} can be paid from ${formatLongDate(fullyPayableAt)}.`;
-  return [payableText, heldText, upcomingText].filter(Boolean).join(' ');
+  const sentences = [];
+  if (payableMinor > 0) sentences.push(`${formatAmount(payableMinor, currency)} can be paid now.`);
+  if (heldPartMinor > 0) {
+    const heldAmount = formatAmount(heldPartMinor, currency);
+    sentences.push(`${heldAmount} is on hold while a problem report is open.`);
+  }
+  if (fullyPayableAt && payableMinor + heldPartMinor < availableMinor) {
+    const subject = sentences.length > 0 ? 'The rest' : 'It';
+    sentences.push(`${subject} can be paid from ${formatLongDate(fullyPayableAt)}.`);
+  }
+  return sentences.join(' ');
 }
 
 /** A withdrawal is never split, so an amount above `payableMinor` delays its payable part too. */

@@ -18,7 +18,7 @@ import { useArePaymentsAvailable } from '../../features/money/use-are-payments-a
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { Card, Column, MenuRow, Notice, Text, spacing } from '../../ui';
 
-function getDisabledReason(balance: Balance, arePaymentsAvailable: boolean): string | undefined {
+function findDisabledReason(balance: Balance, arePaymentsAvailable: boolean): string | undefined {
   const minimumMinor = getMinimumWithdrawalMinor(balance.currency);
   if (!arePaymentsAvailable) return 'Payments are unavailable. Please try again later.';
   if (balance.hasPendingWithdrawal) return 'You can have one withdrawal at a time.';
@@ -79,7 +79,7 @@ export function WithdrawalForm({ balance, refresh, children }: WithdrawalFormPro
         // request's error and its idempotency key.
         <RequestButton
           key={String(hasPendingWithdrawal)}
-          disabledReason={getDisabledReason(balance, arePaymentsAvailable)}
+          disabledReason={findDisabledReason(balance, arePaymentsAvailable)}
           handleSubmit={handleSubmit}
           onRequested={() => reset()}
         />
