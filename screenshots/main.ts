@@ -1,27 +1,15 @@
 // Usage: npm run screenshots -- [PATTERN] [--size 320x568] [--long-text] [--large-text]
 //   [--photo-directory DIR] [--reuse-data] [--output-directory DIR]
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium } from 'playwright-core';
-
+import { launchBrowser } from './browser.ts';
 import { captureScenario } from './capture-scenario.ts';
 import { getScenarioName, loadScenarios } from './load-scenarios.ts';
 import { startPreviewServer } from './preview-server.ts';
 import { exitWithError } from '../server/src/run-server.ts';
 
 const PARALLEL_PAGE_COUNT = 4;
-const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'];
-
-function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    directories.map((directory) => path.join(directory, 'chromium')).find(existsSync);
-  if (!executablePath) throw new Error('chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return executablePath;
-}
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -49,12 +37,11 @@ async function main(): Promise<void> {
   const scenarioCount = queue.length;
   if (scenarioCount === 0) throw new Error(`No <screen>--<state> matches ${pattern}`);
 
-  const executablePath = findChromium();
+  const browser = await launchBrowser();
   const server = await startPreviewServer({
     reusesData: values['reuse-data'],
     photoDirectory: values['photo-directory'],
   });
-  const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGUMENTS });
   let failureCount = 0;
 
   async function drainQueue(): Promise<void> {
