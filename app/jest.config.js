@@ -16,8 +16,21 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// jest-expo 59.0.5 compares React Native's `transformIgnorePatterns` with an outdated copy and warns.
+// `createProject` replaces that option, so this one message is dropped.
+const OUTDATED_WARNING =
+  'react-native/jest-preset contained different transformIgnorePatterns than expected';
+
+function loadPreset(platform) {
+  const { warn } = console;
+  console.warn = (message) => message !== OUTDATED_WARNING && warn(message);
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  console.warn = warn;
+  return preset;
+}
+
 function createProject(platform) {
-  const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, passWithNoTests, ...preset } = loadPreset(platform);
   return {
     ...preset,
     displayName: platform,
@@ -44,5 +57,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/stop-test-apis.cjs',
   // On a cold cache, the first test of a worker also compiles the modules that it loads lazily.
   testTimeout: 180_000,
+  // A worker waits for its API about a fifth of the time, so Jest's spare core would stay idle.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };

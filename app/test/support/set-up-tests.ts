@@ -1,4 +1,7 @@
-import { afterEach, beforeEach } from '@jest/globals';
+import { format } from 'node:util';
+
+import { afterEach, beforeEach, expect } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { releaseHeldResponses, resetNetwork } from './test-network';
@@ -7,8 +10,15 @@ import { server } from './test-server';
 configure({ asyncUtilTimeout: 15_000 });
 
 // The query persister's throttle timer cannot be cancelled, and must not keep a worker alive.
-const startTimer = setTimeout;
-globalThis.setTimeout = (...args) => startTimer(...args).unref();
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+const warnings = [];
+console.warn = console.error = (...args) => warnings.push(format(...args));
 
 beforeEach(async () => {
   // Responses from the real server update the app outside `act`, as they do on a phone.
@@ -17,4 +27,7 @@ beforeEach(async () => {
   await server.reset();
 });
 
-afterEach(releaseHeldResponses);
+afterEach(() => {
+  releaseHeldResponses();
+  expect(warnings.splice(0)).toEqual([]);
+});
