@@ -4,8 +4,13 @@ import { roleSchema } from '../order-status.ts';
 import type { RouteTable } from '../route.ts';
 
 const roleBadgesSchema = z.object({ unreadMessageCount: z.number(), unseenOrderCount: z.number() });
+export type RoleBadges = z.infer<typeof roleBadgesSchema>;
 
-export const badgesSchema = z.object({ customer: roleBadgesSchema, designer: roleBadgesSchema });
+export const badgesSchema = z.object({
+  // `unseenReplyCount` covers the whole account, but clients expect only roles at the top level.
+  customer: roleBadgesSchema.extend({ unseenReplyCount: z.number() }),
+  designer: roleBadgesSchema,
+});
 export type Badges = z.infer<typeof badgesSchema>;
 
 /** The data of a push notification: the screen that a tap opens, and in which mode. */
@@ -19,7 +24,8 @@ export const notificationRoutes = {
   getBadges: {
     method: 'GET',
     path: '/badges',
-    summary: "Returns the caller's unread message and unseen order counts in each mode.",
+    summary:
+      "Counts the caller's unread messages and unseen orders by mode, and unseen ticket replies.",
     response: badgesSchema,
   },
   registerPushToken: {

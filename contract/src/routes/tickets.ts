@@ -26,6 +26,8 @@ export const ticketSchema = z.object({
   body: z.string(),
   status: ticketStatusSchema,
   reply: z.string().nullable(),
+  /** Whether `reply` was written or changed since the caller last marked the ticket as seen. */
+  hasUnseenReply: z.boolean(),
   orderId: z.string().nullable(),
   createdAt: timestampSchema,
 });
@@ -75,6 +77,12 @@ export const ticketRoutes = {
     summary: "Returns a ticket with the staff's reply.",
     params: idParamsSchema,
     response: ticketSchema,
+  },
+  markTicketSeen: {
+    method: 'PUT',
+    path: '/tickets/:id/seen',
+    summary: "Removes a ticket's current reply from the caller's badge count.",
+    params: idParamsSchema,
   },
   reportContent: {
     method: 'POST',

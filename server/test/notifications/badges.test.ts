@@ -10,7 +10,7 @@ test('counts nothing for a new account', async () => {
   const customer = await createCustomer(server);
 
   expect((await customer.get('/badges')).body).toEqual({
-    customer: { unreadMessageCount: 0, unseenOrderCount: 0 },
+    customer: { unreadMessageCount: 0, unseenOrderCount: 0, unseenReplyCount: 0 },
     designer: { unreadMessageCount: 0, unseenOrderCount: 0 },
   });
 });

@@ -172,6 +172,7 @@ export const ROUTE_CASES = {
     selectResource('channel', { body: { sequenceNumber: 2 } }),
   ),
   markOrderSeen: definePrivate('designer', selectResource('paidOrder')),
+  markTicketSeen: definePrivate('customer', selectResource('ticket')),
   openChannel: definePrivate('designer', ({ customer, designer }) => ({
     body: { storeId: designer.storeId, customerId: customer.id },
   })),

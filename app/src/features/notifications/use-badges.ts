@@ -3,7 +3,10 @@ import type { Badges } from '@toile/contract';
 import { useApiQuery } from '../../api/use-api-query';
 
 const EMPTY_COUNTS = { unreadMessageCount: 0, unseenOrderCount: 0 };
-const EMPTY_BADGES: Badges = { customer: EMPTY_COUNTS, designer: EMPTY_COUNTS };
+const EMPTY_BADGES: Badges = {
+  customer: { ...EMPTY_COUNTS, unseenReplyCount: 0 },
+  designer: EMPTY_COUNTS,
+};
 
 /** The server's counts for both modes; zero until they have loaded. */
 export function useBadges(): Badges {

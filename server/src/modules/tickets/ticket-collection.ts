@@ -21,6 +21,8 @@ export interface TicketDocument extends IdempotencyFields {
   body: string;
   status: TicketStatus;
   reply: string | null;
+  /** A copy of `reply` from when the user last saw it, so that staff have no flag to reset. */
+  seenReply?: string | null;
   orderId: string | null;
   reportedContent: ReportedContent | null;
   createdAt: Date;

@@ -8,6 +8,7 @@ export function presentTicket(ticket: TicketDocument): Ticket {
     id: ticket._id,
     // Staff edit tickets by hand, and may remove a reply with $unset.
     reply: ticket.reply ?? null,
+    hasUnseenReply: Boolean(ticket.reply) && ticket.reply !== ticket.seenReply,
     createdAt: ticket.createdAt.toISOString(),
   };
 }

@@ -118,6 +118,17 @@ export async function getTicket(
   return presentTicket(ticket);
 }
 
+export async function markTicketSeen(
+  context: Context,
+  userId: string,
+  ticketId: string,
+): Promise<void> {
+  const { matchedCount } = await context.database.tickets.updateOne({ _id: ticketId, userId }, [
+    { $set: { seenReply: '$reply' } },
+  ]);
+  if (matchedCount === 0) throw createNotFoundError('Ticket', ticketId);
+}
+
 export async function listTickets(
   context: Context,
   userId: string,
