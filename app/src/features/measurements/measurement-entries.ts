@@ -6,6 +6,7 @@ import {
 } from '@toile/contract';
 
 import { MEASUREMENT_LABELS } from './measurement-labels';
+import { convertToTapeValue } from './tape-value';
 
 export interface MeasurementEntry {
   id: string;
@@ -39,17 +40,17 @@ export function listMeasurementEntries(
   unit: MeasurementUnit,
   previousMeasurements: Measurements = measurements,
 ): MeasurementEntry[] {
-  const current = mapValuesById(convertMeasurements(measurements, unit));
+  const current = mapValuesById(measurements);
   // Converting through the current unit keeps rounding from showing as a change.
-  const previous = mapValuesById(
-    convertMeasurements(convertMeasurements(previousMeasurements, measurements.unit), unit),
-  );
+  const previous = mapValuesById(convertMeasurements(previousMeasurements, measurements.unit));
+  const convertValue = (value: number | undefined): number | undefined =>
+    value && convertToTapeValue(value, measurements.unit, unit);
   return [...new Map([...previous, ...current])]
     .map(([id, { name }]) => ({
       id,
       name,
-      value: current.get(id)?.value,
-      previousValue: previous.get(id)?.value,
+      value: convertValue(current.get(id)?.value),
+      previousValue: convertValue(previous.get(id)?.value),
     }))
     .filter(({ value, previousValue }) => value !== undefined || previousValue !== undefined);
 }

@@ -1,20 +1,16 @@
-import {
-  type MeasurementKey,
-  type MeasurementUnit,
-  convertAndRoundMeasurement,
-  formatMeasurement,
-} from '@toile/contract';
+import { type MeasurementKey, type MeasurementUnit, formatMeasurement } from '@toile/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FractionKeys } from './fraction-keys';
 import { parseMeasurementValue } from './measurement-input';
 import { OTHER_UNITS, formatMeasurementWithUnit } from './measurement-labels';
+import { convertToTapeValue } from './tape-value';
 import { Column, Row, Text, TextField, type TextFieldProps } from '../../ui';
 
 function formatInOtherUnit(value: number, unit: MeasurementUnit): string {
   const otherUnit = OTHER_UNITS[unit];
-  return formatMeasurementWithUnit(convertAndRoundMeasurement(value, unit, otherUnit), otherUnit);
+  return formatMeasurementWithUnit(convertToTapeValue(value, unit, otherUnit), otherUnit);
 }
 
 export interface MeasurementFieldProps extends Omit<TextFieldProps, 'trailing'> {

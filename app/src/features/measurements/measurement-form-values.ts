@@ -92,7 +92,7 @@ export function createMeasurementFormSchema(
         if (message) context.addIssue({ code: 'custom', path, message });
       }
       for (const key of MEASUREMENT_KEYS) {
-        const emptyMessage = requiredKeys.includes(key) ? 'This piece needs this' : undefined;
+        const emptyMessage = requiredKeys.includes(key) ? 'Needed for this piece' : undefined;
         checkText(['values', key], values[key].text, emptyMessage);
       }
       customValues.forEach(({ value }, index) =>

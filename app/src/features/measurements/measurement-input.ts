@@ -2,13 +2,13 @@ import {
   MAX_MEASUREMENT_CM,
   MIN_MEASUREMENT_CM,
   type MeasurementUnit,
-  convertAndRoundMeasurement,
   formatMeasurement,
   parseMeasurement,
 } from '@toile/contract';
 import { z } from 'zod';
 
 import { OTHER_UNITS } from './measurement-labels';
+import { convertToTapeValue } from './tape-value';
 
 export const measurementInputSchema = z.object({
   text: z.string(),
@@ -65,6 +65,6 @@ export function switchInputUnit(
   const value = parseMeasurementValue(text, unit);
   if (value === undefined) return { text, originalText: text };
   const targetUnit = OTHER_UNITS[unit];
-  const targetValue = convertAndRoundMeasurement(value, unit, targetUnit);
+  const targetValue = convertToTapeValue(value, unit, targetUnit);
   return { ...createMeasurementInput(targetValue, targetUnit), originalText: text };
 }

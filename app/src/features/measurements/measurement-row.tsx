@@ -6,7 +6,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { MeasurementField, type MeasurementFieldProps } from './measurement-field';
 import type { MeasurementForm } from './use-measurement-form';
-import { Column, IconButton, type IconSource, Row, Text, sizes } from '../../ui';
+import { Column, IconButton, type IconSource, Row, Text, sizes, spacing } from '../../ui';
 
 /** The window width, divided by the font scale, that a name and its field need side by side. */
 const MIN_INLINE_WIDTH = 300;
@@ -62,5 +62,5 @@ export function MeasurementRow({
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.control },
   label: { flexShrink: 1 },
-  action: { marginRight: -8 },
+  action: { marginRight: -spacing.sm },
 });

@@ -1,4 +1,5 @@
 import {
+  type MeasurementUnit,
   type MeasurementValues,
   type MeasurementWarning,
   type Measurements,
@@ -12,6 +13,7 @@ import {
   formatMeasurementNames,
   formatMeasurementWithUnit,
 } from './measurement-labels';
+import { roundToEighth } from './tape-value';
 
 /** The warnings that share one likely cause. */
 export interface WarningGroup {
@@ -50,10 +52,23 @@ function describeCause(
   }
 }
 
+/** A value converted from centimetres is rounded to a graduation of the tape. */
+function getSuggestedValue(
+  { reason, suggestedValue }: MeasurementWarning,
+  unit: MeasurementUnit,
+): number | undefined {
+  const isConvertedToInches = reason === 'wrong_unit' && unit === 'in';
+  return suggestedValue && isConvertedToInches ? roundToEighth(suggestedValue) : suggestedValue;
+}
+
 function createFix(warnings: MeasurementWarning[], { unit }: Measurements): WarningGroup['fix'] {
-  const [{ reason, suggestedValue }] = warnings as [MeasurementWarning];
+  const [firstWarning] = warnings as [MeasurementWarning];
+  const { reason } = firstWarning;
+  const suggestedValue = getSuggestedValue(firstWarning, unit);
   if (suggestedValue === undefined) return undefined;
-  const values = Object.fromEntries(warnings.map((other) => [other.key, other.suggestedValue]));
+  const values = Object.fromEntries(
+    warnings.map((warning) => [warning.key, getSuggestedValue(warning, unit)]),
+  );
   if (warnings.length === 1) {
     return { label: `Use ${formatMeasurementWithUnit(suggestedValue, unit)}`, values };
   }

@@ -4,21 +4,21 @@ import {
   MEASUREMENT_KEYS,
   type MeasurementKey,
   type MeasurementSet,
-  convertMeasurements,
 } from '@toile/contract';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { MeasuringStep } from './measuring-step';
 import { ReviewStep } from './review-step';
 import { findMeasurementError } from '../../features/measurements/measurement-input';
 import { MEASUREMENT_LABELS } from '../../features/measurements/measurement-labels';
 import { MeasurementSetLoader } from '../../features/measurements/measurement-set-loader';
+import { convertToTapeValue } from '../../features/measurements/tape-value';
 import { replaceValues } from '../../features/measurements/use-measurement-form';
 import { useSetEditor } from '../../features/measurements/use-set-editor';
-import type { ScreenProps } from '../../features/navigation/screen-params';
-import { Header, IconButton, Screen, Text, spacing, useHardwareBack } from '../../ui';
+import { type ScreenProps, useAppNavigation } from '../../features/navigation/screen-params';
+import { Header, IconButton, Screen, useHardwareBack } from '../../ui';
 
 interface MeasuringStepsProps {
   set: MeasurementSet | undefined;
@@ -27,6 +27,7 @@ interface MeasuringStepsProps {
 }
 
 function MeasuringSteps({ set, keys, category }: MeasuringStepsProps): ReactElement {
+  const navigation = useAppNavigation();
   const editor = useSetEditor(set);
   const { form } = editor;
   /** `keys.length` is the review step. */
@@ -52,8 +53,10 @@ function MeasuringSteps({ set, keys, category }: MeasuringStepsProps): ReactElem
   }
 
   function skipStep(skippedKey: MeasurementKey): void {
-    const savedValues = set && convertMeasurements(set, form.getValues('unit')).values;
-    replaceValues(form, { [skippedKey]: savedValues?.[skippedKey] });
+    const savedValue = set?.values[skippedKey];
+    replaceValues(form, {
+      [skippedKey]: savedValue && convertToTapeValue(savedValue, set.unit, form.getValues('unit')),
+    });
     showStep(nextIndex);
   }
 
@@ -75,16 +78,8 @@ function MeasuringSteps({ set, keys, category }: MeasuringStepsProps): ReactElem
           ) : undefined
         }
       >
-        {key && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            isTabular
-            maxFontSizeMultiplier={1.2}
-            style={styles.counter}
-          >
-            {`${stepIndex + 1} of ${keys.length}`}
-          </Text>
+        {hasPreviousStep && (
+          <IconButton icon={X} label="Stop measuring" onPress={() => navigation.goBack()} />
         )}
       </Header>
       {key ? (
@@ -92,6 +87,7 @@ function MeasuringSteps({ set, keys, category }: MeasuringStepsProps): ReactElem
           form={form}
           measurementKey={key}
           category={category}
+          progressLabel={`${stepIndex + 1} of ${keys.length}`}
           nextLabel={nextKey ? `Next: ${MEASUREMENT_LABELS[nextKey]}` : 'Review'}
           onSkip={() => skipStep(key)}
           onNext={() => showStep(nextIndex)}
@@ -111,5 +107,3 @@ export function GuidedMeasuringScreen({ route }: ScreenProps<'GuidedMeasuring'>)
     </MeasurementSetLoader>
   );
 }
-
-const styles = StyleSheet.create({ counter: { paddingRight: spacing.md } });

@@ -29,6 +29,7 @@ interface MeasuringStepProps {
   form: MeasurementForm;
   measurementKey: MeasurementKey;
   category: Category | undefined;
+  progressLabel: string;
   nextLabel: string;
   onSkip: () => void;
   onNext: () => void;
@@ -39,6 +40,7 @@ export function MeasuringStep({
   form,
   measurementKey,
   category,
+  progressLabel,
   nextLabel,
   onSkip,
   onNext,
@@ -85,9 +87,14 @@ export function MeasuringStep({
           heightReduction={warningHeight}
         />
         <Column accessible aria-live="polite" style={styles.instructions}>
-          <Text role="heading" variant="title">
-            {label}
-          </Text>
+          <Row gap="sm" justify="space-between" isWrapping>
+            <Text role="heading" variant="title">
+              {label}
+            </Text>
+            <Text variant="caption" color="textSecondary" isTabular>
+              {progressLabel}
+            </Text>
+          </Row>
           <Text color="textSecondary">{getInstructions(measurementKey, category)}</Text>
         </Column>
         {/* Above the field, where the keyboard cannot cover it. */}
