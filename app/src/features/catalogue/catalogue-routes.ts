@@ -5,6 +5,7 @@ export const CATALOGUE_ROUTES: readonly RouteName[] = [
   'getDashboard',
   'getPost',
   'getProduct',
+  'getStore',
   'listFeed',
   'listOwnPosts',
   'listProducts',

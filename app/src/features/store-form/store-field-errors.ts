@@ -16,8 +16,8 @@ function findFieldName(error: unknown): FieldPath<StoreFormValues> | undefined {
 /** Shows a server error under the field that caused it, if there is one, and focuses that field. */
 export function showFieldError(error: unknown, setError: UseFormSetError<StoreFormValues>): void {
   const fieldName = findFieldName(error);
-  if (fieldName)
-    setError(fieldName, { message: describeError(error).title }, { shouldFocus: true });
+  if (!fieldName) return;
+  setError(fieldName, { message: describeError(error).title }, { shouldFocus: true });
 }
 
 /** The error for the submit button: one that `showFieldError` does not show. */

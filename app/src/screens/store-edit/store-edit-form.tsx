@@ -3,7 +3,6 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
 
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useApiQuery } from '../../api/use-api-query';
 import { CATALOGUE_ROUTES } from '../../features/catalogue/catalogue-routes';
 import { FormBody } from '../../features/forms/form-body';
 import { SubmitButton } from '../../features/forms/submit-button';
@@ -23,7 +22,6 @@ import { MenuRow } from '../../ui';
 export function StoreEditForm({ store }: { store: Store }): ReactElement {
   const { id, name, bio, categories, currency, deliveryArea, payoutAccountLast4 } = store;
   const navigation = useAppNavigation();
-  const hasProducts = useApiQuery('getDashboard', {}).data?.hasProducts ?? false;
   const arePaymentsAvailable = useArePaymentsAvailable();
   const bannerUploads = usePhotoUploads({
     purpose: 'banner',
@@ -39,7 +37,7 @@ export function StoreEditForm({ store }: { store: Store }): ReactElement {
   });
   const closeForm = useCloseForm(formState.isDirty || bannerUploads.isChanged);
   const updateStore = useApiMutation('updateStore', {
-    invalidatedRoutes: ['getStore', 'getBalance', ...CATALOGUE_ROUTES],
+    invalidatedRoutes: ['getBalance', ...CATALOGUE_ROUTES],
     onSuccess: closeForm,
     onError: (error) => showFieldError(error, setError),
   });
@@ -64,7 +62,7 @@ export function StoreEditForm({ store }: { store: Store }): ReactElement {
       <StoreDetailFields
         control={control}
         bannerUploads={bannerUploads}
-        isCurrencyLocked={hasProducts}
+        isCurrencyLocked={store.isCurrencyLocked === true}
       />
       {arePaymentsAvailable && (
         <MenuRow
