@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EMPTY_DRAFT, PostForm } from './post-form';
+import { PostForm } from './post-form';
 import { useApiQuery } from '../../api/use-api-query';
 import { FormQueryView } from '../../features/forms/form-query-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
@@ -22,7 +22,6 @@ function ProductPostForm({ productId }: { productId: string }): ReactElement {
       {(product) => (
         <PostForm
           draft={{
-            caption: '',
             category: product.category,
             images: product.images,
             products: [product],
@@ -35,11 +34,7 @@ function ProductPostForm({ productId }: { productId: string }): ReactElement {
 
 export function PostFormScreen({ route }: ScreenProps<'PostForm'>): ReactElement {
   const { postId, productId } = route.params;
-  const newPostForm = productId ? (
-    <ProductPostForm productId={productId} />
-  ) : (
-    <PostForm draft={EMPTY_DRAFT} />
-  );
+  const newPostForm = productId ? <ProductPostForm productId={productId} /> : <PostForm />;
   return (
     <Screen>
       <Header title={postId ? 'Edit post' : 'New post'} />

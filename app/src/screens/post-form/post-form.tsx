@@ -1,32 +1,27 @@
-import {
-  type Category,
-  type Image,
-  LIMITS,
-  type PostFields,
-  type ProductSummary,
-  postFieldsSchema,
-} from '@toile/contract';
+import { type Image, LIMITS, type ProductSummary, postFieldsSchema } from '@toile/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
 
 import { hasProduct } from './product-checkbox';
 import { ProductsField } from './products-field';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { CatalogueFormBody } from '../../features/catalogue/catalogue-form-body';
 import { CATALOGUE_ROUTES } from '../../features/catalogue/catalogue-routes';
-import { describeMissingPhotos } from '../../features/catalogue/describe-missing-photos';
 import { CATEGORY_OPTIONS } from '../../features/categories/category-labels';
-import { FormBody } from '../../features/forms/form-body';
 import { FormChoiceField } from '../../features/forms/form-choice-field';
 import { FormTextField } from '../../features/forms/form-text-field';
-import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { useCloseForm } from '../../features/forms/use-close-form';
 import { usePushPrompt } from '../../features/notifications/use-push-prompt';
-import { PhotoField } from '../../features/photos/photo-field';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
 import { Notice } from '../../ui';
 
-const formSchema = postFieldsSchema.pick({ caption: true, category: true });
+const formSchema = postFieldsSchema
+  .pick({ caption: true, category: true })
+  .extend({ products: z.array(z.custom<ProductSummary>()) });
+type PostFormValues = z.output<typeof formSchema>;
 
 function describeInvalidSelection(productCount: number): string | undefined {
   if (productCount === 0) return 'Pick at least one product to save.';
@@ -34,38 +29,39 @@ function describeInvalidSelection(productCount: number): string | undefined {
   return `Pick ${LIMITS.postProductCount} products or fewer to save.`;
 }
 
-interface PostDraft {
-  caption: string;
-  category?: Category;
-  images: Image[];
-  products: ProductSummary[];
+function HiddenPostNotice(): ReactElement {
+  return (
+    <Notice
+      tone="warning"
+      icon={EyeOff}
+      title="This post is hidden"
+      description="Its products were deleted. Pick another and save to show it again."
+    />
+  );
 }
-
-export const EMPTY_DRAFT: PostDraft = { caption: '', images: [], products: [] };
 
 interface PostFormProps {
   /** Absent for a new post. */
   postId?: string;
   /** The initial values. */
-  draft: PostDraft;
+  draft?: Partial<PostFormValues> & { images?: Image[] };
 }
 
-export function PostForm({ postId, draft }: PostFormProps): ReactElement {
+export function PostForm({ postId, draft = {} }: PostFormProps): ReactElement {
+  const { caption = '', category, images = [], products = [] } = draft;
   const offerNotifications = usePushPrompt();
   const uploads = usePhotoUploads({
     purpose: 'post',
     maxCount: LIMITS.postImageCount,
-    initialUrls: draft.images.map(({ url }) => url),
+    initialUrls: images.map(({ url }) => url),
   });
-  const [initialProducts] = useState(draft.products);
-  const [products, setProducts] = useState(initialProducts);
   const { control, formState, getValues, handleSubmit, setValue } = useAppForm({
     schema: formSchema,
-    defaultValues: { caption: draft.caption, category: draft.category },
+    defaultValues: { caption, category, products },
   });
-  const closeForm = useCloseForm(
-    formState.isDirty || uploads.isChanged || products !== initialProducts,
-  );
+  const { field: productsField } = useController({ control, name: 'products' });
+  const selectedProducts = productsField.value;
+  const closeForm = useCloseForm(formState.isDirty || uploads.isChanged);
   const createPost = useApiMutation('createPost', {
     invalidatedRoutes: CATALOGUE_ROUTES,
     onSuccess() {
@@ -78,47 +74,35 @@ export function PostForm({ postId, draft }: PostFormProps): ReactElement {
     invalidatedRoutes: CATALOGUE_ROUTES,
     onSuccess: closeForm,
   });
-  const { isPending, error } = postId ? updatePost : createPost;
 
   function toggleProduct(product: ProductSummary): void {
     if (!getValues('category')) setValue('category', product.category);
-    setProducts((current) =>
-      hasProduct(current, product)
-        ? current.filter(({ id }) => id !== product.id)
-        : [...current, product],
+    productsField.onChange(
+      hasProduct(selectedProducts, product)
+        ? selectedProducts.filter(({ id }) => id !== product.id)
+        : [...selectedProducts, product],
     );
   }
 
-  function savePost(values: Pick<PostFields, 'caption' | 'category'>): void {
-    const productIds = products.map(({ id }) => id);
-    const body = { ...values, productIds, imageUrls: uploads.imageUrls };
+  function savePost(values: PostFormValues): void {
+    const body = {
+      caption: values.caption,
+      category: values.category,
+      productIds: values.products.map(({ id }) => id),
+      imageUrls: uploads.imageUrls,
+    };
     if (postId) updatePost.mutate({ params: { id: postId }, body });
     else createPost.mutate({ body });
   }
 
   return (
-    <FormBody
-      footer={
-        <SubmitButton
-          label="Save"
-          disabledReason={
-            describeInvalidSelection(products.length) ?? describeMissingPhotos(uploads)
-          }
-          isPending={isPending}
-          error={error}
-          onPress={handleSubmit(savePost)}
-        />
-      }
+    <CatalogueFormBody
+      uploads={uploads}
+      mutation={postId ? updatePost : createPost}
+      disabledReason={describeInvalidSelection(selectedProducts.length)}
+      notice={postId !== undefined && products.length === 0 && <HiddenPostNotice />}
+      onSave={handleSubmit(savePost)}
     >
-      {postId !== undefined && initialProducts.length === 0 && (
-        <Notice
-          tone="warning"
-          icon={EyeOff}
-          title="This post is hidden"
-          description="Its products were deleted. Pick another and save to show it again."
-        />
-      )}
-      <PhotoField label="Photos" uploads={uploads} hasCover />
       <FormTextField
         control={control}
         name="caption"
@@ -128,13 +112,13 @@ export function PostForm({ postId, draft }: PostFormProps): ReactElement {
         lengthLimit={LIMITS.postCaptionLength}
         multiline
       />
-      <ProductsField selectedProducts={products} onToggle={toggleProduct} />
+      <ProductsField selectedProducts={selectedProducts} onToggle={toggleProduct} />
       <FormChoiceField
         control={control}
         name="category"
         label="Category"
         options={CATEGORY_OPTIONS}
       />
-    </FormBody>
+    </CatalogueFormBody>
   );
 }

@@ -11,14 +11,11 @@ import {
 } from './product-form-schema';
 import { VariantFields } from './variant-fields';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { CatalogueFormBody } from '../../features/catalogue/catalogue-form-body';
 import { CATALOGUE_ROUTES } from '../../features/catalogue/catalogue-routes';
-import { describeMissingPhotos } from '../../features/catalogue/describe-missing-photos';
-import { FormBody } from '../../features/forms/form-body';
 import { FormTextField } from '../../features/forms/form-text-field';
-import { SubmitButton } from '../../features/forms/submit-button';
 import { useAppForm } from '../../features/forms/use-app-form';
 import { useCloseForm } from '../../features/forms/use-close-form';
-import { PhotoField } from '../../features/photos/photo-field';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
 import { Text } from '../../ui';
 
@@ -44,7 +41,6 @@ export function ProductForm({ product, currency, defaultValues }: ProductFormPro
   const mutationOptions = { invalidatedRoutes: CATALOGUE_ROUTES, onSuccess: closeForm };
   const createProduct = useApiMutation('createProduct', mutationOptions);
   const updateProduct = useApiMutation('updateProduct', mutationOptions);
-  const { isPending, error } = product ? updateProduct : createProduct;
 
   function saveProduct(values: ProductFormOutput): void {
     const body = { ...values, imageUrls: uploads.imageUrls };
@@ -53,18 +49,11 @@ export function ProductForm({ product, currency, defaultValues }: ProductFormPro
   }
 
   return (
-    <FormBody
-      footer={
-        <SubmitButton
-          label="Save"
-          disabledReason={describeMissingPhotos(uploads)}
-          isPending={isPending}
-          error={error}
-          onPress={handleSubmit(saveProduct)}
-        />
-      }
+    <CatalogueFormBody
+      uploads={uploads}
+      mutation={product ? updateProduct : createProduct}
+      onSave={handleSubmit(saveProduct)}
     >
-      <PhotoField label="Photos" uploads={uploads} hasCover />
       <FormTextField
         control={control}
         name="name"
@@ -95,6 +84,6 @@ export function ProductForm({ product, currency, defaultValues }: ProductFormPro
       />
       <CategoryFields control={control} />
       <VariantFields control={control} currency={currency} />
-    </FormBody>
+    </CatalogueFormBody>
   );
 }
