@@ -103,4 +103,15 @@ export const scenarios: Scenario[] = [
       await preview.waitForText('Only you can see these.');
     },
   },
+  {
+    screen: 'client-form',
+    state: 'offline',
+    account: 'designer',
+    async show(preview) {
+      await openNewClient(preview);
+      await preview.fillField('Name', 'Noor Rahman');
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
+    },
+  },
 ];

@@ -4,7 +4,7 @@ import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
 
-type Show = Scenario['show'];
+type ShowState = Scenario['show'];
 
 async function openMeasurements(preview: Preview): Promise<void> {
   await preview.openTab('Account');
@@ -18,7 +18,7 @@ async function openNewSet(preview: Preview, method: string): Promise<void> {
   await preview.findControl('radio', 'in').click();
 }
 
-function createFormScenario(state: string, show: Show): Scenario {
+function createFormScenario(state: string, show: ShowState): Scenario {
   return {
     screen: 'measurement-form',
     state,
@@ -31,7 +31,7 @@ function createFormScenario(state: string, show: Show): Scenario {
   };
 }
 
-function createGuidedScenario(state: string, show: Show): Scenario {
+function createGuidedScenario(state: string, show: ShowState): Scenario {
   return {
     screen: 'guided-measuring',
     state,
@@ -97,6 +97,10 @@ export const scenarios: Scenario[] = [
     await preview.fillField('Chest', '361/4');
     await preview.fillField('Waist', '14 ½');
     await preview.waitForText('Check waist');
+  }),
+  createFormScenario('centimetres', async (preview) => {
+    await preview.findControl('radio', 'cm').click();
+    await preview.fillField('Hips', '99');
   }),
   createFormScenario('instructions', (preview) => preview.pressButton('How to measure sleeve')),
   createFormScenario('custom-name', (preview) => preview.pressButton('Add a measurement')),

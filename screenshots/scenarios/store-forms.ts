@@ -33,6 +33,17 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'store-setup',
+    state: 'currency-no-match',
+    account: 'newCustomer',
+    async show(preview) {
+      await openStoreSetup(preview);
+      await preview.pressButton(/^Currency/);
+      await preview.fillField('Search currencies', 'doubloon');
+      await preview.waitForText('No currency found');
+    },
+  },
+  {
+    screen: 'store-setup',
     state: 'errors',
     account: 'newCustomer',
     async show(preview) {
@@ -60,6 +71,18 @@ export const scenarios: Scenario[] = [
     },
   },
   { screen: 'store-edit', state: 'default', account: 'designer', show: openStoreEdit },
+  {
+    screen: 'store-edit',
+    state: 'save-failed',
+    account: 'designer',
+    setUp: (preview) => preview.failRequests('updateStore', 'internal_error'),
+    async show(preview) {
+      await openStoreEdit(preview);
+      await preview.fillField('Delivery area', 'Worldwide');
+      await preview.pressButton('Save');
+      await preview.waitForText('Something went wrong');
+    },
+  },
   {
     screen: 'store-edit',
     state: 'offline',
