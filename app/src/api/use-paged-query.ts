@@ -20,6 +20,8 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]> & {
 interface PagedQueryOptions {
   enabled?: boolean;
   refetchInterval?: number | false;
+  refetchOnWindowFocus?: boolean;
+  refetchOnReconnect?: boolean;
   /** Keeps showing the last input's items while a new input loads, as in a search. */
   keepsPreviousItems?: boolean;
 }

@@ -3,6 +3,7 @@ export * from './button';
 export * from './choice-chips';
 export * from './dialogs';
 export * from './empty-state';
+export * from './expandable-text';
 export * from './field';
 export * from './haptics';
 export * from './header';

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { QueryFallback } from './query-fallback';
@@ -55,6 +55,8 @@ export interface PagedListProps<Item> extends Pick<
   header?: ReactElement;
   /** False if the screen places its own `RefreshBanner`. */
   hasBanner?: boolean;
+  /** For a screen that scrolls the list itself. */
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A virtualised list with paging, pull to refresh and every state. Its rows are recycled. */
@@ -64,9 +66,11 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   hasBanner = true,
+  listRef: providedListRef,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const defaultListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = providedListRef ?? defaultListRef;
   useScrollToTop(listRef);
   const refreshControl = useRefreshControl(query.refresh);
   const paddingBottom = useContentBottomPadding();

@@ -13,8 +13,18 @@ import { RefreshBanner } from '../loading/refresh-banner';
 /** The back button and its margins. */
 const TITLE_INSET = spacing.md + sizes.touchTarget + spacing.sm;
 
+function useHasBanner(query: { isRefetchError: boolean }): boolean {
+  return !useIsOnline() || query.isRefetchError;
+}
+
 function useHeaderHeight(): number {
   return useSafeAreaInsets().top + sizes.control;
+}
+
+/** The height of the content that a `CoverHeader` with this `query` covers. */
+export function useCoverHeaderOverlap(query: { isRefetchError: boolean }): number {
+  const height = useHeaderHeight();
+  return useHasBanner(query) ? 0 : height;
 }
 
 /** Pass `onScroll` to the content that starts with a cover of `coverHeight`. */
@@ -66,7 +76,7 @@ export function CoverHeader({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const height = useHeaderHeight();
-  const hasBanner = !useIsOnline() || query.isRefetchError;
+  const hasBanner = useHasBanner(query);
   const isOpaque = isPastCover || hasBanner;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOpaque ? 1 : 0, { duration: MOTION_DURATION_MS }),
