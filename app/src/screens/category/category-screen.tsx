@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { CATEGORY_LABELS } from '../../features/categories/category-labels';
 import type { ScreenProps } from '../../features/navigation/screen-params';
-import { PostList } from '../../features/posts/post-list';
+import { FeedList } from '../../features/posts/feed-list';
+import { useFeed } from '../../features/posts/use-feed';
 import { ProductGrid } from '../../features/products/product-grid';
 import {
   ChoiceChips,
@@ -76,10 +77,10 @@ function CategoryProducts({
 }
 
 function CategoryPosts({ category, emptyAction }: CategoryListProps): ReactElement {
-  const postsQuery = usePagedQuery('listFeed', { query: { category } });
+  const feed = useFeed(category);
   return (
-    <PostList
-      query={postsQuery}
+    <FeedList
+      feed={feed}
       emptyState={{
         icon: Images,
         title: 'No posts yet',

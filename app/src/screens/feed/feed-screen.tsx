@@ -1,24 +1,24 @@
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
 
-import { usePagedQuery } from '../../api/use-paged-query';
 import { TabScreen } from '../../features/navigation/tab-screen';
-import { PostList } from '../../features/posts/post-list';
+import { FeedList } from '../../features/posts/feed-list';
+import { useFeed } from '../../features/posts/use-feed';
 
 export function FeedScreen(): ReactElement {
-  const feedQuery = usePagedQuery('listFeed', { query: {} });
+  const feed = useFeed();
   return (
     <TabScreen title="Toile" isWordmark>
-      <PostList
-        query={feedQuery}
+      <FeedList
+        feed={feed}
         emptyState={{
           icon: Shirt,
           title: 'No posts yet',
           description: "Designers' new work appears here.",
           action: {
             label: 'Refresh',
-            isPending: feedQuery.isRefetching,
-            onPress: feedQuery.refresh,
+            isPending: feed.query.isRefetching,
+            onPress: feed.query.refresh,
           },
         }}
       />
