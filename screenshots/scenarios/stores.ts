@@ -3,6 +3,8 @@ import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
 
 const STORE = { screen: 'store', account: 'customer' } as const;
+const LONG_BIO =
+  'We began in 2009 with one machine above a bakery. Every piece is still drafted by hand from your measurements, tried in calico and only then cut in silk or linen. We keep your pattern, so a second order needs no fitting. Alterations are free for a year.';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
 function openStore(preview: Preview): Promise<void> {
@@ -28,6 +30,24 @@ export const scenarios: Scenario[] = [
       await openStore(preview);
       await preview.openTab('Posts');
       await preview.waitForText('1/3');
+    },
+  },
+  {
+    ...STORE,
+    state: 'long-bio',
+    setUp: (preview) => preview.editResponse('getStore', (store) => ({ ...store, bio: LONG_BIO })),
+    async show(preview) {
+      await openStore(preview);
+      await preview.waitForText('Read more');
+    },
+  },
+  {
+    ...STORE,
+    state: 'scrolled',
+    async show(preview) {
+      await openStore(preview);
+      await preview.findControl('button', 'Emerald wrap gown').waitFor();
+      await preview.scrollBy(700);
     },
   },
   {
@@ -102,6 +122,17 @@ export const scenarios: Scenario[] = [
     openScreen: (preview) => preview.openTab('Store'),
     loadedText: 'United States and Canada',
   }),
+  {
+    screen: 'own-store',
+    state: 'reviews',
+    account: 'designer',
+    async show(preview) {
+      await preview.openTab('Store');
+      await preview.openTab('Reviews');
+      await preview.findControl('button', /^Options for the review/).waitFor();
+      await preview.scrollBy(700);
+    },
+  },
   {
     screen: 'own-store',
     state: 'empty',

@@ -4,11 +4,20 @@ import Images from 'lucide-react-native/icons/images';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StoreProfile } from './store-profile';
+import { useStickyTabs } from './use-sticky-tabs';
 import type { StoreItem, StorePage, StoreTab } from './use-store-page';
-import { type EmptyStateProps, type Option, SkeletonRows, TabStrip, spacing } from '../../ui';
+import {
+  Column,
+  type EmptyStateProps,
+  type Option,
+  SkeletonRows,
+  TabStrip,
+  createStyles,
+  spacing,
+} from '../../ui';
 import { PagedList, type PagedListProps } from '../loading/paged-list';
 import { useAppNavigation } from '../navigation/screen-params';
 import { PostCard, PostCardSkeleton } from '../posts/post-card';
@@ -78,38 +87,64 @@ interface StoreContentProps extends Pick<PagedListProps<StoreItem>, 'onScroll'> 
   store: Store;
   page: StorePage;
   bannerHeight: number;
+  /** The height of a header that covers the top of the list. The tabs stick under it. */
+  topInset?: number;
   /** Between the profile and the tabs. */
   children?: ReactNode;
 }
 
-/** A store's profile and tabs. All tabs share one list, so a change keeps the scroll position. */
+/** A store's profile and tabs. All tabs share one list, so a change keeps the tabs in position. */
 export function StoreContent({
   store,
   page: { listQuery, tab, setTab },
   bannerHeight,
+  topInset = 0,
   onScroll,
   children,
 }: StoreContentProps): ReactElement {
+  const styles = useStyles();
+  const emptyState = useEmptyState(store, tab);
+  const { listRef, areTabsStuck, measureProfile, setScrollOffset, scrollToTabs } =
+    useStickyTabs(topInset);
+
+  function selectTab(newTab: StoreTab): void {
+    if (areTabsStuck) scrollToTabs();
+    setTab(newTab);
+  }
+
+  const tabStrip = <TabStrip options={TAB_OPTIONS} value={tab} onChange={selectTab} />;
   return (
-    <PagedList
-      query={listQuery}
-      hasBanner={false}
-      header={
-        <>
-          <StoreProfile store={store} bannerHeight={bannerHeight} />
-          {children}
-          <TabStrip options={TAB_OPTIONS} value={tab} onChange={setTab} />
-          {tab === 'reviews' && <ReviewSummary store={store} />}
-          {tab === 'posts' && <View style={styles.postsSpacer} />}
-        </>
-      }
-      numColumns={tab === 'products' ? PRODUCT_COLUMN_COUNT : 1}
-      renderItem={renderStoreItem}
-      skeleton={SKELETONS[tab]}
-      emptyState={useEmptyState(store, tab)}
-      onScroll={onScroll}
-    />
+    <Column isFlexible>
+      <PagedList
+        listRef={listRef}
+        query={listQuery}
+        hasBanner={false}
+        header={
+          <>
+            <View onLayout={measureProfile}>
+              <StoreProfile store={store} bannerHeight={bannerHeight} />
+              {children}
+            </View>
+            <View aria-hidden={areTabsStuck}>{tabStrip}</View>
+            {tab === 'reviews' && <ReviewSummary store={store} />}
+            {tab === 'posts' && <View style={styles.postsSpacer} />}
+          </>
+        }
+        numColumns={tab === 'products' ? PRODUCT_COLUMN_COUNT : 1}
+        renderItem={renderStoreItem}
+        skeleton={SKELETONS[tab]}
+        emptyState={emptyState}
+        onScroll={(event) => {
+          setScrollOffset(event.nativeEvent.contentOffset.y);
+          onScroll?.(event);
+        }}
+      />
+      {areTabsStuck && <View style={[styles.stuckTabs, { top: topInset }]}>{tabStrip}</View>}
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ postsSpacer: { height: spacing.sm } });
+const useStyles = createStyles((colors) => ({
+  postsSpacer: { height: spacing.sm },
+  stuckTabs: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.background },
+}));

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StoreBanner } from './store-banner';
-import { Button, Column, Icon, Row, SkeletonBlock, Text, spacing } from '../../ui';
+import { Button, Column, ExpandableText, Icon, Row, SkeletonBlock, Text, spacing } from '../../ui';
 import { CATEGORY_LABELS } from '../categories/category-labels';
 import { useAppNavigation } from '../navigation/screen-params';
 import { ProductGridSkeleton } from '../products/product-grid';
@@ -64,7 +64,9 @@ export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactE
           </Column>
           <StoreAction store={store} />
         </Row>
-        {store.bio ? <Text color="textSecondary">{store.bio}</Text> : null}
+        {store.bio ? (
+          <ExpandableText text={store.bio} collapsedLineCount={4} color="textSecondary" />
+        ) : null}
         {store.deliveryArea ? (
           <Row accessible aria-label={`Delivery area: ${store.deliveryArea}`} gap="sm">
             <Icon source={Truck} size={17} />

@@ -8,7 +8,11 @@ import { hasErrorCode } from '../../api/request-error';
 import { useShare } from '../../features/links/use-share';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { CoverFallback } from '../../features/photos/cover-fallback';
-import { CoverHeader, useCoverScroll } from '../../features/photos/cover-header';
+import {
+  CoverHeader,
+  useCoverHeaderOverlap,
+  useCoverScroll,
+} from '../../features/photos/cover-header';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import { StoreContent } from '../../features/stores/store-content';
 import { StoreSkeleton } from '../../features/stores/store-profile';
@@ -47,6 +51,8 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
   const { storeQuery, listQuery } = page;
   const bannerHeight = useSafeAreaInsets().top + BANNER_HEIGHT_BELOW_STATUS_BAR;
   const { isPastCover, onScroll } = useCoverScroll(bannerHeight);
+  const headerQuery = listQuery.isRefetchError ? listQuery : storeQuery;
+  const headerOverlap = useCoverHeaderOverlap(headerQuery);
   const store = storeQuery.data;
 
   if (!store || hasErrorCode(storeQuery.error, 'not_found')) {
@@ -57,13 +63,19 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
     <Screen>
       <CoverHeader
         title={store.name}
-        query={listQuery.isRefetchError ? listQuery : storeQuery}
+        query={headerQuery}
         isPastCover={isPastCover}
         hasPhoto={store.bannerUrl !== null}
       >
         <StoreMenuButton store={store} />
       </CoverHeader>
-      <StoreContent store={store} page={page} bannerHeight={bannerHeight} onScroll={onScroll} />
+      <StoreContent
+        store={store}
+        page={page}
+        bannerHeight={bannerHeight}
+        topInset={headerOverlap}
+        onScroll={onScroll}
+      />
     </Screen>
   );
 }
