@@ -13,7 +13,17 @@ import { ProductStrip } from '../../features/posts/product-strip';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import { useCurrentUser } from '../../features/session/session-context';
 import { StoreRow } from '../../features/stores/store-row';
-import { Button, Column, IconButton, Notice, Row, Text, spacing, useDialogs } from '../../ui';
+import {
+  Button,
+  Column,
+  ExpandableText,
+  IconButton,
+  Notice,
+  Row,
+  Text,
+  spacing,
+  useDialogs,
+} from '../../ui';
 
 function PostActions({ post }: { post: Post }): ReactElement {
   const navigation = useAppNavigation();
@@ -70,7 +80,7 @@ export function PostBody({ post }: { post: Post }): ReactElement {
           </Column>
           <PostActions post={post} />
         </Row>
-        {post.caption ? <Text selectable>{post.caption}</Text> : null}
+        {post.caption ? <ExpandableText text={post.caption} collapsedLineCount={6} /> : null}
       </Column>
       {isHidden ? (
         <Column hasGutter>

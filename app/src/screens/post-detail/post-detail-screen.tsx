@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../features/navigation/screen-params';
 import { CoverFallback } from '../../features/photos/cover-fallback';
 import { GalleryPage, GalleryPageSkeleton } from '../../features/photos/gallery-page';
 import { listCachedCatalogue } from '../../features/posts/cached-catalogue';
+import { useDeletedItemRemoval } from '../../features/posts/use-deleted-item-removal';
 import { SaveButton } from '../../features/saves/save-button';
 import { IconButton, Screen } from '../../ui';
 
@@ -26,8 +27,10 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
     },
   );
   const post = postQuery.data;
+  const isDeleted = hasErrorCode(postQuery.error, 'not_found');
+  useDeletedItemRemoval(postId, isDeleted);
 
-  if (!post || hasErrorCode(postQuery.error, 'not_found')) {
+  if (!post || isDeleted) {
     return <CoverFallback query={postQuery} skeleton={<GalleryPageSkeleton />} itemName="post" />;
   }
   return (

@@ -10,6 +10,7 @@ import { OrderSheet } from '../../features/checkout/order-sheet';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { CoverFallback } from '../../features/photos/cover-fallback';
 import { GalleryPage, GalleryPageSkeleton } from '../../features/photos/gallery-page';
+import { useDeletedItemRemoval } from '../../features/posts/use-deleted-item-removal';
 import { SaveButton } from '../../features/saves/save-button';
 import { WishlistButton } from '../../features/wishlist/wishlist-button';
 import { Screen } from '../../ui';
@@ -22,10 +23,12 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
   const [isOrdering, setIsOrdering] = useState(false);
   const detail = productQuery.data;
   const product = detail ?? preview;
+  const isDeleted = hasErrorCode(productQuery.error, 'not_found');
+  useDeletedItemRemoval(productId, isDeleted);
   // Otherwise a later background refetch would open the sheet unprompted.
   if (isOrdering && !detail && productQuery.isError) setIsOrdering(false);
 
-  if (!product || hasErrorCode(productQuery.error, 'not_found')) {
+  if (!product || isDeleted) {
     const skeleton = <GalleryPageSkeleton />;
     return <CoverFallback query={productQuery} skeleton={skeleton} itemName="piece" />;
   }

@@ -13,6 +13,7 @@ import {
   ChoiceChips,
   Column,
   Divider,
+  ExpandableText,
   Icon,
   type IconSource,
   Row,
@@ -97,9 +98,7 @@ export function ProductFacts({
         </Column>
       )}
       {description ? (
-        <Text selectable color="textSecondary">
-          {description}
-        </Text>
+        <ExpandableText text={description} collapsedLineCount={6} color="textSecondary" />
       ) : null}
       <Divider />
       {requiredMeasurementKeys.length > 0 && (
