@@ -2,6 +2,8 @@ import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
 
+const DISCOVER = { screen: 'discover', account: 'customer' } as const;
+const CATEGORY = { screen: 'category', account: 'customer' } as const;
 const SEARCH_LABEL = 'Search pieces and designers';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -20,12 +22,9 @@ async function openCategoryPosts(preview: Preview): Promise<void> {
   await preview.openTab('Posts');
 }
 
-const discover = { screen: 'discover', account: 'customer' } as const;
-const category = { screen: 'category', account: 'customer' } as const;
-
 export const scenarios: Scenario[] = [
   {
-    ...discover,
+    ...DISCOVER,
     state: 'default',
     async show(preview) {
       await preview.openTab('Discover');
@@ -33,7 +32,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...discover,
+    ...DISCOVER,
     state: 'last-categories',
     async show(preview) {
       await preview.openTab('Discover');
@@ -41,7 +40,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...discover,
+    ...DISCOVER,
     state: 'search-start',
     async show(preview) {
       await searchFor(preview, '');
@@ -49,7 +48,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...discover,
+    ...DISCOVER,
     state: 'search-recent',
     async show(preview) {
       for (const text of ['linen suit', 'Maison Verte', 'adire']) {
@@ -61,13 +60,13 @@ export const scenarios: Scenario[] = [
     },
   },
   ...createQueryScenarios({
-    ...discover,
+    ...DISCOVER,
     routeName: 'search',
     openScreen: (preview) => searchFor(preview, 'indigo'),
     loadedText: 'Designers',
   }).map((scenario) => ({ ...scenario, state: `search-${scenario.state}` })),
   {
-    ...discover,
+    ...DISCOVER,
     state: 'search-posts',
     async show(preview) {
       await searchFor(preview, 's');
@@ -76,7 +75,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...discover,
+    ...DISCOVER,
     state: 'search-empty',
     async show(preview) {
       await searchFor(preview, 'chainmail');
@@ -84,13 +83,13 @@ export const scenarios: Scenario[] = [
     },
   },
   ...createQueryScenarios({
-    ...category,
+    ...CATEGORY,
     routeName: 'listProducts',
     openScreen: openCategory,
     loadedText: 'Emerald wrap gown',
   }),
   {
-    ...category,
+    ...CATEGORY,
     state: 'empty',
     setUp: (preview) => preview.replaceResponse('listProducts', EMPTY_PAGE),
     async show(preview) {
@@ -99,7 +98,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...category,
+    ...CATEGORY,
     state: 'posts',
     async show(preview) {
       await openCategoryPosts(preview);
@@ -107,7 +106,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...category,
+    ...CATEGORY,
     state: 'posts-empty',
     setUp: (preview) => preview.replaceResponse('listFeed', EMPTY_PAGE),
     async show(preview) {

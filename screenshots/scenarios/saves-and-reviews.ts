@@ -1,3 +1,4 @@
+import { openAccount, showFromAccount } from '../account-menu.ts';
 import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
@@ -28,11 +29,6 @@ const ACCOUNT_LISTS = [
 
 const REVIEW_FORM = { screen: 'review-form', account: 'customer' } as const;
 
-async function openAccountList(preview: Preview, menuLabel: string): Promise<void> {
-  await preview.openTab('Account');
-  await preview.pressButton(menuLabel);
-}
-
 async function openNewReview(preview: Preview): Promise<void> {
   await preview.replaceResponse('getOwnReview', { review: null, canReview: true });
   await preview.pressButton('Maison Verte');
@@ -41,9 +37,8 @@ async function openNewReview(preview: Preview): Promise<void> {
   await preview.waitForText('Tap a star');
 }
 
-async function openExistingReview(preview: Preview): Promise<void> {
-  await openAccountList(preview, 'My reviews');
-  await preview.pressButton('Edit your review of Maison Verte');
+function openExistingReview(preview: Preview): Promise<void> {
+  return openAccount(preview, 'My reviews', 'Edit your review of Maison Verte');
 }
 
 export const scenarios: Scenario[] = [
@@ -51,27 +46,20 @@ export const scenarios: Scenario[] = [
     ...createQueryScenarios({
       ...list,
       account: 'customer',
-      openScreen: (preview) => openAccountList(preview, menuLabel),
+      openScreen: (preview) => openAccount(preview, menuLabel),
     }),
     {
       screen: list.screen,
       state: 'empty',
       account: 'newCustomer',
-      async show(preview) {
-        await openAccountList(preview, menuLabel);
-        await preview.waitForText(emptyText);
-      },
+      show: showFromAccount([menuLabel], emptyText),
     },
   ]),
   {
     screen: 'own-reviews',
     state: 'delete-confirmation',
     account: 'customer',
-    async show(preview) {
-      await openAccountList(preview, 'My reviews');
-      await preview.pressButton('Delete your review of Maison Verte');
-      await preview.waitForText('Delete review');
-    },
+    show: showFromAccount(['My reviews', 'Delete your review of Maison Verte'], 'Delete review'),
   },
   { ...REVIEW_FORM, state: 'default', show: openNewReview },
   {
@@ -107,7 +95,7 @@ export const scenarios: Scenario[] = [
     setUp: (preview) => preview.replaceResponse('getOwnReview', { review: null, canReview: false }),
     async show(preview) {
       await openExistingReview(preview);
-      await preview.waitForText('Reviews follow an order');
+      await preview.waitForText('Complete a project first');
     },
   },
 ];

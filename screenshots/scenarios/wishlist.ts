@@ -1,22 +1,24 @@
 import type { Page, Post, Profile } from '@toile/contract';
 
+import { openAccount } from '../account-menu.ts';
 import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
 import { createQueryScenarios } from '../state-scenarios.ts';
 
-async function openWishlist(preview: Preview): Promise<void> {
-  await preview.openTab('Account');
-  await preview.pressButton('Wishlist');
+const WISHLIST = { screen: 'wishlist', account: 'customer' } as const;
+const PICKER = { screen: 'wishlist-picker', account: 'customer' } as const;
+const PROFILE = { screen: 'profile', account: 'customer' } as const;
+
+function openWishlist(preview: Preview): Promise<void> {
+  return openAccount(preview, 'Wishlist');
 }
 
-async function openPicker(preview: Preview): Promise<void> {
-  await openWishlist(preview);
-  await preview.pressButton('Add to wishlist');
+function openPicker(preview: Preview): Promise<void> {
+  return openAccount(preview, 'Wishlist', 'Add to wishlist');
 }
 
-async function openOwnProfile(preview: Preview): Promise<void> {
-  await openWishlist(preview);
-  await preview.pressButton('View and share your profile');
+function openOwnProfile(preview: Preview): Promise<void> {
+  return openAccount(preview, 'Wishlist', 'View and share your profile');
 }
 
 /** Opens, by its link, the profile of the designer of the feed's first post. */
@@ -40,19 +42,15 @@ async function publishWishlist(preview: Preview, fields?: Partial<Profile>): Pro
   );
 }
 
-const wishlist = { screen: 'wishlist', account: 'customer' } as const;
-const picker = { screen: 'wishlist-picker', account: 'customer' } as const;
-const profile = { screen: 'profile', account: 'customer' } as const;
-
 export const scenarios: Scenario[] = [
   ...createQueryScenarios({
-    ...wishlist,
+    ...WISHLIST,
     routeName: 'listWishlistItems',
     openScreen: openWishlist,
     loadedText: 'Check overcoat',
   }),
   {
-    ...wishlist,
+    ...WISHLIST,
     account: 'newCustomer',
     state: 'empty',
     async show(preview) {
@@ -61,7 +59,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...wishlist,
+    ...WISHLIST,
     state: 'removed',
     setUp: (preview) => preview.replaceResponse('removeWishlistItem', undefined),
     async show(preview) {
@@ -73,13 +71,13 @@ export const scenarios: Scenario[] = [
     },
   },
   ...createQueryScenarios({
-    ...picker,
+    ...PICKER,
     routeName: 'listProducts',
     openScreen: openPicker,
     loadedText: /days$/,
   }),
   {
-    ...picker,
+    ...PICKER,
     account: 'newCustomer',
     state: 'saved-empty',
     async show(preview) {
@@ -89,7 +87,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...picker,
+    ...PICKER,
     state: 'search',
     async show(preview) {
       await openPicker(preview);
@@ -99,7 +97,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...picker,
+    ...PICKER,
     state: 'search-empty',
     async show(preview) {
       await openPicker(preview);
@@ -108,13 +106,13 @@ export const scenarios: Scenario[] = [
     },
   },
   ...createQueryScenarios({
-    ...profile,
+    ...PROFILE,
     routeName: 'getProfile',
     openScreen: openOwnProfile,
     loadedText: /^On Toile since/,
   }),
   {
-    ...profile,
+    ...PROFILE,
     account: 'newCustomer',
     state: 'own-private',
     async show(preview) {
@@ -123,7 +121,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...profile,
+    ...PROFILE,
     state: 'public',
     setUp: publishWishlist,
     async show(preview) {
@@ -132,7 +130,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...profile,
+    ...PROFILE,
     state: 'private',
     async show(preview) {
       await openDesignerProfile(preview);
@@ -140,7 +138,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...profile,
+    ...PROFILE,
     state: 'blocked-menu',
     setUp: (preview) => publishWishlist(preview, { isBlocked: true }),
     async show(preview) {
@@ -151,7 +149,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    ...profile,
+    ...PROFILE,
     state: 'not-found',
     setUp: (preview) => preview.failRequests('getProfile', 'not_found'),
     async show(preview) {

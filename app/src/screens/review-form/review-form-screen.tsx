@@ -35,8 +35,8 @@ export function ReviewFormScreen({ navigation, route }: ScreenProps<'ReviewForm'
           ) : (
             <EmptyState
               icon={Star}
-              title="Reviews follow an order"
-              description="You can write a review once a project with this store is complete."
+              title="Complete a project first"
+              description="You can review a store once it has finished a piece for you."
               action={{ label: 'Go back', onPress: () => navigation.goBack() }}
             />
           )
