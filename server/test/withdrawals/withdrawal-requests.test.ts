@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
+import { presentWithdrawal } from '../../src/modules/withdrawals/withdrawal-presenter.ts';
+import { createOrder } from '../support/factories.ts';
+import { pauseNextCall } from '../support/fault-injection.ts';
 import { listItems } from '../support/list-helpers.ts';
 import { prepareOrder, prepareReleasedOrder } from '../support/order-helpers.ts';
 import { setUpTestServer } from '../support/test-server.ts';
@@ -16,6 +19,43 @@ test('a withdrawal within the balance is listed as requested, with its expected 
   expect(await listItems(designer, '/withdrawals')).toMatchObject([
     { amountMinor: 5000, status: 'requested', expectedAt: '2040-02-15T00:00:00.000Z' },
   ]);
+});
+
+test.each([
+  [4000, '2040-01-10T12:00:00.000Z'],
+  [4001, '2040-02-15T00:00:00.000Z'],
+])(
+  'amountMinor %d after a payout of 5000 from 9000 released is expected at %s',
+  async (amountMinor, expectedAt) => {
+    const { designer } = await prepareReleasedOrder(server);
+    await createOrder(server, { designer, status: 'completed' });
+    await designer.post('/withdrawals', { amountMinor: 5000 });
+    await server.runJobs();
+
+    const { body } = await designer.post('/withdrawals', { amountMinor });
+
+    expect(body.expectedAt).toBe(expectedAt);
+  },
+);
+
+test('a withdrawal that was read before its payout started is not presented as held', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  await designer.post('/withdrawals', { amountMinor: 9000 });
+  const staleWithdrawal = await server.database.withdrawals.findOne();
+  await server.runJobs();
+
+  const { expectedAt } = await presentWithdrawal(server.context, staleWithdrawal);
+
+  expect(expectedAt).toBe('2040-01-10T12:00:00.000Z');
+});
+
+test('a request sums the earnings once', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  const aggregateOrders = vi.spyOn(server.database.orders, 'aggregate');
+
+  await designer.post('/withdrawals', { amountMinor: 5000 });
+
+  expect(aggregateOrders).toHaveBeenCalledOnce();
 });
 
 test.each([
@@ -82,6 +122,29 @@ test('one of two concurrent withdrawals of 60.00 from 90.00 is accepted', async 
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
+});
+
+test('a request is checked again if another was paid after it read the balance', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  const insertion = pauseNextCall(server.database.withdrawals, 'insertOne');
+  const responsePromise = designer.post('/withdrawals', { amountMinor: 6000 });
+  await insertion.startedPromise;
+  await designer.post('/withdrawals', { amountMinor: 6000 });
+  await server.runJobs();
+
+  insertion.resume();
+
+  expect((await responsePromise).error.code).toBe('insufficient_balance');
+});
+
+test('a retry with the same key returns the first response', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  const headers = { 'idempotency-key': randomUUID() };
+  const firstResponse = await designer.post('/withdrawals', { amountMinor: 9000 }, headers);
+
+  const retryResponse = await designer.post('/withdrawals', { amountMinor: 9000 }, headers);
+
+  expect(retryResponse.body).toEqual(firstResponse.body);
 });
 
 test('concurrent requests with one key return one withdrawal', async () => {

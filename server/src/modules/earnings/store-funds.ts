@@ -103,17 +103,13 @@ export async function calculateStoreFunds(context: Context, storeId: string): Pr
   };
 }
 
-export function isPayoutCovered(funds: StoreFunds, amountMinor: number): boolean {
-  return funds.releasedMinor - funds.paidOutMinor >= amountMinor;
-}
-
-/** When released earnings will cover a payout of `amountMinor`; null if it needs held earnings. */
-export function findCoverageTime(funds: StoreFunds, amountMinor: number, time: Date): Date | null {
-  if (isPayoutCovered(funds, amountMinor)) return time;
+/** When released earnings will reach `totalMinor`; null if that needs held earnings. */
+export function findReleaseTime(funds: StoreFunds, totalMinor: number, time: Date): Date | null {
   let { releasedMinor } = funds;
-  for (const release of funds.upcomingReleases) {
-    releasedMinor += release.amountMinor;
-    if (isPayoutCovered({ ...funds, releasedMinor }, amountMinor)) return release.releaseAt;
+  if (releasedMinor >= totalMinor) return time;
+  for (const { releaseAt, amountMinor } of funds.upcomingReleases) {
+    releasedMinor += amountMinor;
+    if (releasedMinor >= totalMinor) return releaseAt;
   }
   return null;
 }

@@ -39,15 +39,12 @@ function assertWithdrawalAllowed(
 
 async function insertWithdrawal(
   context: Context,
-  storeId: string,
-  amountMinor: number,
+  { storeId, amountMinor }: Pick<WithdrawalDocument, 'storeId' | 'amountMinor'>,
+  funds: StoreFunds,
   idempotencyFields: IdempotencyFields,
 ): Promise<WithdrawalDocument> {
   requirePaymentProvider(context);
-  const [store, funds] = await Promise.all([
-    requireOpenStore(context, storeId),
-    calculateStoreFunds(context, storeId),
-  ]);
+  const store = await requireOpenStore(context, storeId);
   assertWithdrawalAllowed(store, funds, amountMinor);
 
   const createdAt = context.clock.getTime();
@@ -64,14 +61,8 @@ async function insertWithdrawal(
     createdAt,
     ...idempotencyFields,
   };
-  try {
-    await context.database.withdrawals.insertOne(withdrawal);
-    return withdrawal;
-  } catch (error) {
-    if (!isDuplicateKeyError(error, 'sequenceNumber')) throw error;
-    // A concurrent request took this sequenceNumber; the checks apply to its result.
-    return insertWithdrawal(context, storeId, amountMinor, idempotencyFields);
-  }
+  await context.database.withdrawals.insertOne(withdrawal);
+  return withdrawal;
 }
 
 export async function requestWithdrawal(
@@ -81,12 +72,19 @@ export async function requestWithdrawal(
   idempotencyKey?: string,
 ): Promise<Withdrawal> {
   const storeId = requireStoreId(user);
-  const withdrawal = await createOnce(
-    context.database.withdrawals,
-    { userId: user._id, idempotencyKey, input: { amountMinor } },
-    (idempotencyFields) => insertWithdrawal(context, storeId, amountMinor, idempotencyFields),
-  );
-  return presentWithdrawal(context, withdrawal);
+  const funds = await calculateStoreFunds(context, storeId);
+  try {
+    const withdrawal = await createOnce(
+      context.database.withdrawals,
+      { userId: user._id, idempotencyKey, input: { amountMinor } },
+      (fields) => insertWithdrawal(context, { storeId, amountMinor }, funds, fields),
+    );
+    return await presentWithdrawal(context, withdrawal, funds);
+  } catch (error) {
+    if (!isDuplicateKeyError(error, 'sequenceNumber')) throw error;
+    // A concurrent request inserted after `funds` was read; the checks apply to its result.
+    return requestWithdrawal(context, user, amountMinor, idempotencyKey);
+  }
 }
 
 export async function listWithdrawals(
