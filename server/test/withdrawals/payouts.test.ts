@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { refundOrder } from '../../src/modules/orders/order-status-service.ts';
 import { closeOpenProblemReport } from '../../src/modules/orders/problem-report-service.ts';
+import { liftSuspension, suspendAccount } from '../../src/modules/support/moderation-service.ts';
 import {
   processWithdrawals,
   rejectWithdrawal,
@@ -174,6 +175,28 @@ test('nothing is paid while the owner is deleting the account', async () => {
   await processWithdrawals(server.context);
 
   expect(await server.paymentProvider.listPayouts()).toEqual([]);
+});
+
+test('nothing is paid while the owner is suspended', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  await requestWithdrawal(designer);
+  await suspendAccount(server.context, designer.id);
+
+  await server.runJobs();
+
+  expect(await server.paymentProvider.listPayouts()).toEqual([]);
+});
+
+test('lifting the suspension lets the payout proceed', async () => {
+  const { designer } = await prepareReleasedOrder(server);
+  await requestWithdrawal(designer);
+  await suspendAccount(server.context, designer.id);
+  await server.runJobs();
+
+  await liftSuspension(server.context, designer.id);
+  await advanceTimeAndRunJobs(server, 10_000);
+
+  expect(await server.paymentProvider.listPayouts()).toMatchObject(ONE_TRANSFER);
 });
 
 test('a withdrawal that support rejected is not paid', async () => {

@@ -84,7 +84,7 @@ const SUPPORT_COMMANDS: Record<string, SupportCommand> = {
   },
   'suspend-account': {
     argumentName: 'user-id',
-    description: 'Refuse sign-in, and hide the store, posts and products',
+    description: 'Refuse sign-in, hide the store and hold its withdrawal',
     async execute(context, userId) {
       await suspendAccount(context, userId);
       return `User ${userId} is suspended`;

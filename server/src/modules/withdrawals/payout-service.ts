@@ -5,7 +5,7 @@ import { ApiError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { processDueDocuments } from '../../jobs/due-documents.ts';
 import { requirePaymentProvider } from '../../providers/require-payment-provider.ts';
-import { calculateStoreFunds, isPayoutCovered } from '../earnings/store-funds.ts';
+import { calculateStoreFunds } from '../earnings/store-funds.ts';
 
 /** Changes nothing once the withdrawal is `processing`: the provider may have paid it. */
 async function rejectIfRequested(
@@ -43,6 +43,7 @@ async function startProcessing(
   const owner = store && (await users.findOne({ _id: store.ownerId }));
   // Account deletion either clears the flag on seeing this withdrawal, or removes the owner.
   if (owner?.deletingAt) return null;
+  if (owner?.isSuspended) return null;
   if (!owner || !store.payoutAccountRef) {
     await rejectIfRequested(context, _id, 'support');
     return null;
@@ -53,7 +54,7 @@ async function startProcessing(
     await rejectIfRequested(context, _id, 'negative_balance');
     return null;
   }
-  if (!isPayoutCovered(funds, amountMinor)) return null;
+  if (funds.releasedMinor - funds.paidOutMinor < amountMinor) return null;
   return withdrawals.findOneAndUpdate(
     { _id, status: 'requested' },
     { $set: { status: 'processing', payoutAccountRef: store.payoutAccountRef } },
