@@ -4,6 +4,7 @@ import { createCustomer, createDesigner, requireSuccess, signIn } from '../suppo
 import { listItems } from '../support/list-helpers.ts';
 import { getOrder } from '../support/order-helpers.ts';
 import { listStoredImageUrls, readAllDocuments } from '../support/stored-data.ts';
+import { clearDatabase } from '../support/test-database.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 import { advanceTimeAndRunJobs } from '../support/time-helpers.ts';
 import {
@@ -17,9 +18,25 @@ import {
 
 const server = setUpTestServer();
 
-async function prepareDeletedAccount(role) {
+const snapshotsByRole = new Map();
+
+async function createDeletionSnapshot(role) {
   const history = await createTradingHistory(server);
   await requireSuccess(history[role].delete('/me'));
+  const documentsByCollection = await readAllDocuments(server);
+  await clearDatabase(server.database);
+  return { history, documentsByCollection };
+}
+
+/** The history takes about 70 requests, so it is built once for each role and then restored. */
+async function prepareDeletedAccount(role) {
+  if (!snapshotsByRole.has(role)) snapshotsByRole.set(role, await createDeletionSnapshot(role));
+  const { history, documentsByCollection } = snapshotsByRole.get(role);
+  await Promise.all(
+    Object.entries(documentsByCollection)
+      .filter(([, documents]) => documents.length > 0)
+      .map(([name, documents]) => server.database.db.collection(name).insertMany(documents)),
+  );
   return history;
 }
 

@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { postOrder } from '../support/factories.ts';
 import { prepareCheckout } from '../support/order-helpers.ts';
+import { readAllDocuments } from '../support/stored-data.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const logLines = [];
@@ -14,12 +15,10 @@ const CARD_DATA_PATTERN = /4242424242424242|securityCode/;
 
 test('no collection stores card data', async () => {
   const { customer, orderFields } = await prepareCheckout(server);
+
   await postOrder(customer, orderFields);
 
-  const collections = await server.database.db.collections();
-  const documents = await Promise.all(collections.map((collection) => collection.find().toArray()));
-
-  expect(JSON.stringify(documents)).not.toMatch(CARD_DATA_PATTERN);
+  expect(JSON.stringify(await readAllDocuments(server))).not.toMatch(CARD_DATA_PATTERN);
 });
 
 test('a provider error that contains the card is logged without it', async () => {

@@ -1,6 +1,7 @@
 import { MILLISECONDS_PER_DAY } from '@toile/contract';
 import { expect, test, vi } from 'vitest';
 
+import { spyOnTimeouts } from '../payment-provider/timeout-spy.ts';
 import { createCustomer, postOrder } from '../support/factories.ts';
 import { dropNextResponse, failNextCall, pauseNextCall } from '../support/fault-injection.ts';
 import { listItems } from '../support/list-helpers.ts';
@@ -141,16 +142,17 @@ test('an outage does not decline a pending checkout', async () => {
   expect(await listItems(customer, '/orders')).toHaveLength(1);
 });
 
-test(
-  'a provider that never answers yields 202 within 10 seconds',
-  { timeout: 10_000 },
-  async () => {
-    const { customer, orderFields } = await prepareCheckout(server);
-    pauseNextCall(server.paymentProvider, 'confirmPayment');
+test('a provider that never answers yields 202 after 4 seconds', async () => {
+  const { customer, orderFields } = await prepareCheckout(server);
+  const confirmation = pauseNextCall(server.paymentProvider, 'confirmPayment');
+  const expireTimeout = spyOnTimeouts();
+  const responsePromise = postOrder(customer, orderFields);
+  await confirmation.startedPromise;
 
-    expect((await postOrder(customer, orderFields)).status).toBe(202);
-  },
-);
+  expireTimeout(4000);
+
+  expect((await responsePromise).status).toBe(202);
+});
 
 test('a checkout that was never confirmed is declined after 30 seconds', async () => {
   const { customer } = await createExpiredCheckout();

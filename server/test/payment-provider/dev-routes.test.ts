@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
+import { spyOnTimeouts } from './timeout-spy.ts';
 import { buildDevServer } from '../../dev/build-dev-server.ts';
 import { postOrder } from '../support/factories.ts';
 import { listItems } from '../support/list-helpers.ts';
@@ -15,13 +16,13 @@ beforeEach(async () => {
 
 test('the dev server reports a late approval by callback, with no job running', async () => {
   const { customer, orderFields } = await prepareCheckout(server);
+  const expireTimeout = spyOnTimeouts();
   await postOrder(customer, { ...orderFields, card: APPROVED_LATE_CARD });
 
   server.clock.advanceBy(5000);
+  expireTimeout(5000);
 
-  await expect
-    .poll(() => listItems(customer, '/orders'), { timeout: 15_000, interval: 250 })
-    .toHaveLength(1);
+  await expect.poll(() => listItems(customer, '/orders'), { timeout: 15_000 }).toHaveLength(1);
 });
 
 test('GET /dev/payments lists each payment with its status', async () => {

@@ -9,9 +9,11 @@ import {
   buildOrderFields,
   createCustomer,
   createDesigner,
+  createMeasurementSet,
   createProduct,
   postOrder,
   requireSuccess,
+  uploadImage,
 } from '../support/factories.ts';
 import { dropNextResponse } from '../support/fault-injection.ts';
 import { listItems } from '../support/list-helpers.ts';
@@ -24,13 +26,15 @@ const server = setUpTestServer();
 
 /** Each action may be refused by the API; the invariants must hold either way. */
 const ACTIONS = {
-  async placeOrder({ designer, customer }, value) {
-    const product = await createProduct(designer, { priceMinor: 2000 + value, leadDays: 3 });
-    const { body } = await postOrder(customer, await buildOrderFields(customer, product));
+  async placeOrder({ designer, customer, imageUrls, measurementSetId }, value) {
+    const priceMinor = 2000 + value;
+    const product = await createProduct(designer, { priceMinor, leadDays: 3, imageUrls });
+    const orderFields = await buildOrderFields(customer, product, { measurementSetId });
+    const { body } = await postOrder(customer, orderFields);
     const status = ['paid', 'confirmed', 'shipped', 'shipped', 'completed', 'completed'][value % 6];
     if (body.order) await advanceOrder(designer, body.order, status);
   },
-  async withdraw({ designer }, value) {
+  async requestWithdrawal({ designer }, value) {
     const { availableMinor } = await requireSuccess(designer.get('/balance'));
     const amountMinor = Math.round(availableMinor * [0.3, 0.6, 1, 1, 1.1][value % 5]);
     await designer.post('/withdrawals', { amountMinor });
@@ -44,8 +48,8 @@ const ACTIONS = {
     designer.patch(`/stores/${designer.storeId}`, {
       payoutAccount: { holderName: 'Léa', accountNumber: ['12344417', '0000000002'][value % 2] },
     }),
-  setAvailability: (_parties, value) => server.paymentProvider.setAvailability(value % 3 > 0),
-  dropResponse: (_parties, value) =>
+  setAvailability: (_scenario, value) => server.paymentProvider.setAvailability(value % 3 > 0),
+  dropResponse: (_scenario, value) =>
     dropNextResponse(
       server.paymentProvider,
       ['confirmPayment', 'refundPayment', 'createPayout'][value % 3],
@@ -55,27 +59,37 @@ const ACTIONS = {
 };
 
 const ORDER_ACTIONS = {
-  cancel: ({ designer }, order) => patchStatus(designer, order, 'cancelled'),
-  complete: ({ designer }, order) => patchStatus(designer, order, 'completed'),
+  cancelOrder: ({ designer }, order) => patchStatus(designer, order, 'cancelled'),
+  completeOrder: ({ designer }, order) => patchStatus(designer, order, 'completed'),
   confirmReceipt: ({ customer }, order) => patchStatus(customer, order, 'completed'),
   openReport: ({ customer }, order) => postProblemReport(customer, order),
   closeReport: ({ customer }, order) =>
     customer.post(`/orders/${order.id}/problem-reports/${order.problemReports.at(-1)?.id}/close`),
-  refund: (_parties, order) => refundOrder(server.context, order.id),
+  refundOrder: (_scenario, order) => refundOrder(server.context, order.id),
 };
 
 const stepArbitrary = fc.record({
   actionName: fc.oneof(
-    { weight: 2, arbitrary: fc.constantFrom('placeOrder', 'withdraw', 'advanceClock') },
+    { weight: 2, arbitrary: fc.constantFrom('placeOrder', 'requestWithdrawal', 'advanceClock') },
     { weight: 3, arbitrary: fc.constantFrom(...Object.keys({ ...ACTIONS, ...ORDER_ACTIONS })) },
   ),
   value: fc.nat(100_000),
 });
 
-async function runStep(parties, { actionName, value }) {
-  if (actionName in ACTIONS) return ACTIONS[actionName](parties, value);
-  const orders = await listItems(parties.customer, '/orders');
-  if (orders.length > 0) await ORDER_ACTIONS[actionName](parties, orders[value % orders.length]);
+async function prepareScenario() {
+  const [designer, customer] = await Promise.all([createDesigner(server), createCustomer(server)]);
+  return {
+    designer,
+    customer,
+    imageUrls: [(await uploadImage(designer, 'product')).url],
+    measurementSetId: (await createMeasurementSet(customer)).id,
+  };
+}
+
+async function runStep(scenario, { actionName, value }) {
+  if (actionName in ACTIONS) return ACTIONS[actionName](scenario, value);
+  const orders = await listItems(scenario.customer, '/orders');
+  if (orders.length > 0) await ORDER_ACTIONS[actionName](scenario, orders[value % orders.length]);
 }
 
 function sumBy(items, getAmount) {
@@ -96,8 +110,10 @@ function isReleased(order) {
 }
 
 async function readLedger() {
-  const orders = await server.database.orders.find({ status: 'completed' }).toArray();
-  const withdrawals = await server.database.withdrawals.find().toArray();
+  const [orders, withdrawals] = await Promise.all([
+    server.database.orders.find({ status: 'completed' }).toArray(),
+    server.database.withdrawals.find().toArray(),
+  ]);
   const getEarnings = ({ amountMinor }) => amountMinor - Math.round(amountMinor / 10);
   const sumWithdrawals = (...statuses) =>
     sumBy(
@@ -116,8 +132,7 @@ async function readLedger() {
 }
 
 /** Returns the ledger after the jobs. */
-async function runJobsAndCheckPayouts() {
-  const previousLedger = await readLedger();
+async function runJobsAndCheckPayouts(previousLedger) {
   await advanceTimeAndRunJobs(server, 10_000);
   const ledger = await readLedger();
   // A later refund or report may lower releasedMinor, so only an increase is bounded by it.
@@ -164,18 +179,16 @@ test('random sequences neither lose nor duplicate money', { timeout: 180_000 }, 
     fc.array(stepArbitrary, { minLength: 25, maxLength: 40 }),
     async (steps) => {
       await clearDatabase(server.database);
-      const parties = {
-        designer: await createDesigner(server),
-        customer: await createCustomer(server),
-      };
+      const scenario = await prepareScenario();
+      let ledger = await readLedger();
       for (const step of steps) {
-        await runStep(parties, step);
-        const ledger = await runJobsAndCheckPayouts();
-        await checkBalance(parties.designer, ledger);
+        await runStep(scenario, step);
+        ledger = await runJobsAndCheckPayouts(ledger);
+        await checkBalance(scenario.designer, ledger);
       }
       vi.restoreAllMocks();
       await server.paymentProvider.setAvailability(true);
-      await runJobsAndCheckPayouts();
+      await runJobsAndCheckPayouts(ledger);
       transferredTotals.push(await checkProviderRecords());
     },
   );

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../support/api-client.ts';
 import { startApiProcess } from '../support/api-process.ts';
 import { createCustomer, createDesigner, createOrder, postOrder } from '../support/factories.ts';
-import { createMany, listItems } from '../support/list-helpers.ts';
+import { createMany, createProducts, listItems } from '../support/list-helpers.ts';
 import {
   APPROVED_LATE_CARD,
   getOrder,
@@ -26,6 +26,13 @@ function connectToEachProcess(user) {
   return apiProcesses.map((apiProcess) => createApiClient(apiProcess, user.token));
 }
 
+/** Makes the late result and the first poll of its checkout due now instead of in 5 seconds. */
+async function skipLateResultDelay() {
+  const { db, checkouts } = server.database;
+  await db.collection('fakePayments').updateMany({}, { $set: { 'result.resolveAt': new Date() } });
+  await checkouts.updateMany({ status: 'pending' }, { $set: { nextAttemptAt: new Date() } });
+}
+
 test('one of 50 concurrent withdrawals across two processes is accepted', async () => {
   const { designer } = await prepareOrder(apiProcesses[0], { status: 'completed' });
   const clients = connectToEachProcess(designer);
@@ -44,8 +51,9 @@ test('a cancellation racing in_progress applies one of them, with a refund only 
   const [apiProcess] = apiProcesses;
   const designer = await createDesigner(apiProcess);
   const customer = await createCustomer(apiProcess);
-  const orders = await createMany(15, () =>
-    createOrder(apiProcess, { designer, customer, status: 'confirmed' }),
+  const products = await createProducts(designer, 15);
+  const orders = await createMany(15, (index) =>
+    createOrder(apiProcess, { designer, customer, product: products[index], status: 'confirmed' }),
   );
   const [firstClient, secondClient] = connectToEachProcess(designer);
 
@@ -76,6 +84,7 @@ test('a late approval becomes an order after the process that took it is killed'
   const { body } = await postOrder(customer, { ...orderFields, card: APPROVED_LATE_CARD });
 
   await killedProcess.stop('SIGKILL');
+  await skipLateResultDelay();
 
   await expect
     .poll(() => listItems(survivingClient, '/orders'), { timeout: 30_000, interval: 250 })
