@@ -94,7 +94,7 @@ test.each([
   },
 );
 
-test('the repeated erasure spares a new account with the same email', async () => {
+test('the repeated erasure keeps the data of a new account with the same email', async () => {
   const customer = await createCustomer(server);
   await requireSuccess(customer.delete('/me'));
   const newCustomer = await createCustomer(server, { email: customer.email });

@@ -125,11 +125,13 @@ test("refuses another user's measurement set", async () => {
 
 test('refuses a set that the caller took for a client', async () => {
   const { orderFields } = await prepareCheckout(server);
-  const { designer: buyer } = await prepareCheckout(server);
-  const client = await buyer.post('/clients', { name: 'Noor' });
-  const { id: measurementSetId } = await createMeasurementSet(buyer, { clientId: client.body.id });
+  const { designer: customer } = await prepareCheckout(server);
+  const client = await customer.post('/clients', { name: 'Noor' });
+  const { id: measurementSetId } = await createMeasurementSet(customer, {
+    clientId: client.body.id,
+  });
 
-  const response = await postOrder(buyer, { ...orderFields, measurementSetId });
+  const response = await postOrder(customer, { ...orderFields, measurementSetId });
 
   expect(response.error.code).toBe('not_found');
 });

@@ -21,19 +21,19 @@ export async function createPurchaseRounds(cluster, { roundCount, customerCount 
   const designers = await createMany(STORE_COUNT, async () =>
     connectToCluster(await createDesigner(setupProcess)),
   );
-  const offers = await createMany(roundCount, async (index) => {
+  const productRecords = await createMany(roundCount, async (index) => {
     const designer = designers[index % STORE_COUNT];
     return { designer, product: await createProduct(designer) };
   });
-  const buyers = await createMany(customerCount, async () => {
+  const customerRecords = await createMany(customerCount, async () => {
     const customer = connectToCluster(await createCustomer(setupProcess));
     return { customer, measurementSetId: (await createMeasurementSet(customer)).id };
   });
 
   return createMany(roundCount, (roundIndex) =>
     createMany(customerCount, async (customerIndex) => {
-      const { customer, measurementSetId } = buyers[customerIndex];
-      const { designer, product } = offers[(roundIndex + customerIndex) % roundCount];
+      const { customer, measurementSetId } = customerRecords[customerIndex];
+      const { designer, product } = productRecords[(roundIndex + customerIndex) % roundCount];
       const orderFields = await buildOrderFields(customer, product, { measurementSetId });
       return { index: roundIndex * customerCount + customerIndex, customer, designer, orderFields };
     }),

@@ -61,7 +61,7 @@ async function eraseUserData(context: Context, userId: string): Promise<void> {
   await eraseUploads(context, userId, store?._id ?? null);
 }
 
-/** The user goes last, so resumeAccountDeletions finds unfinished work. */
+/** Deletes the user last, so resumeAccountDeletions finds unfinished work. */
 async function eraseAccount(context: Context, { _id, authId }: UserDocument): Promise<void> {
   await Promise.all([eraseUserData(context, _id), eraseSignInRecords(context, authId)]);
   const nextAttemptAt = new Date(context.clock.getTime().getTime() + REPETITION_DELAY_MS);

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { ERASED_CUSTOMER_DETAILS } from '../orders/order-collection.ts';
 
-/** `inputHash` goes too, because it would confirm a guessed address. */
+/** Also unsets `inputHash`, because it would confirm a guessed address. */
 export async function eraseCheckoutDetails(context: Context, customerId: string): Promise<void> {
   await context.database.checkouts.updateMany(
     { customerId },

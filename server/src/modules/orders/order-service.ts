@@ -101,7 +101,7 @@ interface OrderUpdate {
   arrayFilters?: Record<string, unknown>[];
 }
 
-/** One atomic write that also marks the order unseen for the others. Null if `filter` misses. */
+/** One atomic write that also marks the order unseen for the others. Null if nothing matches. */
 export function updateOrder(
   context: Context,
   { actor, filter, update, arrayFilters }: OrderUpdate,

@@ -81,7 +81,7 @@ async function cancelOrder(
   if (order) await completeRefund(context, order).catch(ignoreProviderFailure);
 }
 
-function describeCompletion(
+function buildCompletionUpdate(
   order: OrderDocument,
   role: Role,
   completedAt: Date,
@@ -124,7 +124,7 @@ async function requestTransition(
 
   const details =
     status === 'completed'
-      ? describeCompletion(order, role, time)
+      ? buildCompletionUpdate(order, role, time)
       : { changes: { dueDate, trackingNote } };
   await applyTransition(context, order._id, { actor: role, sourceStatuses, status, ...details });
 }
