@@ -12,7 +12,7 @@ import { useAppForm } from '../forms/use-app-form';
 import { useDiscardGuard } from '../forms/use-discard-guard';
 import { usePhotoUploads } from '../photos/use-photo-uploads';
 import { useCurrentUser } from '../session/session-context';
-import { useStoreUser } from '../session/use-store-user';
+import { useSetCurrentUser } from '../session/use-set-current-user';
 
 const profileFormSchema = z.object({ displayName: displayNameSchema });
 
@@ -25,7 +25,7 @@ interface ProfileFormProps {
 /** The current user's name and avatar. */
 export function ProfileForm({ heading, submitLabel, onSaved }: ProfileFormProps): ReactElement {
   const user = useCurrentUser();
-  const storeUser = useStoreUser();
+  const setCurrentUser = useSetCurrentUser();
   const { control, formState, handleSubmit } = useAppForm({
     schema: profileFormSchema,
     defaultValues: { displayName: user.displayName },
@@ -42,7 +42,7 @@ export function ProfileForm({ heading, submitLabel, onSaved }: ProfileFormProps)
     async onSuccess(savedUser) {
       playSuccessHaptic();
       allowLeaving();
-      await storeUser(savedUser);
+      await setCurrentUser(savedUser);
       onSaved?.();
     },
   });
@@ -62,6 +62,7 @@ export function ProfileForm({ heading, submitLabel, onSaved }: ProfileFormProps)
       }
     >
       {heading}
+      <AvatarField uploads={uploads} />
       <FormTextField
         control={control}
         name="displayName"
@@ -73,7 +74,6 @@ export function ProfileForm({ heading, submitLabel, onSaved }: ProfileFormProps)
         autoCorrect={false}
         enterKeyHint="done"
       />
-      <AvatarField uploads={uploads} />
     </FormBody>
   );
 }

@@ -1,7 +1,7 @@
-import type { User } from '@toile/contract';
 import { createContext, use } from 'react';
 
 import type { Session, SessionStore } from './session-store';
+import type { SessionUser } from './session-user';
 
 export const SessionStoreContext = createContext<SessionStore | null>(null);
 export const SessionContext = createContext<Session | null>(null);
@@ -19,7 +19,7 @@ export function useSession(): Session {
   return session;
 }
 
-export function useCurrentUser(): User {
+export function useCurrentUser(): SessionUser {
   return useSession().user;
 }
 

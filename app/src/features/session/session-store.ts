@@ -1,6 +1,7 @@
-import { type Role, type User, userSchema } from '@toile/contract';
+import type { Role } from '@toile/contract';
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 
+import { type SessionUser, sessionUserSchema } from './session-user';
 import { getCacheStorageKey } from '../../api/cache-persistence';
 import type { DeviceServices, KeyValueStorage } from '../../services/device-services';
 import { getOutboxStorageKey } from '../chat/outbox-store';
@@ -11,7 +12,7 @@ const USER_KEY = 'session.user';
 
 export interface Session {
   token: string;
-  user: User;
+  user: SessionUser;
 }
 
 /** The signed-in account and its mode. Both survive a restart, with or without a network. */
@@ -41,7 +42,7 @@ export class SessionStore {
   }
 
   /** Takes the server's copy of the user, except `mode`, which belongs to this phone. */
-  updateUser(user: User): void {
+  updateUser(user: SessionUser): void {
     if (this.session?.user.id !== user.id) return;
     this.replaceUser({ ...user, mode: this.session.user.mode });
   }
@@ -79,7 +80,7 @@ export class SessionStore {
     };
   }
 
-  private replaceUser(user: User): void {
+  private replaceUser(user: SessionUser): void {
     if (!this.session) return;
     this.session = { token: this.session.token, user };
     void this.services.storage.setItem(USER_KEY, JSON.stringify(user));
@@ -92,6 +93,6 @@ export class SessionStore {
     ]);
     // The iOS keychain outlives an uninstall, so a token can exist without a user.
     if (token === null || userJson === null) return null;
-    return { token, user: userSchema.parse(JSON.parse(userJson)) };
+    return { token, user: sessionUserSchema.parse(JSON.parse(userJson)) };
   }
 }

@@ -2,6 +2,7 @@ import { useSession, useSessionStore } from './session-context';
 import { hasErrorCode } from '../../api/request-error';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { useDialogs } from '../../ui';
+import { useOutbox } from '../chat/outbox-provider';
 
 interface SignOut {
   /** Asks for confirmation, revokes the token and erases the account's data from the phone. */
@@ -12,6 +13,7 @@ interface SignOut {
 export function useSignOut(): SignOut {
   const sessionStore = useSessionStore();
   const { token } = useSession();
+  const outbox = useOutbox();
   const { askConfirmation } = useDialogs();
 
   async function offerLocalSignOut(): Promise<void> {
@@ -35,10 +37,11 @@ export function useSignOut(): SignOut {
   });
 
   async function signOut(): Promise<void> {
+    const unsentText =
+      outbox.messages.length > 0 ? " Messages that haven't been sent will be lost." : '';
     const isConfirmed = await askConfirmation({
       title: 'Sign out?',
-      description:
-        "Your data stays in your account and is removed from this phone. You'll need a new code to sign in again.",
+      description: `Your data stays in your account and is removed from this phone. You'll need a new code to sign in again.${unsentText}`,
       confirmLabel: 'Sign out',
     });
     if (isConfirmed) deleteSession.mutate({});

@@ -11,7 +11,7 @@ import { useArePaymentsAvailable } from '../../features/money/use-are-payments-a
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
 import { useCurrentUser, useSessionStore } from '../../features/session/session-context';
-import { useStoreUser } from '../../features/session/use-store-user';
+import { useSetCurrentUser } from '../../features/session/use-set-current-user';
 import { PayoutAccountFields } from '../../features/store-form/payout-account-fields';
 import { StoreDetailFields } from '../../features/store-form/store-detail-fields';
 import { getSubmitError, showFieldError } from '../../features/store-form/store-field-errors';
@@ -31,7 +31,7 @@ const schemaWithPayoutAccount = storeDetailsSchema.extend({
 export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): ReactElement {
   const user = useCurrentUser();
   const sessionStore = useSessionStore();
-  const storeUser = useStoreUser();
+  const setCurrentUser = useSetCurrentUser();
   const arePaymentsAvailable = useArePaymentsAvailable();
   const bannerUploads = usePhotoUploads({ purpose: 'banner', maxCount: 1 });
   const form = useAppForm<StoreFormValues, StoreFormValues>({
@@ -53,7 +53,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
     invalidatedRoutes: ['getCurrentUser'],
     async onSuccess(store) {
       playSuccessHaptic();
-      await storeUser({ ...user, storeId: store.id });
+      await setCurrentUser({ ...user, storeId: store.id });
       sessionStore.setMode('designer');
       allowLeaving();
       navigation.popToTop();
