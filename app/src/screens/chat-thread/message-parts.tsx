@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { splitAtUrls } from './message-links';
+import { useOpenUrl } from '../../features/links/use-open-url';
 import { Column, Text, createStyles, radii } from '../../ui';
 
 export const PHOTO_WIDTH = 200;
@@ -9,15 +11,33 @@ const TEXT_COLORS = { own: 'background', peer: 'text', erased: 'textSecondary' }
 interface BubbleProps {
   text: string;
   variant: keyof typeof TEXT_COLORS;
+  /** A link receives its own touches, so it has to repeat the handler of the bubble's parent. */
+  onLinkLongPress?: () => void;
 }
 
-export function Bubble({ text, variant }: BubbleProps): ReactElement {
+export function Bubble({ text, variant, onLinkLongPress }: BubbleProps): ReactElement {
   const styles = useStyles();
+  const openUrl = useOpenUrl();
+  const color = TEXT_COLORS[variant];
   return (
     <Column style={[styles.bubble, styles[variant]]}>
-      {/* A long press on the other member's message opens its menu instead of a selection. */}
-      <Text color={TEXT_COLORS[variant]} selectable={variant === 'own'}>
-        {text}
+      <Text color={color}>
+        {splitAtUrls(text).map((segment, index) =>
+          segment.isUrl ? (
+            <Text
+              key={index}
+              role="link"
+              color={color}
+              onPress={() => openUrl(segment.text)}
+              onLongPress={onLinkLongPress}
+              style={styles.link}
+            >
+              {segment.text}
+            </Text>
+          ) : (
+            segment.text
+          ),
+        )}
       </Text>
     </Column>
   );
@@ -38,6 +58,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 9,
     borderRadius: radii.sheet,
   },
+  link: { textDecorationLine: 'underline' },
   own: { backgroundColor: colors.text },
   peer: { backgroundColor: colors.surface },
   erased: { borderWidth: 1, borderColor: colors.divider },

@@ -30,20 +30,19 @@ function SentContent({ message, senderName, isOwn, actions }: SentContentProps):
   if (message.isErased) return <Bubble text={describeMessage(message)} variant="erased" />;
 
   const openMenu = (): void => actions.openMenu(message);
-  const menuProps: TouchableProps = isOwn
-    ? {}
-    : {
-        onLongPress: openMenu,
-        accessibilityActions: [{ name: 'longpress', label: 'More options' }],
-        onAccessibilityAction: openMenu,
-      };
+  const menuProps: TouchableProps = {
+    onLongPress: openMenu,
+    accessibilityActions: [{ name: 'longpress', label: 'More options' }],
+    onAccessibilityAction: openMenu,
+  };
   return (
     <>
       {image && (
         <Touchable
           aria-label={`Photo from ${senderName}`}
           onPress={() => actions.openPhoto(message)}
-          {...menuProps}
+          // The menu has no action for the user's own photo.
+          {...(!isOwn && menuProps)}
         >
           <Photo
             image={image}
@@ -56,15 +55,14 @@ function SentContent({ message, senderName, isOwn, actions }: SentContentProps):
           />
         </Touchable>
       )}
-      {text !== '' && isOwn && <Bubble text={text} variant="own" />}
-      {text !== '' && !isOwn && (
+      {text !== '' && (
         <Touchable
           role={undefined}
           aria-label={`${senderName}: ${text}`}
           style={styles.bubbleTarget}
           {...menuProps}
         >
-          <Bubble text={text} variant="peer" />
+          <Bubble text={text} variant={isOwn ? 'own' : 'peer'} onLinkLongPress={openMenu} />
         </Touchable>
       )}
     </>

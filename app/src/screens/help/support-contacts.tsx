@@ -4,17 +4,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
 import { useApiQuery } from '../../api/use-api-query';
-import { useDeviceServices } from '../../services/device-services';
-import { Column, MenuRow, Skeleton, SkeletonBlock, Text, radii, sizes, useToast } from '../../ui';
+import { useOpenUrl } from '../../features/links/use-open-url';
+import { Column, MenuRow, Skeleton, SkeletonBlock, Text, radii, sizes } from '../../ui';
 
 export function SupportContacts(): ReactElement {
-  const { system } = useDeviceServices();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const { data: settings, error, isPaused, refetch } = useApiQuery('getSettings', {});
-
-  function openContact(url: string): void {
-    system.openUrl(url).catch(() => showToast({ message: 'No app on this phone can open that.' }));
-  }
 
   if (settings) {
     const { supportEmail, supportPhone } = settings;
@@ -24,14 +19,14 @@ export function SupportContacts(): ReactElement {
           label="Email us"
           description={supportEmail}
           icon={Mail}
-          onPress={() => openContact(`mailto:${supportEmail}`)}
+          onPress={() => openUrl(`mailto:${supportEmail}`)}
         />
         {supportPhone ? (
           <MenuRow
             label="Call us"
             description={supportPhone}
             icon={Phone}
-            onPress={() => openContact(`tel:${supportPhone.replace(/[^\d+]/g, '')}`)}
+            onPress={() => openUrl(`tel:${supportPhone.replace(/[^\d+]/g, '')}`)}
           />
         ) : null}
       </Column>
