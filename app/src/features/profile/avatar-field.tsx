@@ -2,7 +2,17 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, Column, Field, Icon, Row, Text, Touchable, createStyles, radii } from '../../ui';
+import {
+  Button,
+  Column,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  createStyles,
+  radii,
+  useAnnouncement,
+} from '../../ui';
 import { useWriteGuard } from '../forms/use-write-guard';
 import { describeUploadFailure } from '../photos/photo-field';
 import { UploadPreview } from '../photos/upload-preview';
@@ -17,6 +27,8 @@ export function AvatarField({ uploads }: { uploads: PhotoUploads }): ReactElemen
   const openPhotoPicker = usePhotoPicker();
   const { runIfOnline } = useWriteGuard();
   const [photo] = uploads.photos;
+  const failureText = describeUploadFailure(uploads.photos);
+  useAnnouncement(failureText);
 
   function pickPhoto(): void {
     openPhotoPicker({ maxCount: 1, onPicked: uploads.addPhotos });
@@ -28,50 +40,48 @@ export function AvatarField({ uploads }: { uploads: PhotoUploads }): ReactElemen
   }
 
   return (
-    <Field label="Photo" isOptional error={describeUploadFailure(uploads.photos)}>
-      <Row gap="lg">
-        <Touchable
-          aria-label={photo?.status === 'failed' ? 'Profile photo, retry upload' : 'Profile photo'}
-          onPress={handlePhotoPress}
-        >
-          {photo ? (
-            <UploadPreview
-              photo={photo}
-              width={AVATAR_SIZE}
-              height={AVATAR_SIZE}
-              radius={AVATAR_SIZE / 2}
-            />
-          ) : (
-            <View style={styles.placeholder}>
-              <Icon source={Camera} size={30} color="accent" strokeWidth={1.2} />
-            </View>
-          )}
-        </Touchable>
-        <Column isFlexible gap="sm">
-          <Row gap="sm" isWrapping>
-            <Button
-              label={photo ? 'Change' : 'Add photo'}
-              accessibilityLabel={photo ? 'Change photo' : 'Add photo'}
-              variant="secondary"
-              isSmall
-              onPress={pickPhoto}
-            />
-            {photo && (
-              <Button
-                label="Remove"
-                accessibilityLabel="Remove photo"
-                variant="secondary"
-                isSmall
-                onPress={() => uploads.removePhoto(photo.key)}
-              />
-            )}
-          </Row>
-          <Text variant="caption" color="textSecondary">
-            Shown beside your name.
-          </Text>
-        </Column>
+    <Column gap="md" align="center">
+      <Touchable
+        aria-label={photo?.status === 'failed' ? 'Profile photo, retry upload' : 'Profile photo'}
+        onPress={handlePhotoPress}
+      >
+        {photo ? (
+          <UploadPreview
+            photo={photo}
+            width={AVATAR_SIZE}
+            height={AVATAR_SIZE}
+            radius={AVATAR_SIZE / 2}
+          />
+        ) : (
+          <View style={styles.placeholder}>
+            <Icon source={Camera} size={30} color="accent" strokeWidth={1.2} />
+          </View>
+        )}
+      </Touchable>
+      <Row gap="sm" justify="center" isWrapping>
+        <Button
+          label={photo ? 'Change' : 'Add photo (optional)'}
+          accessibilityLabel={photo ? 'Change photo' : 'Add photo'}
+          variant="secondary"
+          isSmall
+          onPress={pickPhoto}
+        />
+        {photo && (
+          <Button
+            label="Remove"
+            accessibilityLabel="Remove photo"
+            variant="secondary"
+            isSmall
+            onPress={() => uploads.removePhoto(photo.key)}
+          />
+        )}
       </Row>
-    </Field>
+      {failureText ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger" isCentered>
+          {failureText}
+        </Text>
+      ) : null}
+    </Column>
   );
 }
 

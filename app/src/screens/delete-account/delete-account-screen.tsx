@@ -30,7 +30,7 @@ function DeletionForm({ blockers, forfeitedBalance }: DeletionCheck): ReactEleme
     const forfeitText = forfeitedAmount ? ` You give up your balance of ${forfeitedAmount}.` : '';
     const isConfirmed = await askConfirmation({
       title: 'Delete your account?',
-      description: `The account of ${user.email} is erased for good.${forfeitText}`,
+      description: `This erases the account for ${user.email}.${forfeitText}`,
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,

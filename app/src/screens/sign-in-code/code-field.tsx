@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@toile/contract';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { extractCode } from './code-text';
 import { Field, Row, Text, useFieldStyles } from '../../ui';
@@ -47,7 +47,8 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           autoFocus
           caretHidden
           inputMode="numeric"
-          autoComplete="one-time-code"
+          // Android reads `one-time-code` as a code sent by SMS.
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

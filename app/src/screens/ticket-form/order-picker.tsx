@@ -3,14 +3,13 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { usePagedQuery } from '../../api/use-paged-query';
 import { formatShortDate } from '../../features/formatting/dates';
 import { PagedList } from '../../features/loading/paged-list';
 import { Photo } from '../../features/photos/photo';
 import { useCurrentUser } from '../../features/session/session-context';
-import { Column, Divider, Icon, SkeletonRows, Text, Touchable, spacing } from '../../ui';
+import { Column, Icon, ListRow, SkeletonRows, Text } from '../../ui';
 
 /** The other party and the order date: "Maison Verte · 31 Jan". */
 export function describeOrder(order: Order, userId: string): string {
@@ -31,29 +30,21 @@ export function OrderPicker({ selectedOrderId, onPick }: OrderPickerProps): Reac
   function renderOrder(order: Order): ReactElement {
     const isSelected = order.id === selectedOrderId;
     return (
-      <Column hasGutter>
-        <Touchable
-          role="radio"
-          aria-checked={isSelected}
-          onPress={() => onPick(order.id)}
-          style={styles.row}
-        >
-          <Photo image={order.product.image} width={48} />
-          <Column isFlexible>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {order.product.name}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {describeOrder(order, user.id)}
-            </Text>
-          </Column>
-          <Icon
-            source={isSelected ? CircleCheck : Circle}
-            color={isSelected ? 'text' : 'inputBorder'}
-          />
-        </Touchable>
-        <Divider />
-      </Column>
+      <ListRow role="radio" aria-checked={isSelected} onPress={() => onPick(order.id)}>
+        <Photo image={order.product.image} width={48} />
+        <Column isFlexible>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {order.product.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {describeOrder(order, user.id)}
+          </Text>
+        </Column>
+        <Icon
+          source={isSelected ? CircleCheck : Circle}
+          color={isSelected ? 'text' : 'inputBorder'}
+        />
+      </ListRow>
     );
   }
 
@@ -71,7 +62,3 @@ export function OrderPicker({ selectedOrderId, onPick }: OrderPickerProps): Reac
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-});
