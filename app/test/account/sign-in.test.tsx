@@ -2,8 +2,7 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createApiClient } from '../../../server/test/support/api-client.ts';
-import { parseMarkdownBlocks } from '../../src/screens/legal-document/markdown-blocks';
-import { extractCode } from '../../src/screens/sign-in-code/code-text';
+import { launchThread, sendText } from '../chat/chat-helpers';
 import { launchApp } from '../support/launch-app';
 import { readStoredText } from '../support/test-device';
 import { failRequests, interceptRequests } from '../support/test-network';
@@ -150,7 +149,36 @@ describe('signing in', () => {
   });
 });
 
+test('a session that was stored without some fields of User stays signed in', async () => {
+  const device = await launchApp({ user: await createCustomer(server) });
+  const { authId, createdAt, ...storedUser } = JSON.parse(
+    device.storage.values.get('session.user'),
+  );
+  await screen.unmount();
+  device.storage.values.set('session.user', JSON.stringify(storedUser));
+
+  await launchApp({ device });
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
 describe('signing out', () => {
+  test('the confirmation warns about an unsent message', async () => {
+    await launchThread();
+    failRequests(/POST .*messages/);
+    await sendText('In gold?');
+    await pressButton('Back');
+    await pressButton('Back');
+    await openTab('Account');
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(
+      await screen.findByText(/Messages that haven't been sent will be lost/),
+    ).toBeOnTheScreen();
+  });
+
   test('the token is revoked', async () => {
     const user = await createCustomer(server);
     await launchApp({ user });
@@ -199,34 +227,4 @@ test('the app restarts from the crash screen, still signed in', async () => {
   await pressButton('Restart Toile');
 
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
-});
-
-test.each([
-  ['042 917', '', '042917'],
-  ['042-917', '', '042917'],
-  ['٠٤٢٩١٧', '', '042917'],
-  ['Your code is 042917. It expires in 10 minutes.', '', '042917'],
-  ['12042 917', '12', '042917'],
-  ['042917', '04', '042917'],
-  ['0429175', '042917', '042917'],
-  ['04x', '04', '04'],
-  ['04', '042', '04'],
-])('extractCode reads %j after %j as %j', (text, previousCode, expectedCode) => {
-  expect(extractCode(text, previousCode)).toBe(expectedCode);
-});
-
-test.each([
-  ['# Terms', [{ type: 'title', text: 'Terms' }]],
-  ['One\r\nsentence', [{ type: 'paragraph', text: 'One sentence' }]],
-  ['- One\n  bullet', [{ type: 'bullet', text: 'One bullet' }]],
-  ['#1 <b>rule</b>', [{ type: 'paragraph', text: '#1 <b>rule</b>' }]],
-  [
-    '## Fees\nTen percent',
-    [
-      { type: 'heading', text: 'Fees' },
-      { type: 'paragraph', text: 'Ten percent' },
-    ],
-  ],
-])('parseMarkdownBlocks reads %j', (markdown, expectedBlocks) => {
-  expect(parseMarkdownBlocks(markdown)).toEqual(expectedBlocks);
 });

@@ -4,9 +4,10 @@ import { expect } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { launchApp } from '../support/launch-app';
 import { socketLog } from '../support/test-network';
 import { createCustomer, createDesigner, requireSuccess, server } from '../support/test-server';
-import { pressButton } from '../support/user-actions';
+import { fillField, pressButton } from '../support/user-actions';
 
 /** Amara, Maison Verte and their channel, with no messages. */
 export async function createConversation() {
@@ -31,6 +32,21 @@ export async function openThread(peerName = 'Maison Verte') {
 
 export function waitForSocket() {
   return waitFor(() => expect(socketLog.at(-1)?.eventTypes).toContain('authenticated'));
+}
+
+/** Opens the customer's empty thread with Maison Verte. */
+export async function launchThread() {
+  const conversation = await createConversation();
+  const device = await launchApp({ user: conversation.customer });
+  await waitForSocket();
+  await openThread();
+  await screen.findByText('Start the conversation');
+  return { ...conversation, device };
+}
+
+export async function sendText(text) {
+  await fillField('Message', text);
+  await pressButton('Send');
 }
 
 /** The socket stays connected, but the app receives none of its events. */
