@@ -67,12 +67,23 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'edit-profile',
+    state: 'discard',
+    account: 'customer',
+    async show(preview) {
+      await openAccount(preview, 'Edit profile');
+      await preview.fillField('Name', 'Amara');
+      await preview.pressButton('Back');
+      await preview.waitForText('Discard your changes?');
+    },
+  },
+  {
+    screen: 'edit-profile',
     state: 'photo',
     account: 'customer',
     async show(preview) {
       await pickAvatar(preview);
       await preview.waitForText('Remove');
-      await preview.findText('Uploading…').waitFor({ state: 'hidden' });
+      await preview.page.getByRole('button', { name: 'Save', disabled: false }).waitFor();
     },
   },
   {

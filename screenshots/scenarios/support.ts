@@ -73,6 +73,14 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'ticket-detail',
+    state: 'closed',
+    account: 'customer',
+    setUp: (preview) =>
+      preview.editResponse('getTicket', (ticket) => ({ ...ticket, status: 'closed' })),
+    show: showFromAccount(['My tickets', /, Open$/], 'Closed without a reply'),
+  },
+  {
+    screen: 'ticket-detail',
     state: 'not-found',
     account: 'customer',
     setUp: (preview) => preview.failRequests('getTicket', 'not_found'),
@@ -95,6 +103,23 @@ export const scenarios: Scenario[] = [
     state: 'projects',
     account: 'customer',
     show: showFromAccount(['Submit ticket', 'Project, Choose a project'], /^Maison Verte · /),
+  },
+  {
+    screen: 'ticket-form',
+    state: 'no-projects',
+    account: 'newCustomer',
+    show: showFromAccount(['Submit ticket', 'Project, Choose a project'], 'No projects yet'),
+  },
+  {
+    screen: 'ticket-form',
+    state: 'offline',
+    account: 'customer',
+    async show(preview) {
+      await openAccount(preview, 'Submit ticket');
+      await preview.fillField('Subject', 'Can I change my address?');
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
+    },
   },
   {
     screen: 'ticket-form',

@@ -2,20 +2,16 @@ import assert from 'node:assert/strict';
 
 import type { Preview } from '../preview.ts';
 import type { Scenario } from '../scenario.ts';
-import { createQueryScenarios } from '../state-scenarios.ts';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const LAST_MESSAGE = 'Here’s the bodice on the stand. Are you happy with this neckline?';
 const REPLY = 'Yes, that neckline is exactly what I had in mind.';
+const FABRIC_URL = 'https://example.com/silks/emerald';
 /** What a 300-point keyboard leaves of a 360 × 640 screen. */
 const KEYBOARD_VIEWPORT = { width: 360, height: 340 };
 
-function openInbox(preview: Preview): Promise<void> {
-  return preview.pressButton('Inbox');
-}
-
 async function openThread(preview: Preview, peerName = 'Maison Verte'): Promise<void> {
-  await openInbox(preview);
+  await preview.pressButton('Inbox');
   await preview.findControl('heading', 'Inbox').waitFor();
   await preview.pressButton(peerName);
 }
@@ -29,6 +25,16 @@ async function sendReply(preview: Preview): Promise<void> {
   await showMessages(preview);
   await preview.fillField('Message', REPLY);
   await preview.pressButton('Send');
+}
+
+function appendLinks(preview: Preview): Promise<void> {
+  return preview.editResponse('listMessages', ({ items, nextCursor }) => ({
+    nextCursor,
+    items: items.map((message) => ({
+      ...message,
+      text: message.text && `${message.text} ${FABRIC_URL}`,
+    })),
+  }));
 }
 
 async function assertAboveKeyboard(preview: Preview, label: string): Promise<void> {
@@ -86,6 +92,16 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
       await preview.failRequests('listMessages');
       await preview.pressButton('Maison Verte');
       await preview.waitForText('Chat unavailable');
+    },
+  },
+  {
+    state: 'timeout',
+    setUp: (preview) => preview.holdRequests('listMessages'),
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForSkeleton();
+      await preview.expireTimeout();
+      await preview.waitForText(/^This is taking too long/);
     },
   },
   {
@@ -189,6 +205,23 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'links',
+    setUp: appendLinks,
+    async show(preview) {
+      await showMessages(preview);
+      await preview.findControl('link', FABRIC_URL).waitFor();
+    },
+  },
+  {
+    state: 'link-menu',
+    setUp: appendLinks,
+    async show(preview) {
+      await showMessages(preview);
+      await preview.page.getByRole('link').first().click({ delay: 800 });
+      await preview.waitForText('Copy or share');
+    },
+  },
+  {
     state: 'photo',
     async show(preview) {
       await showMessages(preview);
@@ -228,35 +261,8 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
   },
 ];
 
-export const scenarios: Scenario[] = [
-  ...createQueryScenarios({
-    screen: 'inbox',
-    account: 'customer',
-    routeName: 'listChannels',
-    openScreen: openInbox,
-    loadedText: LAST_MESSAGE,
-  }),
-  {
-    screen: 'inbox',
-    state: 'designer',
-    account: 'designer',
-    async show(preview) {
-      await openInbox(preview);
-      await preview.waitForText('Oh, that colour. Worth waiting for.');
-    },
-  },
-  {
-    screen: 'inbox',
-    state: 'empty',
-    account: 'newCustomer',
-    async show(preview) {
-      await openInbox(preview);
-      await preview.waitForText('No messages yet');
-    },
-  },
-  ...threadScenarios.map((scenario): Scenario => ({
-    screen: 'chat-thread',
-    account: 'customer',
-    ...scenario,
-  })),
-];
+export const scenarios = threadScenarios.map((scenario): Scenario => ({
+  screen: 'chat-thread',
+  account: 'customer',
+  ...scenario,
+}));
