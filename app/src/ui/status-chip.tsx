@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { TONE_COLORS, type Tone, radii, sizes, spacing, useColors } from './theme';
+import { TONE_COLORS, type Tone, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
+
+/** At this scale the longest one-word status fits beside a thumbnail on a 320-point screen. */
+const CHIP_MAX_FONT_SCALE = 1.5;
 
 interface StatusChipProps {
   label: string;
@@ -15,6 +18,7 @@ interface StatusChipProps {
   accessibilityLabel?: string;
 }
 
+/** Keeps its width, up to its parent's. Beside long text, put both in a wrapping `Row`. */
 export function StatusChip({
   label,
   tone,
@@ -24,7 +28,12 @@ export function StatusChip({
   const { foreground, background } = TONE_COLORS[tone];
   const style = [styles.chip, { backgroundColor: useColors()[background] }];
   const text = (
-    <Text variant="captionStrong" color={foreground} style={styles.label}>
+    <Text
+      variant="captionStrong"
+      color={foreground}
+      maxFontSizeMultiplier={CHIP_MAX_FONT_SCALE}
+      style={styles.label}
+    >
       {label}
     </Text>
   );
@@ -42,9 +51,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     minHeight: sizes.chip,
     paddingHorizontal: 11,
-    borderRadius: radii.pill,
+    paddingVertical: 2,
+    // A pill on one line, without cutting the corners of a second.
+    borderRadius: spacing.lg,
   },
   label: { flexShrink: 1 },
 });
