@@ -36,7 +36,7 @@ export const clientFieldsSchema = z.object({
   notes: createTextSchema(0, LIMITS.clientNotesLength).optional(),
   phone: createNameSchema(0, 30)
     .overwrite(normalizeTypedNumber)
-    .regex(/^$|^\(?\+?(?:[ ()./-]*\d){3,}\)?$/, 'Expected a phone number')
+    .regex(/^$|^\(?\+?(?:[ ()./-]*\d){3,}\)?$/)
     .optional(),
 });
 export type ClientFields = z.infer<typeof clientFieldsSchema>;

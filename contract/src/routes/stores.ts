@@ -46,7 +46,7 @@ export const payoutAccountSchema = z.object({
     .string()
     .overwrite((text) => text.replace(/[\s-]/g, ''))
     .toUpperCase()
-    .regex(/^[A-Z0-9]{6,34}$/, 'Expected 6 to 34 letters or digits'),
+    .regex(/^[A-Z0-9]{6,34}$/),
 });
 export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
 

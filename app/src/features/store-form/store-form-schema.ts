@@ -1,27 +1,15 @@
-import {
-  type StoreFields,
-  currencySchema,
-  payoutAccountSchema,
-  storeFieldsSchema,
-} from '@toile/contract';
-
-import { replaceErrorMessage } from '../forms/replace-error-message';
+import { type StoreFields, storeFieldsSchema } from '@toile/contract';
+import { z } from 'zod';
 
 export type StoreFormValues = Omit<StoreFields, 'bannerUrl'>;
 
 export const storeDetailsSchema = storeFieldsSchema
   .omit({ bannerUrl: true, payoutAccount: true })
-  .extend({ currency: replaceErrorMessage(currencySchema, 'Choose a currency') });
-
-export const payoutAccountFormSchema = payoutAccountSchema.extend({
-  accountNumber: replaceErrorMessage(
-    payoutAccountSchema.shape.accountNumber,
-    'Enter 6 to 34 letters or digits',
-  ),
-});
+  .extend({ currency: z.string().min(1, 'Choose a currency') });
 
 export const EMPTY_PAYOUT_ACCOUNT = { holderName: '', accountNumber: '' };
 
 export const PAYOUT_ACCOUNT_MESSAGES = {
   'payoutAccount.holderName': 'Enter the name on the account',
+  'payoutAccount.accountNumber': 'Enter 6 to 34 letters or digits',
 };

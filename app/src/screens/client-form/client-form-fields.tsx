@@ -3,22 +3,14 @@ import type { ReactElement } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 
 import { FormTextField } from '../../features/forms/form-text-field';
-import { replaceErrorMessage } from '../../features/forms/replace-error-message';
 import { useAppForm } from '../../features/forms/use-app-form';
-
-const formSchema = clientFieldsSchema.extend({
-  phone: replaceErrorMessage(
-    clientFieldsSchema.shape.phone.unwrap(),
-    'Enter a phone number, such as +1 917 555 0123',
-  ).optional(),
-});
 
 export function useClientForm(client?: Client): UseFormReturn<ClientFields> {
   const { name = '', phone = '', notes = '' } = client ?? {};
   return useAppForm({
-    schema: formSchema,
+    schema: clientFieldsSchema,
     defaultValues: { name, phone, notes },
-    messages: { name: 'Enter a name' },
+    messages: { name: 'Enter a name', phone: 'Enter a phone number, such as +1 917 555 0123' },
   });
 }
 

@@ -1,3 +1,4 @@
+import { payoutAccountSchema } from '@toile/contract';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -14,11 +15,10 @@ import { PayoutAccountFields } from '../../features/store-form/payout-account-fi
 import {
   EMPTY_PAYOUT_ACCOUNT,
   PAYOUT_ACCOUNT_MESSAGES,
-  payoutAccountFormSchema,
 } from '../../features/store-form/store-form-schema';
 import { Header, Notice, Screen, Text } from '../../ui';
 
-const formSchema = z.object({ payoutAccount: payoutAccountFormSchema });
+const formSchema = z.object({ payoutAccount: payoutAccountSchema });
 
 export function PayoutAccountFormScreen(): ReactElement {
   const params = { id: useOwnStoreId() };

@@ -1,4 +1,4 @@
-import { PLATFORM_FEE_PERCENT } from '@toile/contract';
+import { PLATFORM_FEE_PERCENT, payoutAccountSchema } from '@toile/contract';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
@@ -18,14 +18,13 @@ import { getSubmitError, showFieldError } from '../../features/store-form/store-
 import {
   EMPTY_PAYOUT_ACCOUNT,
   PAYOUT_ACCOUNT_MESSAGES,
-  payoutAccountFormSchema,
   type StoreFormValues,
   storeDetailsSchema,
 } from '../../features/store-form/store-form-schema';
 import { Column, Divider, Header, Screen, Text, playSuccessHaptic } from '../../ui';
 
 const schemaWithPayoutAccount = storeDetailsSchema.extend({
-  payoutAccount: payoutAccountFormSchema.optional(),
+  payoutAccount: payoutAccountSchema.optional(),
 });
 
 export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): ReactElement {
