@@ -1,13 +1,20 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { useIsOnline } from '../api/connectivity';
+import { OFFLINE_TITLE } from '../api/error-text';
 import { useSessionStore } from '../features/session/session-context';
 import { SessionProvider } from '../features/session/session-provider';
-import { OverlayProvider, useColors, useIsDarkScheme } from '../ui';
+import { OfflineReasonContext, OverlayProvider, useColors, useIsDarkScheme } from '../ui';
 import { SignedInApp } from './signed-in-app';
 import { SignedOutNavigator } from './stack-navigators';
+
+function OfflineReasonProvider({ children }: { children: ReactNode }): ReactElement {
+  const reason = useIsOnline() ? undefined : OFFLINE_TITLE;
+  return <OfflineReasonContext value={reason}>{children}</OfflineReasonContext>;
+}
 
 export const RootNavigator = observer(function RootNavigator(): ReactElement | null {
   const { isRestored, session } = useSessionStore();
@@ -22,7 +29,9 @@ export const RootNavigator = observer(function RootNavigator(): ReactElement | n
         documentTitle={{ enabled: false }}
         onReady={hideSplashScreen}
       >
-        <OverlayProvider>{session ? <SignedInApp /> : <SignedOutNavigator />}</OverlayProvider>
+        <OfflineReasonProvider>
+          <OverlayProvider>{session ? <SignedInApp /> : <SignedOutNavigator />}</OverlayProvider>
+        </OfflineReasonProvider>
       </NavigationContainer>
     </SessionProvider>
   );

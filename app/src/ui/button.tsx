@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
+import { type ConnectionProps, useOfflineReason } from './offline-reason';
 import { Text } from './text';
 import { type ColorName, radii, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -21,7 +22,7 @@ const PALETTES = {
 
 const DISABLED_PALETTE: Palette = { label: 'inputBorder', fill: 'surface' };
 
-export interface ButtonProps {
+export interface ButtonProps extends ConnectionProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof PALETTES;
@@ -43,17 +44,21 @@ export function Button({
   icon,
   isDisabled,
   isPending,
+  requiresConnection,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const palette: Palette = isDisabled ? DISABLED_PALETTE : PALETTES[variant];
+  const offlineReason = useOfflineReason(requiresConnection);
+  const isUnavailable = isDisabled || offlineReason !== undefined;
+  const palette: Palette = isUnavailable ? DISABLED_PALETTE : PALETTES[variant];
   const isPlain = variant === 'plain';
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isPending}
-      disabled={isDisabled || isPending}
+      accessibilityHint={offlineReason}
+      disabled={isUnavailable || isPending}
       onPress={() => void onPress()}
       hitSlop={isSmall ? spacing.xs : undefined}
       style={[

@@ -4,10 +4,11 @@ import { Button } from './button';
 import type { IconSource } from './icon';
 import { Column } from './layout';
 import { MenuRow } from './menu-row';
+import type { ConnectionProps } from './offline-reason';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-interface Confirmation {
+export interface Confirmation {
   /** Names the thing: "Delete Emerald wrap gown?" */
   title: string;
   /** Names the consequence. */
@@ -17,7 +18,7 @@ interface Confirmation {
   isDestructive?: boolean;
 }
 
-export interface MenuAction {
+export interface MenuAction extends ConnectionProps {
   label: string;
   icon: IconSource;
   description?: string;

@@ -1,9 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { View } from 'react-native';
 
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { Text } from './text';
 import { createStyles, radii, sizes, spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { ScrollToViewContext } from './use-scroll-to-view';
 
 export interface FieldProps {
   label: string;
@@ -15,7 +25,12 @@ export interface FieldProps {
   error?: string;
 }
 
-interface FieldFrameProps extends FieldProps {
+export interface FieldRefProps {
+  /** Takes react-hook-form's `field.ref`. Its `focus` scrolls to the first invalid field on submit. */
+  ref?: Ref<{ focus(): void }>;
+}
+
+interface FieldFrameProps extends FieldProps, FieldRefProps {
   counter?: { count: number; limit: number };
   children: ReactNode;
 }
@@ -28,12 +43,16 @@ export function Field({
   hint,
   error,
   counter,
+  ref,
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useFieldStyles();
+  const frameRef = useRef<ComponentRef<typeof View>>(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(frameRef.current) }));
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <Column style={styles.field}>
+    <View ref={frameRef} style={styles.field}>
       {!isLabelHidden && (
         <Row gap="sm" justify="space-between">
           <Text variant="captionStrong" style={styles.label}>
@@ -66,7 +85,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

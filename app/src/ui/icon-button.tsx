@@ -3,13 +3,14 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Badge } from './badge';
 import { Icon, type IconSource } from './icon';
+import { type ConnectionProps, useOfflineReason } from './offline-reason';
 import { type ColorName, createStyles, radii, sizes } from './theme';
 import { Touchable } from './touchable';
 
 /** `floating` and `floatingSmall` are discs for use over a photograph. */
 export type IconButtonVariant = 'plain' | 'outlined' | 'floating' | 'floatingSmall';
 
-interface IconButtonProps {
+interface IconButtonProps extends ConnectionProps {
   icon: IconSource;
   label: string;
   onPress: () => void;
@@ -31,16 +32,20 @@ export function IconButton({
   color = 'text',
   isFilled,
   isDisabled,
+  requiresConnection,
   badgeCount = 0,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const offlineReason = useOfflineReason(requiresConnection);
+  const isUnavailable = isDisabled || offlineReason !== undefined;
   const isSmall = variant === 'floatingSmall';
   return (
     <Touchable
       aria-label={label}
       aria-valuetext={badgeCount > 0 ? `${badgeCount} unread` : undefined}
-      disabled={isDisabled}
+      accessibilityHint={offlineReason}
+      disabled={isUnavailable}
       onPress={() => void onPress()}
       hitSlop={isSmall ? (sizes.touchTarget - SMALL_DISC_SIZE) / 2 : undefined}
       style={[styles.button, styles[variant], style]}
@@ -48,7 +53,7 @@ export function IconButton({
       <Icon
         source={icon}
         size={isSmall ? 17 : 23}
-        color={isDisabled ? 'inputBorder' : color}
+        color={isUnavailable ? 'inputBorder' : color}
         isFilled={isFilled}
       />
       <Badge count={badgeCount} style={styles.badge} />

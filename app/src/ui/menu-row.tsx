@@ -4,6 +4,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
 import { Column } from './layout';
+import { type ConnectionProps, useOfflineReason } from './offline-reason';
 import { Text } from './text';
 import { createStyles, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -13,10 +14,26 @@ interface RowContentProps {
   description?: string;
   icon?: IconSource;
   isDestructive?: boolean;
+  isDisabled?: boolean;
 }
 
-function RowContent({ label, description, icon, isDestructive }: RowContentProps): ReactElement {
-  const color = isDestructive ? 'danger' : 'text';
+type RowProps = RowContentProps & ConnectionProps;
+
+/** While offline, a row that requires a connection is disabled and its description says why. */
+function useRowContentProps({ requiresConnection, ...props }: RowProps): RowContentProps {
+  const offlineReason = useOfflineReason(requiresConnection);
+  return offlineReason ? { ...props, description: offlineReason, isDisabled: true } : props;
+}
+
+function RowContent({
+  label,
+  description,
+  icon,
+  isDestructive,
+  isDisabled,
+}: RowContentProps): ReactElement {
+  const enabledColor = isDestructive ? 'danger' : 'text';
+  const color = isDisabled ? 'inputBorder' : enabledColor;
   return (
     <>
       {icon && <Icon source={icon} color={color} />}
@@ -32,30 +49,29 @@ function RowContent({ label, description, icon, isDestructive }: RowContentProps
   );
 }
 
-interface MenuRowProps extends RowContentProps {
+interface MenuRowProps extends RowProps {
   value?: string;
   /** False for a row that acts instead of opening a screen. */
   hasChevron?: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
 export function MenuRow({
   value,
   hasChevron = true,
-  isDisabled,
   onPress,
-  ...contentProps
+  ...rowProps
 }: MenuRowProps): ReactElement {
+  const contentProps = useRowContentProps(rowProps);
   const styles = useStyles();
   return (
     <Touchable
       aria-label={contentProps.label}
       aria-valuetext={value}
       accessibilityHint={contentProps.description}
-      disabled={isDisabled}
+      disabled={contentProps.isDisabled}
       onPress={() => void onPress()}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={styles.row}
     >
       <RowContent {...contentProps} />
       {value ? <Text color="textSecondary">{value}</Text> : null}
@@ -64,18 +80,13 @@ export function MenuRow({
   );
 }
 
-interface SwitchRowProps extends RowContentProps {
+interface SwitchRowProps extends RowProps {
   isOn: boolean;
-  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({
-  isOn,
-  isDisabled,
-  onChange,
-  ...contentProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const contentProps = useRowContentProps(rowProps);
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -83,9 +94,11 @@ export function SwitchRow({
       <RowContent {...contentProps} />
       <Switch
         accessibilityLabel={contentProps.label}
+        accessibilityHint={contentProps.description}
         value={isOn}
-        disabled={isDisabled}
+        disabled={contentProps.isDisabled}
         onValueChange={onChange}
+        ios_backgroundColor={colors.inputBorder}
         thumbColor={colors.onPhoto}
         trackColor={{ false: colors.inputBorder, true: colors.accent }}
       />
@@ -103,5 +116,4 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  disabled: { opacity: 0.5 },
 }));

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Field, type FieldProps, useFieldStyles } from './field';
+import { Field, type FieldProps, type FieldRefProps, useFieldStyles } from './field';
 import { Icon, type IconSource } from './icon';
 import { IconButton } from './icon-button';
 import { Column } from './layout';
@@ -11,7 +11,7 @@ import { Text } from './text';
 import { type ColorName, sizes, spacing } from './theme';
 import { Touchable } from './touchable';
 
-interface SelectFieldProps extends FieldProps {
+interface SelectFieldProps extends FieldProps, FieldRefProps {
   /** The current choice, as text. */
   value: string | undefined;
   placeholder: string;

@@ -1,26 +1,21 @@
-import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { spacing } from './theme';
-
-/** Leaves the focused field's label visible above it. */
-const FIELD_LABEL_OFFSET = 40;
+import { ScrollToViewContext, useScrollToView } from './use-scroll-to-view';
 
 /** Scrolls to the focused field once the keyboard has reduced the sheet's height. */
 export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const { scrollViewRef, contentRef, scrollToView } =
+    useScrollToView<ComponentRef<typeof ScrollView>>();
 
   useEffect(() => {
-    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, y - FIELD_LABEL_OFFSET) }),
-      );
-    });
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollToView(TextInput.State.currentlyFocusedInput()),
+    );
     return () => subscription.remove();
-  }, []);
+  }, [scrollToView]);
 
   return (
     <ScrollView
@@ -30,7 +25,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
       style={styles.scrollView}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
   );

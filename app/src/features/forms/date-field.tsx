@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useDeviceServices } from '../../services/device-services';
-import { Column, type FieldProps, SelectField, useColors } from '../../ui';
+import { Column, type FieldProps, type FieldRefProps, SelectField, useColors } from '../../ui';
 import { formatLongDate, parseDate, toLocalCalendarDate } from '../formatting/dates';
 
-interface DateFieldProps extends FieldProps {
+interface DateFieldProps extends FieldProps, FieldRefProps {
   /** `YYYY-MM-DD` */
   value: string | undefined;
   /** The date that the picker opens on while there is no value. Today by default. */

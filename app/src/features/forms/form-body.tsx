@@ -1,8 +1,18 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
-import { ActionBar, spacing, useBottomPadding } from '../../ui';
+import {
+  ActionBar,
+  ScrollToViewContext,
+  spacing,
+  useBottomPadding,
+  useScrollToView,
+} from '../../ui';
 
 /** Room under the focused field for its hint or error. */
 const FIELD_MESSAGE_HEIGHT = 40;
@@ -22,19 +32,22 @@ export function FormBody({
   refreshControl,
   children,
 }: FormBodyProps): ReactElement {
+  const { scrollViewRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the home indicator, so the footer needs no padding for it.
   const coveredPadding = useBottomPadding() - spacing.md;
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight - coveredPadding + FIELD_MESSAGE_HEIGHT + accessoryHeight}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: coveredPadding }}>
         <ActionBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>

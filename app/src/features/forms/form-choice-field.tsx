@@ -20,15 +20,18 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   options,
   ...fieldProps
 }: FormChoiceFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const selection: string | string[] | undefined = field.value;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const selection: string | string[] | undefined = value;
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} ref={ref} error={fieldState.error?.message}>
       <ChoiceChips
         options={options}
         selection={selection}
-        onPress={(value) =>
-          field.onChange(Array.isArray(selection) ? toggleValue(selection, value) : value)
+        onPress={(choice) =>
+          onChange(Array.isArray(selection) ? toggleValue(selection, choice) : choice)
         }
       />
     </Field>

@@ -4,7 +4,10 @@ import { OFFLINE_TITLE, describeError } from '../../api/error-text';
 import { useToast } from '../../ui';
 
 interface WriteGuard {
-  /** Runs `write` if the phone is online, and otherwise says "You're offline". */
+  /**
+   * Runs `write` if the phone is online, and otherwise says "You're offline". For a control that
+   * also shows a state, such as a save icon; any other sets `requiresConnection`.
+   */
   runIfOnline(write: () => unknown): void;
   showError(error: unknown): void;
 }

@@ -6,7 +6,7 @@ import { useWriteGuard } from '../forms/use-write-guard';
 
 /** Pages a list that is one section of a screen. Null after the last page. */
 export function NextPageButton({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   if (!query.hasNextPage) return null;
   return (
     <Button
@@ -14,9 +14,8 @@ export function NextPageButton({ query }: { query: PagedQuery<unknown> }): React
       variant="plain"
       isSmall
       isPending={query.isFetchingNextPage}
-      onPress={() =>
-        runIfOnline(() => query.fetchNextPage({ throwOnError: true }).catch(showError))
-      }
+      requiresConnection
+      onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showError)}
     />
   );
 }

@@ -4,12 +4,10 @@ import type { ReactElement } from 'react';
 import { usePushSettings } from './use-push-settings';
 import { useDeviceServices } from '../../services/device-services';
 import { MenuRow, SwitchRow } from '../../ui';
-import { useWriteGuard } from '../forms/use-write-guard';
 
 export function NotificationSettingsRow(): ReactElement {
   const { system } = useDeviceServices();
   const { settings, setPreference } = usePushSettings();
-  const { runIfOnline } = useWriteGuard();
 
   if (settings?.permission === 'denied') {
     return (
@@ -32,7 +30,8 @@ export function NotificationSettingsRow(): ReactElement {
       description="Messages and project updates"
       isOn={settings?.permission === 'granted' && settings.preference !== 'off'}
       isDisabled={!settings}
-      onChange={(isOn) => runIfOnline(() => setPreference(isOn ? 'on' : 'off'))}
+      requiresConnection
+      onChange={(isOn) => setPreference(isOn ? 'on' : 'off')}
     />
   );
 }

@@ -34,12 +34,12 @@ interface Blocking {
 
 export function useBlocking(): Blocking {
   const { askConfirmation } = useDialogs();
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   const showToast = useToast();
   const block = useApiMutation('blockUser', { invalidatedRoutes: BLOCK_DEPENDENT_ROUTES });
   const unblock = useApiMutation('unblockUser', { invalidatedRoutes: BLOCK_DEPENDENT_ROUTES });
 
-  async function confirmBlock(userId: string, name: string): Promise<void> {
+  async function blockUser(userId: string, name: string): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: `Block ${name}?`,
       description:
@@ -54,12 +54,10 @@ export function useBlocking(): Blocking {
   }
 
   return {
-    blockUser: (userId, name) => runIfOnline(() => confirmBlock(userId, name)),
+    blockUser,
     unblockUser: (userId, name) =>
-      runIfOnline(() =>
-        unblock
-          .mutateAsync({ params: { userId } })
-          .then(() => showToast({ message: `Unblocked ${name}` }), showError),
-      ),
+      unblock
+        .mutateAsync({ params: { userId } })
+        .then(() => showToast({ message: `Unblocked ${name}` }), showError),
   };
 }

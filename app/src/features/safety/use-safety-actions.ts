@@ -32,12 +32,14 @@ export function useSafetyActions(): (target: SafetyTarget) => MenuAction[] {
       ? {
           label: `Unblock ${authorName}`,
           icon: UserCheck,
+          requiresConnection: true,
           onPress: () => unblockUser(authorId, authorName),
         }
       : {
           label: `Block ${authorName}`,
           icon: Ban,
           isDestructive: true,
+          requiresConnection: true,
           onPress: () => blockUser(authorId, authorName),
         };
     if (!kind || !targetId) return [blockAction];

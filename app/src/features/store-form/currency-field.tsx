@@ -13,12 +13,16 @@ interface CurrencyFieldProps {
 }
 
 export function CurrencyField({ control, isLocked }: CurrencyFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'currency' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'currency' });
   const [isPicking, setIsPicking] = useState(false);
-  const currency = CURRENCIES.find(({ code }) => code === field.value);
+  const currency = CURRENCIES.find(({ code }) => code === value);
   return (
     <>
       <SelectField
+        ref={ref}
         label="Currency"
         value={currency && `${currency.name} (${currency.code})`}
         placeholder="Choose a currency"
@@ -34,9 +38,9 @@ export function CurrencyField({ control, isLocked }: CurrencyFieldProps): ReactE
       />
       <Sheet isOpen={isPicking} onClose={() => setIsPicking(false)} title="Currency" isFullHeight>
         <CurrencyPicker
-          selectedCode={field.value}
+          selectedCode={value}
           onPick={(code) => {
-            field.onChange(code);
+            onChange(code);
             setIsPicking(false);
           }}
         />

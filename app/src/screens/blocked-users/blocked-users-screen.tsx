@@ -45,6 +45,7 @@ function BlockedUserRow({ user, onUnblock }: BlockedUserRowProps): ReactElement 
           accessibilityLabel={`Unblock ${name}`}
           variant="secondary"
           isSmall
+          requiresConnection
           onPress={() => onUnblock(user.id, name)}
         />
       </Row>

@@ -19,7 +19,7 @@ import { SkeletonRows, playSuccessHaptic, useDialogs } from '../../ui';
 export function OwnPostList(): ReactElement {
   const navigation = useAppNavigation();
   const { askConfirmation, showMenu } = useDialogs();
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   const postsQuery = usePagedQuery('listOwnPosts', { query: {} });
   const deletePost = useApiMutation('deletePost', {
     invalidatedRoutes: CATALOGUE_ROUTES,
@@ -56,7 +56,8 @@ export function OwnPostList(): ReactElement {
           label: 'Delete',
           icon: Trash,
           isDestructive: true,
-          onPress: () => runIfOnline(() => confirmDeletion(post)),
+          requiresConnection: true,
+          onPress: () => confirmDeletion(post),
         },
       ],
     });

@@ -47,6 +47,7 @@ export function OwnProductGrid(): ReactElement {
           label: 'Delete',
           icon: Trash,
           isDestructive: true,
+          requiresConnection: true,
           onPress: () => setDeletion({ product, isOpen: true }),
         },
       ],

@@ -72,6 +72,7 @@ export function ClosedNotice({ channel }: { channel: ChannelDetail }): ReactElem
         label="Unblock"
         variant="secondary"
         isSmall
+        requiresConnection
         onPress={() => unblockUser(userId, name)}
       />
     </Notice>

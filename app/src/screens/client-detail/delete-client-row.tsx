@@ -10,7 +10,7 @@ import { MenuRow, playSuccessHaptic, useDialogs } from '../../ui';
 export function DeleteClientRow({ client }: { client: Client }): ReactElement {
   const navigation = useAppNavigation();
   const { askConfirmation } = useDialogs();
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   const deleteClient = useApiMutation('deleteClient', {
     invalidatedRoutes: ['listClients'],
     onSuccess: playSuccessHaptic,
@@ -35,7 +35,8 @@ export function DeleteClientRow({ client }: { client: Client }): ReactElement {
       isDestructive
       hasChevron={false}
       isDisabled={deleteClient.isPending}
-      onPress={() => runIfOnline(confirmDeletion)}
+      requiresConnection
+      onPress={confirmDeletion}
     />
   );
 }

@@ -62,7 +62,11 @@ export function ContentReportScreen({ route }: ScreenProps<'ContentReport'>): Re
           control={control}
           name="reason"
           render={({ field, fieldState }) => (
-            <Field label={`What's wrong with this ${kindName}?`} error={fieldState.error?.message}>
+            <Field
+              ref={field.ref}
+              label={`What's wrong with this ${kindName}?`}
+              error={fieldState.error?.message}
+            >
               <Column role="radiogroup" gap="sm">
                 {reportReasonSchema.options.map((reason) => (
                   <OptionCard

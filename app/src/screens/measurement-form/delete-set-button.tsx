@@ -14,7 +14,7 @@ interface DeleteSetButtonProps {
 
 export function DeleteSetButton({ set, onDeleted }: DeleteSetButtonProps): ReactElement {
   const { askConfirmation } = useDialogs();
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   const deleteSet = useApiMutation('deleteMeasurementSet', {
     invalidatedRoutes: MEASUREMENT_SET_ROUTES,
     onError: showError,
@@ -35,7 +35,8 @@ export function DeleteSetButton({ set, onDeleted }: DeleteSetButtonProps): React
       icon={Trash}
       label="Delete set"
       isDisabled={deleteSet.isPending}
-      onPress={() => runIfOnline(confirmDeletion)}
+      requiresConnection
+      onPress={confirmDeletion}
     />
   );
 }

@@ -20,7 +20,7 @@ import { Button, Header, Row, Screen, SkeletonRows, spacing, useDialogs } from '
 export function OwnReviewsScreen({ navigation }: ScreenProps<'OwnReviews'>): ReactElement {
   const queryClient = useQueryClient();
   const { askConfirmation } = useDialogs();
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   const reviewsQuery = usePagedQuery('listOwnReviews', { query: {} });
   const deleteReview = useApiMutation('deleteReview', {
     invalidatedRoutes: REVIEW_DEPENDENT_ROUTES,
@@ -67,7 +67,8 @@ export function OwnReviewsScreen({ navigation }: ScreenProps<'OwnReviews'>): Rea
             variant="secondary"
             isSmall
             isPending={deleteReview.isPending && deleteReview.variables.params.id === storeId}
-            onPress={() => runIfOnline(() => confirmDeletion(review))}
+            requiresConnection
+            onPress={() => confirmDeletion(review)}
           />
         </Row>
       </ReviewCard>

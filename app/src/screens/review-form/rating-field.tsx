@@ -4,21 +4,34 @@ import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../features/formatting/numbers';
 import { RATINGS } from '../../features/reviews/star-row';
-import { Field, Icon, Row, Touchable, playSelectionHaptic, sizes } from '../../ui';
+import {
+  Field,
+  type FieldRefProps,
+  Icon,
+  Row,
+  Touchable,
+  playSelectionHaptic,
+  sizes,
+} from '../../ui';
 
 const RATING_NAMES = ['Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
 
-interface RatingFieldProps {
+interface RatingFieldProps extends FieldRefProps {
   /** 0 until a star is chosen. */
   value: number;
   error: string | undefined;
   onChange: (rating: number) => void;
 }
 
-export function RatingField({ value, error, onChange }: RatingFieldProps): ReactElement {
+export function RatingField({ value, error, onChange, ref }: RatingFieldProps): ReactElement {
   const emptyColor = error ? 'danger' : 'inputBorder';
   return (
-    <Field label="Your rating" hint={RATING_NAMES[value - 1] ?? 'Tap a star'} error={error}>
+    <Field
+      ref={ref}
+      label="Your rating"
+      hint={RATING_NAMES[value - 1] ?? 'Tap a star'}
+      error={error}
+    >
       <Row role="radiogroup" aria-label="Your rating" style={styles.stars}>
         {RATINGS.map((rating) => (
           <Touchable

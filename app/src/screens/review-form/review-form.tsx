@@ -68,6 +68,7 @@ export function ReviewForm({ storeId, review }: ReviewFormProps): ReactElement {
         name="rating"
         render={({ field, fieldState }) => (
           <RatingField
+            ref={field.ref}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}

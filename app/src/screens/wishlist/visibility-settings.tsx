@@ -21,7 +21,7 @@ export function VisibilitySettings(): ReactElement {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const userId = useCurrentUser().id;
-  const { runIfOnline, showError } = useWriteGuard();
+  const { showError } = useWriteGuard();
   const { data: summary } = useApiQuery('getAccountSummary', {});
 
   const update = useApiMutation('updateWishlist', {
@@ -39,7 +39,7 @@ export function VisibilitySettings(): ReactElement {
 
   function changeVisibility(shouldBePublic: boolean): void {
     playSelectionHaptic();
-    runIfOnline(() => update.mutate({ body: { isPublic: shouldBePublic } }));
+    update.mutate({ body: { isPublic: shouldBePublic } });
   }
 
   return (
@@ -50,6 +50,7 @@ export function VisibilitySettings(): ReactElement {
         description={describeVisibility(isPublic)}
         isOn={isPublic === true}
         isDisabled={isPublic === undefined}
+        requiresConnection
         onChange={changeVisibility}
       />
       <MenuRow
