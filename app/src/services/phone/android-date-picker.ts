@@ -22,6 +22,8 @@ export function AndroidDatePicker({
         handleDismiss();
       },
       onDismiss: () => handleDismiss(),
+      // Otherwise the field stays in its picking state, and the next tap only leaves it.
+      onError: () => handleDismiss(),
     }),
   );
 

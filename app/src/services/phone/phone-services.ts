@@ -1,14 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 import { Linking, Platform, Share } from 'react-native';
 
-import type { DeviceServices, PhotoService, SystemService } from '../device-services';
+import type {
+  DeviceServices,
+  KeyValueStorage,
+  PhotoService,
+  SystemService,
+} from '../device-services';
 import type { PushService } from '../push-service';
 import { AndroidDatePicker } from './android-date-picker';
 import { IosDatePicker } from './ios-date-picker';
 import { createPhoneNetworkMonitor } from './phone-network-monitor';
 import { createPhonePhotoService } from './phone-photo-service';
+
+const phoneSecureStorage: KeyValueStorage = {
+  getItem: getItemAsync,
+  // By default iOS refuses a read while the phone is locked, which would count as signed out, and
+  // restores the value from a backup onto another phone.
+  setItem: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+  removeItem: deleteItemAsync,
+};
 
 const phoneSystemService: SystemService = {
   openSettings: () => Linking.openSettings(),
@@ -37,7 +56,7 @@ export function createPhoneServices({
 }: PhoneServiceOptions): DeviceServices {
   return {
     apiUrl,
-    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    secureStorage: phoneSecureStorage,
     storage: AsyncStorage,
     network: createPhoneNetworkMonitor(),
     photos: createPhonePhotoService(compressPhoto),
