@@ -7,12 +7,20 @@ import { useIsOnline } from '../api/connectivity';
 import { OFFLINE_TITLE } from '../api/error-text';
 import { useSessionStore } from '../features/session/session-context';
 import { SessionProvider } from '../features/session/session-provider';
-import { OfflineReasonContext, OverlayProvider, useColors, useIsDarkScheme } from '../ui';
+import {
+  OfflineReasonContext,
+  OverlayProvider,
+  useAnnouncement,
+  useColors,
+  useIsDarkScheme,
+} from '../ui';
 import { SignedInApp } from './signed-in-app';
 import { SignedOutNavigator } from './stack-navigators';
 
+/** Announces the loss of the connection once, since every mounted screen has its own banner. */
 function OfflineReasonProvider({ children }: { children: ReactNode }): ReactElement {
   const reason = useIsOnline() ? undefined : OFFLINE_TITLE;
+  useAnnouncement(reason);
   return <OfflineReasonContext value={reason}>{children}</OfflineReasonContext>;
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -5,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../api/connectivity';
 import { OFFLINE_TITLE, describeError } from '../../api/error-text';
-import { Icon, Row, Text, Touchable, createStyles, spacing } from '../../ui';
+import { Icon, Row, Text, Touchable, createStyles, spacing, useAnnouncement } from '../../ui';
 import { countDaysUntil, formatShortDate, formatTime } from '../formatting/dates';
 
 type RefreshState = Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'isRefetchError'> & {
@@ -23,14 +24,17 @@ function describeLastUpdate(dataUpdatedAt: number): string {
 export function RefreshBanner({ query }: { query: RefreshState }): ReactElement | null {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  if (isOnline && !query.isRefetchError) return null;
+  const isFocused = useIsFocused();
+  const errorTitle = query.isRefetchError ? describeError(query.error).title : undefined;
+  useAnnouncement(isFocused && isOnline ? errorTitle : undefined);
+  if (isOnline && !errorTitle) return null;
 
   return (
     <Row role="alert" aria-live="polite" gap="sm" hasGutter style={styles.banner}>
       <Icon source={isOnline ? CircleAlert : WifiOff} size={17} color="warning" />
       <Row isFlexible isWrapping style={styles.texts}>
         <Text variant="captionStrong" color="warning">
-          {isOnline ? describeError(query.error).title : OFFLINE_TITLE}
+          {isOnline ? errorTitle : OFFLINE_TITLE}
         </Text>
         {!isOnline && query.dataUpdatedAt > 0 && (
           <Text variant="caption" color="warning">
