@@ -34,6 +34,7 @@ export * from './toast';
 export * from './touchable';
 export * from './typography';
 export * from './use-announcement';
+export * from './use-dismiss-gesture';
 export * from './use-hardware-back';
 export * from './use-scroll-to-view';
 export * from './use-text-input-colors';

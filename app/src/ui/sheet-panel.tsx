@@ -7,7 +7,7 @@ import {
   View,
   useWindowDimensions,
 } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -22,6 +22,7 @@ import { useBottomPadding } from './screen';
 import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { MOTION_DURATION_MS, createStyles, radii, spacing } from './theme';
+import { useDismissGesture } from './use-dismiss-gesture';
 import { useHardwareBack } from './use-hardware-back';
 
 export interface SheetPanelProps {
@@ -42,8 +43,6 @@ export interface SheetPanelProps {
 }
 
 const TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
-const DISMISS_DISTANCE = 90;
-const DISMISS_VELOCITY = 900;
 
 export function SheetPanel({
   isOpen,
@@ -79,16 +78,8 @@ export function SheetPanel({
     return () => clearTimeout(timer);
   }, [isOpen]);
 
-  const dragGesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetY: spacing.sm,
-    onUpdate: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY, velocityY, canceled }) => {
-      dragOffset.set(withTiming(0, TIMING));
-      if (canceled) return;
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
-    },
-  });
+  const dismissOptions = { dragOffset, onDismiss: onClose };
+  const headerGesture = useDismissGesture({ ...dismissOptions, testID: 'sheet-header-drag' });
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - openFraction.get()) * windowHeight + dragOffset.get() }],
@@ -122,7 +113,7 @@ export function SheetPanel({
             panelStyle,
           ]}
         >
-          <GestureDetector gesture={dragGesture}>
+          <GestureDetector gesture={headerGesture}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.grabber} />
               <Row gap="md">
@@ -139,7 +130,7 @@ export function SheetPanel({
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <SheetScrollView>{children}</SheetScrollView>
+            <SheetScrollView {...dismissOptions}>{children}</SheetScrollView>
           )}
           {footer ? (
             <Column

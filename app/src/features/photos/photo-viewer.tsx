@@ -3,8 +3,9 @@ import type { Image } from '@toile/contract';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
-import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { FlatList, Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { calculatePageIndex, describePhotoPosition } from './photo-pages';
@@ -16,8 +17,12 @@ import {
   Portal,
   createStyles,
   sizes,
+  useDismissGesture,
   useHardwareBack,
 } from '../../ui';
+
+/** The drag distance at which the screen beneath is fully visible. */
+const FADE_DISTANCE = 400;
 
 interface PhotoViewerProps {
   images: Image[];
@@ -39,46 +44,67 @@ function ViewerContent({
   useHardwareBack(true, onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
+  const dragOffset = useSharedValue(0);
+  const dismissGesture = useDismissGesture({
+    dragOffset,
+    onDismiss: onClose,
+    testID: 'photo-viewer-drag',
+    isEnabled: !isZoomed,
+  });
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - dragOffset.get() / FADE_DISTANCE),
+  }));
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
   return (
     <Animated.View
       role="dialog"
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       onAccessibilityEscape={onClose}
-      style={styles.viewer}
+      style={styles.fill}
     >
       <StatusBar style="auto" />
-      <Header
-        title={images.length > 1 ? `${pageIndex + 1} of ${images.length}` : undefined}
-        leading={<IconButton icon={X} label="Close" onPress={onClose} />}
-      />
-      <FlatList
-        horizontal
-        pagingEnabled
-        scrollEnabled={!isZoomed}
-        showsHorizontalScrollIndicator={false}
-        data={images}
-        keyExtractor={(_image, index) => String(index)}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={1}
-        windowSize={3}
-        getItemLayout={(_images, index) => ({ index, length: width, offset: width * index })}
-        onScroll={(event) => setPageIndex(calculatePageIndex(event, images.length))}
-        renderItem={({ item, index }) => (
-          <ZoomablePhoto
-            image={item}
-            width={width}
-            height={height - top - sizes.control - bottom}
-            accessibilityLabel={describePhotoPosition(index, images.length)}
-            isZoomed={isZoomed}
-            onZoomChange={setIsZoomed}
-          />
-        )}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+      <Animated.View style={fadeStyle}>
+        <Header
+          title={images.length > 1 ? `${pageIndex + 1} of ${images.length}` : undefined}
+          leading={<IconButton icon={X} label="Close" onPress={onClose} />}
+        />
+      </Animated.View>
+      <GestureDetector gesture={dismissGesture} touchAction="pan-x">
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, dragStyle]}>
+            <FlatList
+              horizontal
+              pagingEnabled
+              scrollEnabled={!isZoomed}
+              showsHorizontalScrollIndicator={false}
+              data={images}
+              keyExtractor={(_image, index) => String(index)}
+              initialScrollIndex={initialIndex}
+              initialNumToRender={1}
+              windowSize={3}
+              getItemLayout={(_images, index) => ({ index, length: width, offset: width * index })}
+              onScroll={(event) => setPageIndex(calculatePageIndex(event, images.length))}
+              renderItem={({ item, index }) => (
+                <ZoomablePhoto
+                  image={item}
+                  width={width}
+                  height={height - top - sizes.control - bottom}
+                  accessibilityLabel={describePhotoPosition(index, images.length)}
+                  isZoomed={isZoomed}
+                  onZoomChange={setIsZoomed}
+                />
+              )}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
     </Animated.View>
   );
 }
 
-/** Uncropped photos over the whole screen, with swipe, pinch and double tap. */
+/** Uncropped photos over the whole screen, with swipe, pinch, double tap and drag to close. */
 export function PhotoViewer({ index, ...props }: PhotoViewerProps): ReactElement | null {
   // A link or a notification can open another screen while the viewer is open.
   const isFocused = useIsFocused();
@@ -91,5 +117,6 @@ export function PhotoViewer({ index, ...props }: PhotoViewerProps): ReactElement
 }
 
 const useStyles = createStyles((colors) => ({
-  viewer: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.background },
 }));

@@ -9,6 +9,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Photo } from './photo';
 import { MOTION_DURATION_MS } from '../../ui';
@@ -26,6 +27,7 @@ interface Zoom {
 
 /** Centres a photo that is shorter than the page, and keeps a longer one's edges outside it. */
 function clampOffset(offset: number, photoLength: number, pageLength: number): number {
+  'worklet';
   const maxOffset = Math.max(photoLength - pageLength, 0) / 2;
   return Math.min(Math.max(offset, -maxOffset), maxOffset);
 }
@@ -50,18 +52,22 @@ export function ZoomablePhoto({
 }: ZoomablePhotoProps): ReactElement {
   const { image, width } = photoProps;
   const pointsPerPixel = Math.min(width / image.width, height / image.height);
+  const photoWidth = image.width * pointsPerPixel;
+  const photoHeight = image.height * pointsPerPixel;
   const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
 
   function clampZoom({ scale, x, y }: Zoom): Zoom {
+    'worklet';
     return {
       scale,
-      x: clampOffset(x, image.width * pointsPerPixel * scale, width),
-      y: clampOffset(y, image.height * pointsPerPixel * scale, height),
+      x: clampOffset(x, photoWidth * scale, width),
+      y: clampOffset(y, photoHeight * scale, height),
     };
   }
 
   /** The zoom at `requestedScale` that leaves the point under (`focalX`, `focalY`) in position. */
   function calculateZoom(requestedScale: number, focalX: number, focalY: number): Zoom {
+    'worklet';
     const current = zoom.get();
     const scale = Math.min(Math.max(requestedScale, 1), MAX_SCALE);
     const ratio = scale / current.scale;
@@ -72,15 +78,14 @@ export function ZoomablePhoto({
     });
   }
 
+  // The Babel plugin turns these callbacks into worklets, which run on the UI thread.
   const pinchGesture = usePinchGesture({
-    runOnJS: true,
-    onActivate: () => onZoomChange(true),
+    onActivate: () => scheduleOnRN(onZoomChange, true),
     onUpdate: ({ scaleChange, focalX, focalY }) =>
       zoom.set(calculateZoom(zoom.get().scale * scaleChange, focalX, focalY)),
-    onDeactivate: () => onZoomChange(zoom.get().scale > 1),
+    onDeactivate: () => scheduleOnRN(onZoomChange, zoom.get().scale > 1),
   });
   const panGesture = usePanGesture({
-    runOnJS: true,
     enabled: isZoomed,
     maxPointers: 1,
     onUpdate: ({ changeX, changeY }) => {
@@ -89,13 +94,12 @@ export function ZoomablePhoto({
     },
   });
   const doubleTapGesture = useTapGesture({
-    runOnJS: true,
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
       const targetZoom = calculateZoom(isZoomed ? 1 : DOUBLE_TAP_SCALE, x, y);
       zoom.set(withTiming({ ...targetZoom }, { duration: MOTION_DURATION_MS }));
-      onZoomChange(!isZoomed);
+      scheduleOnRN(onZoomChange, !isZoomed);
     },
   });
   const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
