@@ -26,7 +26,7 @@ beforeAll(async () => {
   await db.createCollection('system.profile', { capped: true, size: PROFILE_COLLECTION_BYTES });
   await db.setProfilingLevel('all');
   await walkRoutes({
-    call: recordCall,
+    callRoute: recordCall,
     context,
     designer: dataset.designers[0],
     customer: dataset.customers[0],
