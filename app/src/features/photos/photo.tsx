@@ -41,6 +41,8 @@ export function Photo({
       recyclingKey={image?.url}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
+      // By default the file is decoded at the view's size, which a zoom would show as blur.
+      allowDownscaling={sourceWidth <= width}
       cachePolicy="memory-disk"
       transition={MOTION_DURATION_MS}
       accessible={accessibilityLabel !== undefined}
