@@ -104,11 +104,12 @@ export function DialogOutlet(): ReactElement {
       {menu && (
         <Sheet isOpen={openDialog === 'menu'} onClose={closeDialog} title={menu.title}>
           <Column>
-            {menu.actions.map((action) => (
+            {menu.actions.map((action, index) => (
               <MenuRow
                 key={action.label}
                 {...action}
                 hasChevron={false}
+                hasDivider={index < menu.actions.length - 1}
                 onPress={() => {
                   closeDialog();
                   action.onPress();

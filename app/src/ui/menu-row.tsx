@@ -53,12 +53,15 @@ interface MenuRowProps extends RowProps {
   value?: string;
   /** False for a row that acts instead of opening a screen. */
   hasChevron?: boolean;
+  /** False for the last row of a sheet. */
+  hasDivider?: boolean;
   onPress: () => void;
 }
 
 export function MenuRow({
   value,
   hasChevron = true,
+  hasDivider = true,
   onPress,
   ...rowProps
 }: MenuRowProps): ReactElement {
@@ -71,7 +74,7 @@ export function MenuRow({
       accessibilityHint={contentProps.description}
       disabled={contentProps.isDisabled}
       onPress={() => void onPress()}
-      style={styles.row}
+      style={[styles.row, hasDivider && styles.divided]}
     >
       <RowContent {...contentProps} />
       {value ? <Text color="textSecondary">{value}</Text> : null}
@@ -90,7 +93,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const colors = useColors();
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.divided]}>
       <RowContent {...contentProps} />
       <Switch
         accessibilityLabel={contentProps.label}
@@ -113,7 +116,6 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.md,
     minHeight: sizes.control,
     paddingVertical: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
   },
+  divided: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
 }));
