@@ -57,7 +57,7 @@ export class ApiClient {
   ): Promise<ApiResponse<Name>> {
     const route: Route = routes[routeName];
     const { body } = input as { body?: unknown };
-    return this.send(REQUEST_TIMEOUT_MS, async (signal) => {
+    return this.sendWithTimeout(REQUEST_TIMEOUT_MS, async (signal) => {
       const response = await fetch(this.services.apiUrl + buildRoutePath(route, input), {
         method: route.method,
         headers: {
@@ -82,18 +82,18 @@ export class ApiClient {
       throw new RequestError('unsupported_image', `compressPhoto failed: ${error}`);
     });
     const url = apiUrl + buildRoutePath(routes.uploadImage, { query: { purpose } });
-    return this.send(UPLOAD_TIMEOUT_MS, (signal) =>
+    return this.sendWithTimeout(UPLOAD_TIMEOUT_MS, (signal) =>
       photos.uploadFile({ url, fileUri, headers: this.authorizationHeaders, signal, onProgress }),
     );
   }
 
-  private async send<Result>(
+  private async sendWithTimeout<Result>(
     timeoutMs: number,
-    transmit: (signal: AbortSignal) => Promise<RawResponse>,
+    sendRequest: (signal: AbortSignal) => Promise<RawResponse>,
   ): Promise<Result> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
-    const response = await transmit(controller.signal)
+    const response = await sendRequest(controller.signal)
       .catch((error: unknown) => {
         // An abort surfaces under several error types, so the signal is the reliable test.
         throw controller.signal.aborted

@@ -4,7 +4,7 @@ import type { PagedQuery } from '../../api/use-paged-query';
 
 /**
  * Returns a list's `onEndReached`, which fetches the next page once the query is idle. FlashList
- * reports the end once for each `data`, so a page that lost to a refetch would never be requested.
+ * reports the end once for each `data`, so a request that is dropped during a refetch is not repeated.
  */
 export function useNextPage(query: PagedQuery<unknown>): () => void {
   const { data, fetchStatus, hasNextPage, isFetchNextPageError, fetchNextPage } = query;

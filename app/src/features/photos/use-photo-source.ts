@@ -7,7 +7,7 @@ import { type ImageSource, useImageSource } from './use-image-source';
 
 const NO_URIS: string[] = [];
 
-interface PhotoSource {
+interface PhotoSourceProps {
   /** Undefined once every file has failed. */
   source: ImageSource | undefined;
   onError(): void;
@@ -24,7 +24,7 @@ function listCandidateWidths(width: number): number[] {
  * The file for `width`, or another size if that one fails. The image cache is keyed by URL, so
  * offline it may hold only the size that a list requested.
  */
-export function usePhotoSource(url: string | undefined, width: number): PhotoSource {
+export function usePhotoSource(url: string | undefined, width: number): PhotoSourceProps {
   const getImageSource = useImageSource();
   // Keyed by URI, so it stays correct in a recycled row.
   const [failedUris, setFailedUris] = useState(NO_URIS);
@@ -36,8 +36,11 @@ export function usePhotoSource(url: string | undefined, width: number): PhotoSou
     [],
   );
 
-  const candidates = url ? listCandidateWidths(width).map((each) => getImageSource(url, each)) : [];
-  const { uri, headers } = candidates.find((each) => !failedUris.includes(each.uri)) ?? {};
+  const candidates = url
+    ? listCandidateWidths(width).map((candidateWidth) => getImageSource(url, candidateWidth))
+    : [];
+  const { uri, headers } =
+    candidates.find((candidate) => !failedUris.includes(candidate.uri)) ?? {};
   // expo-image can request a source with `headers` again whenever its identity changes.
   const source = useMemo(() => (uri ? { uri, headers } : undefined), [uri, headers]);
   return {
