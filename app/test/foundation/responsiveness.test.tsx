@@ -10,7 +10,7 @@ import { openTab, pressButton } from '../support/user-actions';
 
 const mockOnListRender = jest.fn();
 
-function mockProfile(List) {
+function mockWithProfiler(List) {
   return function ProfiledList(props) {
     return (
       <Profiler id="list" onRender={mockOnListRender}>
@@ -23,10 +23,10 @@ function mockProfile(List) {
 // The real lists, each inside a Profiler.
 jest.mock('@shopify/flash-list', () => {
   const { FlashList } = jest.requireActual('@shopify/flash-list');
-  return { FlashList: mockProfile(FlashList) };
+  return { FlashList: mockWithProfiler(FlashList) };
 });
 jest.mock('react-native/Libraries/Lists/FlatList', () => ({
-  default: mockProfile(jest.requireActual('react-native/Libraries/Lists/FlatList').default),
+  default: mockWithProfiler(jest.requireActual('react-native/Libraries/Lists/FlatList').default),
 }));
 
 afterEach(() => {
