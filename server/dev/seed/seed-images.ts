@@ -1,4 +1,4 @@
-import { readFile, readdir } from 'node:fs/promises';
+import { access, readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { UploadPurpose } from '@toile/contract';
@@ -8,7 +8,7 @@ import type { SeedContext } from './seed-context.ts';
 import { storeUpload } from '../../src/modules/media/upload-service.ts';
 import type { UserDocument } from '../../src/modules/users/user-collection.ts';
 
-const ARTWORK_DIRECTORY = path.join(import.meta.dirname, 'artwork');
+export const ARTWORK_DIRECTORY = path.join(import.meta.dirname, 'artwork');
 export const DETAIL_SUFFIX = '-detail';
 
 async function listFileNames(directory: string, pattern: RegExp): Promise<string[]> {
@@ -39,8 +39,11 @@ export async function readSeedImage(
   photoDirectory: string | undefined,
   artworkName: string,
 ): Promise<Buffer> {
+  const artworkPath = path.join(ARTWORK_DIRECTORY, `${artworkName}.webp`);
+  // An unknown artworkName is an error in the seed data, also when a photograph replaces it.
+  await access(artworkPath);
   const photoPath = photoDirectory && (await findPhotoPath(photoDirectory, artworkName));
-  if (!photoPath) return readFile(path.join(ARTWORK_DIRECTORY, `${artworkName}.webp`));
+  if (!photoPath) return readFile(artworkPath);
   const content = await readFile(photoPath);
   return artworkName.endsWith(DETAIL_SUFFIX) ? cropCentre(content) : content;
 }

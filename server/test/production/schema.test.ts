@@ -1,11 +1,10 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { connectDatabase } from '../../src/persistence/database.ts';
 import { applySchema } from '../../src/persistence/schema.ts';
-import { createTestDatabaseUrl } from '../support/test-database.ts';
+import { connectTestDatabase } from '../support/test-database.ts';
 
 async function connectToEmptyDatabase() {
-  const database = await connectDatabase(createTestDatabaseUrl());
+  const database = await connectTestDatabase();
   onTestFinished(async () => {
     await database.db.dropDatabase();
     await database.db.client.close();

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { seedDatabase } from '../../dev/seed/seed-database.ts';
-import { readSeedImage } from '../../dev/seed/seed-images.ts';
+import { ARTWORK_DIRECTORY, readSeedImage } from '../../dev/seed/seed-images.ts';
 import { createCustomer } from '../support/factories.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
@@ -23,6 +23,13 @@ function runSeed(photoDirectory) {
 async function createPhotoDirectory() {
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'toile-photos-'));
   onTestFinished(() => rm(photoDirectory, { recursive: true }));
+  return photoDirectory;
+}
+
+async function createDirectoryWithSuitPhoto() {
+  const photoDirectory = await createPhotoDirectory();
+  const photo = sharp({ create: { width: 100, height: 50, channels: 3, background: 'navy' } });
+  await photo.toFile(path.join(photoDirectory, 'suits-01.jpg'));
   return photoDirectory;
 }
 
@@ -49,12 +56,27 @@ test.each([
 ])(
   'with one photograph of suits, the image of %s is %i pixels wide',
   async (artworkName, expectedWidth) => {
-    const photoDirectory = await createPhotoDirectory();
-    const photo = sharp({ create: { width: 100, height: 50, channels: 3, background: 'navy' } });
-    await photo.toFile(path.join(photoDirectory, 'suits-01.jpg'));
+    const photoDirectory = await createDirectoryWithSuitPhoto();
 
     const content = await readSeedImage(photoDirectory, artworkName);
 
     expect((await sharp(content).metadata()).width).toBe(expectedWidth);
   },
 );
+
+test('every artwork file decodes', async () => {
+  const fileNames = await readdir(ARTWORK_DIRECTORY);
+
+  const decodings = fileNames.map(async (fileName) => {
+    const content = await readSeedImage(undefined, path.parse(fileName).name);
+    return sharp(content, { failOn: 'error' }).resize(8).raw().toBuffer();
+  });
+
+  await expect(Promise.all(decodings)).resolves.not.toHaveLength(0);
+});
+
+test('refuses an unknown artwork name although a photograph could replace it', async () => {
+  const photoDirectory = await createDirectoryWithSuitPhoto();
+
+  await expect(readSeedImage(photoDirectory, 'suits-unknown')).rejects.toThrow('ENOENT');
+});

@@ -3,15 +3,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { clearDatabase, createTestDatabaseUrl } from './test-database.ts';
+import { clearDatabase, connectTestDatabase } from './test-database.ts';
 import { buildDevServer } from '../../dev/build-dev-server.ts';
 import { createDevContext } from '../../dev/dev-context.ts';
 import { JOBS } from '../../src/jobs/jobs.ts';
-import { connectDatabase } from '../../src/persistence/database.ts';
 import { applySchema } from '../../src/persistence/schema.ts';
 import { exitWithError } from '../../src/run-server.ts';
 
-const database = await connectDatabase(createTestDatabaseUrl()).catch(exitWithError);
+const database = await connectTestDatabase().catch(exitWithError);
 await applySchema(database);
 const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'toile-media-'));
 

@@ -3,9 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { pino } from 'pino';
-import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
 
-import { clearDatabase, createTestDatabaseUrl } from './test-database.ts';
+import { clearDatabase, connectTestDatabase } from './test-database.ts';
+import { createDatabaseUrl } from '../../dev/database-url.ts';
 import { createDevSettings } from '../../dev/dev-settings.ts';
 import { FakeClock } from '../../dev/fake-clock.ts';
 import { FakeMailSender } from '../../dev/fake-mail-sender.ts';
@@ -13,7 +14,6 @@ import { FakeNotifier } from '../../dev/fake-notifier.ts';
 import { FakePaymentProvider } from '../../dev/fake-payment-provider.ts';
 import { buildServer } from '../../src/build-server.ts';
 import { JOBS } from '../../src/jobs/jobs.ts';
-import { connectDatabase } from '../../src/persistence/database.ts';
 import { applySchema } from '../../src/persistence/schema.ts';
 
 /** Far in the future, so that MongoDB's TTL monitor never deletes a test's documents. */
@@ -43,14 +43,14 @@ export function setUpTestServer(overrideContext = () => ({})) {
   };
 
   beforeAll(async () => {
-    server.databaseUrl = createTestDatabaseUrl();
-    server.database = await connectDatabase(server.databaseUrl, {
-      monitorCommands: true,
-      // Only the fault tests crash mongod, so these writes need not wait for its journal.
-      writeConcern: { w: 1, journal: false },
-    });
+    // Creating the indexes takes longer than most files' tests, so a worker's files share them.
+    const databaseName = `${inject('databaseNamePrefix')}_${process.env.VITEST_POOL_ID}`;
+    server.databaseUrl = createDatabaseUrl(databaseName);
+    server.database = await connectTestDatabase(databaseName, { monitorCommands: true });
     server.mediaDirectory = await mkdtemp(path.join(tmpdir(), 'toile-media-'));
     await applySchema(server.database);
+    await server.database.events.deleteMany({});
+    await clearDatabase(server.database);
   });
 
   beforeEach(async () => {
@@ -75,7 +75,6 @@ export function setUpTestServer(overrideContext = () => ({})) {
   });
 
   afterAll(async () => {
-    await server.database.db.dropDatabase();
     await server.database.db.client.close();
     await rm(server.mediaDirectory, { recursive: true });
   });
