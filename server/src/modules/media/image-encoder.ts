@@ -51,11 +51,26 @@ async function decodeImage(
 async function createThumbhash(pixels: Sharp): Promise<string> {
   const { data, info } = await pixels
     .clone()
-    .resize(THUMBHASH_INPUT_SIZE, THUMBHASH_INPUT_SIZE, { fit: 'inside' })
+    .resize(THUMBHASH_INPUT_SIZE, THUMBHASH_INPUT_SIZE, { fit: 'inside', withoutEnlargement: true })
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}
+
+function encodeWebp(pixels: Sharp, width: number): Promise<Buffer> {
+  return pixels.clone().resize({ width }).webp(WEBP_OPTIONS).toBuffer();
+}
+
+/** An image is never enlarged, so the files from `imageWidth` up share one encoding. */
+function encodeFiles(pixels: Sharp, imageWidth: number): Promise<EncodedImage['files']> {
+  const fullSizeEncoding = encodeWebp(pixels, imageWidth);
+  return Promise.all(
+    IMAGE_WIDTHS.map(async (width) => ({
+      width,
+      content: await (width < imageWidth ? encodeWebp(pixels, width) : fullSizeEncoding),
+    })),
+  );
 }
 
 /** Converts an upload into one WebP file for each of `IMAGE_WIDTHS`. */
@@ -65,16 +80,9 @@ export async function encodeImage(input: Buffer): Promise<EncodedImage> {
     throw new ApiError('unsupported_image', 'file is not a complete JPEG, PNG, WebP, AVIF or GIF');
   });
 
-  const [thumbhash, ...files] = await Promise.all([
+  const [thumbhash, files] = await Promise.all([
     createThumbhash(pixels),
-    ...IMAGE_WIDTHS.map(async (fileWidth) => ({
-      width: fileWidth,
-      content: await pixels
-        .clone()
-        .resize({ width: fileWidth, withoutEnlargement: true })
-        .webp(WEBP_OPTIONS)
-        .toBuffer(),
-    })),
+    encodeFiles(pixels, width),
   ]);
   return { width, height, thumbhash, files };
 }
