@@ -119,8 +119,9 @@ function printMistakeResults(name: string, adults: Row[], keys: MeasurementKey[]
     ],
     ['waist and hips swapped', swapValues(cmSamples, 'waist', 'hips'), 'swapped'],
   ];
-  for (const [mistake, samples, reason] of mistakes)
+  for (const [mistake, samples, reason] of mistakes) {
     printResult(`${name}: ${mistake}`, samples, reason);
+  }
 }
 
 const [dataDirectory, half = 'held-out'] = process.argv.slice(2);

@@ -51,7 +51,7 @@ export const channelSchema = z.object({
 export type Channel = z.infer<typeof channelSchema>;
 
 export const channelDetailSchema = channelSchema.extend({
-  /** False if a block or a deleted account prevents sending. */
+  /** False if a block, or a deleted or suspended account, prevents sending. */
   canSend: z.boolean(),
   /** Whether the caller has blocked the other member. */
   isBlocked: z.boolean(),

@@ -45,7 +45,7 @@ export async function seedAccounts(context: SeedContext): Promise<void> {
   }
 }
 
-async function openStore(context: SeedContext, store: StoreSeed): Promise<void> {
+async function seedStore(context: SeedContext, store: StoreSeed): Promise<void> {
   const owner = await requireUser(context, store.owner);
   const fields = storeFieldsSchema.parse({
     ...store,
@@ -72,7 +72,7 @@ async function uploadStoreArtwork(
   return new Map(await Promise.all(entries));
 }
 
-async function fillStore(context: SeedContext, store: StoreSeed): Promise<void> {
+async function seedProductsAndPosts(context: SeedContext, store: StoreSeed): Promise<void> {
   const owner = await requireUser(context, store.owner);
   const imageUrls = await uploadStoreArtwork(context, owner, store);
 
@@ -109,6 +109,6 @@ async function fillStore(context: SeedContext, store: StoreSeed): Promise<void> 
 
 export async function seedCatalogue(context: SeedContext): Promise<void> {
   setDaysAgo(context, SIGN_UP_DAYS_AGO);
-  await Promise.all(STORES.map((store) => openStore(context, store)));
-  for (const store of STORES) await fillStore(context, store);
+  await Promise.all(STORES.map((store) => seedStore(context, store)));
+  for (const store of STORES) await seedProductsAndPosts(context, store);
 }

@@ -148,8 +148,9 @@ function buildTimeline({ statusDaysAgo, events = [] }: OrderSeed): TimelineEvent
 
 async function seedOrder(context: SeedContext, seed: OrderSeed): Promise<Order> {
   const result = await payForOrder(context, seed, TEST_CARD_NUMBERS.approved);
-  if (result.status !== 'approved')
+  if (result.status !== 'approved') {
     throw new Error(`The order of ${seed.product} is ${result.status}`);
+  }
   const { order } = result;
   const customer = await requireUser(context, seed.customer);
   const designer = await context.database.users.findOne({ _id: order.store.ownerId });

@@ -28,16 +28,16 @@ function submitCode(code, email = EMAIL) {
   return client.post('/auth/sessions', { email, code });
 }
 
-/** Submits `count` distinct codes, none equal to `correctCode`, in parallel. */
-function submitIncorrectCodes(correctCode, count) {
-  const codes = Array.from({ length: count }, (_, index) =>
+/** Submits `codeCount` distinct codes, none equal to `correctCode`, in parallel. */
+function submitIncorrectCodes(correctCode, codeCount) {
+  const codes = Array.from({ length: codeCount }, (_, index) =>
     String((Number(correctCode) + index + 1) % 1_000_000).padStart(6, '0'),
   );
   return Promise.all(codes.map((code) => submitCode(code)));
 }
 
 async function exhaustFailedAttemptQuota() {
-  for (let round = 0; round < 4; round++) await submitIncorrectCodes(await requestCode(), 5);
+  for (let index = 0; index < 4; index++) await submitIncorrectCodes(await requestCode(), 5);
 }
 
 function stubRandomInt(value) {
@@ -105,9 +105,9 @@ test.each([
   [5, 400],
 ])(
   'answers a correct code after %i incorrect ones with status %i',
-  async (count, expectedStatus) => {
+  async (codeCount, expectedStatus) => {
     const code = await requestCode();
-    await submitIncorrectCodes(code, count);
+    await submitIncorrectCodes(code, codeCount);
 
     expect((await submitCode(code)).status).toBe(expectedStatus);
   },

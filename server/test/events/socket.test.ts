@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { MILLISECONDS_PER_DAY } from '@toile/contract';
 import { beforeEach, expect, test } from 'vitest';
 
 import { EventNotifier } from '../../src/modules/events/event-notifier.ts';
@@ -117,7 +118,7 @@ test('keeps a socket that answers the heartbeat', async () => {
 test('closes the socket of an expired session', async () => {
   const client = await connectUser(baseUrl, await createCustomer(server));
 
-  server.clock.advanceBy(31 * 24 * 60 * 60 * 1000);
+  server.clock.advanceBy(31 * MILLISECONDS_PER_DAY);
 
   expect(await client.closed).toBe(4401);
 });

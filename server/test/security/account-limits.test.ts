@@ -15,8 +15,8 @@ const TICKET_FIELDS = { type: 'question', subject: 'Sizes', body: 'How do I meas
 
 const server = setUpTestServer();
 
-async function insertDocuments(collectionName, count, fields) {
-  const ids = Array.from({ length: count }, createId);
+async function insertDocuments(collectionName, documentCount, fields) {
+  const ids = Array.from({ length: documentCount }, createId);
   await server.database[collectionName].insertMany(ids.map((_id) => ({ _id, ...fields })));
   return ids;
 }

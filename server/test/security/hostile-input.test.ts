@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 
 import { applyMutation, listHostileMutations, listTextMutations } from './input-mutations.ts';
 import { setUpMarketplace } from './marketplace.ts';
-import { ROUTE_CASES, ROUTE_NAMES, callRoute } from './route-cases.ts';
+import { ROUTE_CASES } from './route-cases.ts';
+import { READ_ROUTE_NAMES, ROUTE_NAMES, WRITE_ROUTE_NAMES, callRoute } from './route-requests.ts';
 import { readAllDocuments } from '../support/stored-data.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
@@ -40,18 +41,15 @@ async function assertStatuses(routeName, mutations, isExpectedStatus) {
 const isNotServerError = (status) => status < 500;
 const isClientError = (status) => status >= 400 && status < 500;
 
-test.each(ROUTE_NAMES.filter((name) => routes[name].method !== 'GET'))(
-  '%s refuses hostile input and writes nothing',
-  async (routeName) => {
-    const documents = await readAllDocuments(server);
+test.each(WRITE_ROUTE_NAMES)('%s refuses hostile input and writes nothing', async (routeName) => {
+  const documents = await readAllDocuments(server);
 
-    await assertStatuses(routeName, listHostileMutations(routes[routeName]), isClientError);
+  await assertStatuses(routeName, listHostileMutations(routes[routeName]), isClientError);
 
-    expect(await readAllDocuments(server)).toEqual(documents);
-  },
-);
+  expect(await readAllDocuments(server)).toEqual(documents);
+});
 
-test.each(ROUTE_NAMES.filter((name) => routes[name].method === 'GET'))(
+test.each(READ_ROUTE_NAMES)(
   '%s answers hostile input without a server error or a write',
   async (routeName) => {
     const documents = await readAllDocuments(server);

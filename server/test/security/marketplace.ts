@@ -29,8 +29,8 @@ async function createMarketplace(server) {
   );
   await advanceTimeAndRunJobs(server, LATE_RESULT_DELAY_MS);
 
-  const newcomer = await createCustomer(server);
-  await requireSuccess(newcomer.post('/auth/codes', { email: newcomer.email }));
+  const newUser = await createCustomer(server);
+  await requireSuccess(newUser.post('/auth/codes', { email: newUser.email }));
   return {
     ...history,
     orderFields,
@@ -38,10 +38,10 @@ async function createMarketplace(server) {
     shippedOrder,
     report,
     checkoutId,
-    newcomer,
-    signInCode: await server.getSignInCode(newcomer.email),
+    newUser,
+    signInCode: await server.getSignInCode(newUser.email),
     // Has a store, so that `store_required` cannot hide a missing ownership check.
-    outsider: await createDesigner(server),
+    otherDesigner: await createDesigner(server),
   };
 }
 

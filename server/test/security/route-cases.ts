@@ -1,8 +1,6 @@
 // For each route: who may call it, and a request that succeeds in the marketplace fixture.
 import { randomUUID } from 'node:crypto';
 
-import { routes } from '@toile/contract';
-
 import { createCallbackRequest } from '../../dev/fake-payment-routes.ts';
 import { TEST_IMAGE } from '../support/factories.ts';
 
@@ -34,7 +32,7 @@ function selectReport(input) {
   });
 }
 
-function sendBody(body) {
+function createBodyBuilder(body) {
   return () => ({ body });
 }
 
@@ -55,30 +53,30 @@ function buildCallback({ checkoutId }, { settings, clock }) {
 
 const selectSavedPost = ({ post }) => ({ params: { kind: 'post', targetId: post.id } });
 const selectWishlistItem = ({ product }) => ({ params: { productId: product.id } });
-const selectBlockedUser = ({ newcomer }) => ({ params: { userId: newcomer.id } });
+const selectBlockedUser = ({ newUser }) => ({ params: { userId: newUser.id } });
 
 export const ROUTE_CASES = {
-  requestSignInCode: definePublic('newcomer', sendBody({ email: 'ada@example.com' })),
-  createSession: definePublic('newcomer', ({ newcomer, signInCode }) => ({
-    body: { email: newcomer.email, code: signInCode },
+  requestSignInCode: definePublic('newUser', createBodyBuilder({ email: 'ada@example.com' })),
+  createSession: definePublic('newUser', ({ newUser, signInCode }) => ({
+    body: { email: newUser.email, code: signInCode },
   })),
-  getHealth: definePublic('newcomer'),
-  getImage: definePublic('newcomer', ({ product }) => ({
+  getHealth: definePublic('newUser'),
+  getImage: definePublic('newUser', ({ product }) => ({
     params: { '*': product.images[0].url.replace('/media/', '') },
   })),
-  getLegalDocument: definePublic('newcomer', () => ({ params: { name: 'terms' } })),
-  getSettings: definePublic('newcomer'),
-  receivePaymentCallback: definePublic('newcomer', buildCallback),
+  getLegalDocument: definePublic('newUser', () => ({ params: { name: 'terms' } })),
+  getSettings: definePublic('newUser'),
+  receivePaymentCallback: definePublic('newUser', buildCallback),
 
   addWishlistItem: defineSignedIn('customer', selectWishlistItem),
   blockUser: defineSignedIn('customer', selectBlockedUser),
   checkAccountDeletion: defineSignedIn('designer'),
-  createClient: defineSignedIn('designer', sendBody({ name: 'Ada' })),
+  createClient: defineSignedIn('designer', createBodyBuilder({ name: 'Ada' })),
   createStore: defineSignedIn(
-    'newcomer',
-    sendBody({ name: 'Studio Ada', bio: '', categories: [], currency: 'USD' }),
+    'newUser',
+    createBodyBuilder({ name: 'Studio Ada', bio: '', categories: [], currency: 'USD' }),
   ),
-  deleteAccount: defineSignedIn('newcomer'),
+  deleteAccount: defineSignedIn('newUser'),
   deleteReview: defineSignedIn('customer', selectStore()),
   deleteSession: defineSignedIn('customer'),
   getAccountSummary: defineSignedIn('customer'),
@@ -114,15 +112,18 @@ export const ROUTE_CASES = {
   listTickets: defineSignedIn('customer'),
   listWishlistProductIds: defineSignedIn('customer'),
   listWithdrawals: defineSignedIn('designer'),
-  registerPushToken: defineSignedIn('customer', sendBody({ token: 'ExpoPushToken[device]' })),
+  registerPushToken: defineSignedIn(
+    'customer',
+    createBodyBuilder({ token: 'ExpoPushToken[device]' }),
+  ),
   removeWishlistItem: defineSignedIn('customer', selectWishlistItem),
-  requestWithdrawal: defineSignedIn('designer', sendBody({ amountMinor: 9000 })),
+  requestWithdrawal: defineSignedIn('designer', createBodyBuilder({ amountMinor: 9000 })),
   saveItem: defineSignedIn('customer', selectSavedPost),
   search: defineSignedIn('customer', () => ({ query: { query: 'm' } })),
   unblockUser: defineSignedIn('customer', selectBlockedUser),
   unregisterPushToken: defineSignedIn('customer'),
   unsaveItem: defineSignedIn('customer', selectSavedPost),
-  updateWishlist: defineSignedIn('customer', sendBody({ isPublic: true })),
+  updateWishlist: defineSignedIn('customer', createBodyBuilder({ isPublic: true })),
   uploadImage: defineSignedIn('customer', buildUpload),
 
   addProgressUpdate: definePrivate(
@@ -208,22 +209,6 @@ export const ROUTE_CASES = {
   updateStore: definePrivate('designer', selectStore({ body: { bio: 'Edited' } })),
 };
 
-export const ROUTE_NAMES = Object.keys(routes);
-
 export function listRouteNames(access) {
   return Object.keys(ROUTE_CASES).filter((name) => ROUTE_CASES[name].access === access);
-}
-
-/** Sends `input` to the route, with `token` if there is one. */
-export function callRoute(server, routeName, token, { params, query, body, headers }) {
-  const { method, path } = routes[routeName];
-  const pathname = path
-    .replace('*', () => encodeURI(params['*']))
-    .replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
-  return server.sendRequest({
-    method,
-    url: `${pathname}?${new URLSearchParams(query)}`,
-    headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
-    body,
-  });
 }

@@ -195,10 +195,10 @@ test('a refused product does not lock the currency', async () => {
 
 test.each(['products', 'posts', 'reviews'])(
   'the %s of a missing store are not found',
-  async (list) => {
+  async (listName) => {
     const customer = await createCustomer(server);
 
-    expect((await customer.get(`/stores/${'0'.repeat(24)}/${list}`)).status).toBe(404);
+    expect((await customer.get(`/stores/${'0'.repeat(24)}/${listName}`)).status).toBe(404);
   },
 );
 

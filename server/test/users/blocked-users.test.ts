@@ -105,7 +105,7 @@ test('accepts a repeated block at the limit', async () => {
   expect((await blockUser(customer, otherUser)).status).toBe(204);
 });
 
-test('skips nobody when a user on the first page is unblocked before the second', async () => {
+test('skips no user when a user on the first page is unblocked before the second', async () => {
   const customer = await createCustomer(server);
   const userIds = await padBlockedUsers(customer, 22);
   const { nextCursor } = (await customer.get('/blocked-users')).body;

@@ -42,7 +42,7 @@ export async function signIn(
   return { token: await createSession(context, user._id), user: presentUser(user) };
 }
 
-/** Returns null unless `token` belongs to an unexpired session of an account in good standing. */
+/** Returns null if `token` has no unexpired session, or its user is suspended or being erased. */
 export async function findCaller(context: Context, token: string): Promise<Caller | null> {
   const { sessions } = context.database;
   const now = context.clock.getTime();
@@ -52,9 +52,9 @@ export async function findCaller(context: Context, token: string): Promise<Calle
       { $lookup: { from: 'users', localField: 'userId', foreignField: '_id', as: 'users' } },
     ])
     .toArray();
-  const user = session?.users[0];
-  if (!session || session.expiresAt <= now || !user || user.isSuspended || user.isErasing)
-    return null;
+  if (!session || session.expiresAt <= now) return null;
+  const [user] = session.users;
+  if (!user || user.isSuspended || user.isErasing) return null;
 
   const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
   if (expiresAt.getTime() - session.expiresAt.getTime() > RENEWAL_INTERVAL_MS) {

@@ -21,13 +21,13 @@ function createInvalidCodeError(): ApiError {
 
 /** Mails a new code, which replaces any earlier one. */
 export async function sendSignInCode(context: Context, email: string): Promise<void> {
-  const reservation = await reserveSignInQuota(context, email, 'codeRequests');
+  const releaseQuota = await reserveSignInQuota(context, email, 'codeRequests');
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
     await context.mailSender.sendSignInCode(email, code);
   } catch (error) {
     context.logger.error({ err: error }, 'sendSignInCode failed');
-    await reservation.release();
+    await releaseQuota();
     throw new ApiError('mail_unavailable', 'The mail server did not accept the message');
   }
 
@@ -57,10 +57,10 @@ export async function consumeSignInCode(
     { $inc: { attemptCount: 1 } },
   );
   if (matchedCount === 0) throw createInvalidCodeError();
-  const reservation = await reserveSignInQuota(context, email, 'failedAttempts');
+  const releaseQuota = await reserveSignInQuota(context, email, 'failedAttempts');
 
   const codeHash = hashCode(context, email, code);
   const { deletedCount } = await signInCodes.deleteOne({ _id: email, codeHash });
   if (deletedCount === 0) throw createInvalidCodeError();
-  await reservation.release();
+  await releaseQuota();
 }

@@ -9,16 +9,15 @@ const QUOTAS = {
   failedAttempts: { maxCount: 20, windowMs: MILLISECONDS_PER_DAY },
 };
 
-export interface QuotaReservation {
-  release(): Promise<void>;
-}
-
-/** Atomically records one use in the sliding window of `email`, or throws `rate_limited`. */
+/**
+ * Atomically records one use in the sliding window of `email`, or throws `rate_limited`. Resolves to
+ * a function that removes the use again.
+ */
 export async function reserveSignInQuota(
   context: Context,
   email: string,
   quotaName: keyof typeof QUOTAS,
-): Promise<QuotaReservation> {
+): Promise<() => Promise<void>> {
   const { signInQuotas } = context.database;
   const { maxCount, windowMs } = QUOTAS[quotaName];
   const now = context.clock.getTime();
@@ -30,6 +29,7 @@ export async function reserveSignInQuota(
     { $set: { expiresAt: addDays(now, 1) } },
     { upsert: true },
   );
+  // Entries are newest first, so the quota is exhausted if entry number `maxCount` is in the window.
   const { matchedCount } = await signInQuotas.updateOne(
     { _id: email, [`${quotaName}.${maxCount - 1}.at`]: { $not: { $gt: windowStart } } },
     { $push: { [quotaName]: { $each: [entry], $position: 0, $slice: maxCount } } },
@@ -39,9 +39,7 @@ export async function reserveSignInQuota(
     throw new ApiError('rate_limited', message);
   }
 
-  return {
-    async release() {
-      await signInQuotas.updateOne({ _id: email }, { $pull: { [quotaName]: { id: entry.id } } });
-    },
+  return async function releaseQuota() {
+    await signInQuotas.updateOne({ _id: email }, { $pull: { [quotaName]: { id: entry.id } } });
   };
 }

@@ -21,14 +21,8 @@ async function resolveOwnProductIds(
   productIds: string[],
 ): Promise<string[]> {
   const distinctIds = removeDuplicates(productIds);
-  const ownedCount = await context.database.products.countDocuments(
-    {
-      _id: { $in: distinctIds },
-      ownerId,
-      active: true,
-    },
-    GROUP_OPTIONS,
-  );
+  const filter = { _id: { $in: distinctIds }, ownerId, active: true };
+  const ownedCount = await context.database.products.countDocuments(filter, GROUP_OPTIONS);
   if (ownedCount < distinctIds.length) {
     throw createFieldError('productIds', "Expected active products of the caller's store");
   }
@@ -81,9 +75,9 @@ export async function listOwnPosts(
 export async function getPost(context: Context, user: UserDocument, postId: string): Promise<Post> {
   const document = await context.database.posts.findOne({ _id: postId, isSuspended: false });
   if (!document) throw createNotFoundError('Post', postId);
-  const present = document.ownerId === user._id ? presentPosts : presentVisiblePosts;
-  const [post] = await present(context, user, [document]);
-  if (!post) throw createNotFoundError('Post', postId);
+  const [post] = await presentPosts(context, user, [document]);
+  const isHidden = post?.products.length === 0 && document.ownerId !== user._id;
+  if (!post || isHidden) throw createNotFoundError('Post', postId);
   return post;
 }
 

@@ -28,7 +28,8 @@ import { lockStoreCurrency, requireOpenStore } from '../stores/store-service.ts'
 import type { UserDocument } from '../users/user-collection.ts';
 import { requireStoreId } from '../users/user-service.ts';
 
-const UNLISTED_FIELDS = {
+/** Omits the fields that no response contains. */
+const LIST_PROJECTION = {
   ownerId: 0,
   isSuspended: 0,
   searchTokens: 0,
@@ -77,18 +78,13 @@ export async function getProduct(
 export async function listProducts(
   context: Context,
   user: UserDocument,
-  {
-    storeId,
-    query,
-    category,
-    sort,
-    cursor,
-  }: ProductListQuery & { storeId?: string; query?: string },
+  listQuery: ProductListQuery & { storeId?: string; query?: string },
 ): Promise<Page<Product>> {
+  const { storeId, query, category, sort, cursor } = listQuery;
   const { items, nextCursor } = await findPage(
     context.database.products,
     { ...createListedProductFilter(user), ...createSearchFilter(query), storeId, category },
-    { cursor, order: PAGE_ORDERS[sort], projection: UNLISTED_FIELDS },
+    { cursor, order: PAGE_ORDERS[sort], projection: LIST_PROJECTION },
   );
   return { items: await presentProducts(context, user, items), nextCursor };
 }

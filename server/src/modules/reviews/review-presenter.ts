@@ -27,6 +27,6 @@ export async function loadReviewPresenter(
 }
 
 export async function presentReview(context: Context, review: ReviewDocument): Promise<Review> {
-  const present = await loadReviewPresenter(context, [review]);
-  return present(review);
+  const presentLoadedReview = await loadReviewPresenter(context, [review]);
+  return presentLoadedReview(review);
 }

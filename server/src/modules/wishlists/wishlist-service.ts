@@ -3,7 +3,6 @@ import { LIMITS, type Page, type Product } from '@toile/contract';
 import type { WishlistDocument } from './wishlist-collection.ts';
 import { ApiError, createNotFoundError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
-import { GROUP_OPTIONS } from '../../persistence/group-options.ts';
 import { indexById } from '../../persistence/ids.ts';
 import { decodeCursor, encodeCursor } from '../../persistence/pagination.ts';
 import { createListedProductFilter } from '../products/product-collection.ts';
@@ -65,12 +64,9 @@ export function listWishlistProductIds(context: Context, userId: string): Promis
 }
 
 export async function isWishlistPublic(context: Context, userId: string): Promise<boolean> {
-  return (
-    (await context.database.wishlists.countDocuments(
-      { _id: userId, isPublic: true },
-      GROUP_OPTIONS,
-    )) > 0
-  );
+  const { wishlists } = context.database;
+  const wishlist = await wishlists.findOne({ _id: userId }, { projection: { isPublic: 1 } });
+  return wishlist?.isPublic ?? false;
 }
 
 export async function setWishlistVisibility(

@@ -1,5 +1,5 @@
+import { ADDED_CLIENTS, WITHDRAWALS } from './data/designer-account.ts';
 import { MAISON_VERTE } from './data/stores/maison-verte.ts';
-import { ADDED_CLIENTS, WITHDRAWALS } from './data/studio.ts';
 import { type SeedContext, requireUser, setDaysAgo } from './seed-context.ts';
 import { createClient } from '../../src/modules/clients/client-service.ts';
 import { createMeasurementSet } from '../../src/modules/measurement-sets/measurement-set-service.ts';
