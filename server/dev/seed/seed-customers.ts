@@ -14,7 +14,7 @@ import {
 } from './seed-context.ts';
 import { createMeasurementSet } from '../../src/modules/measurement-sets/measurement-set-service.ts';
 import { saveItem } from '../../src/modules/saved-items/saved-item-service.ts';
-import { createTicket } from '../../src/modules/tickets/ticket-service.ts';
+import { createTicket, markTicketSeen } from '../../src/modules/tickets/ticket-service.ts';
 import {
   addWishlistItem,
   setWishlistVisibility,
@@ -59,5 +59,6 @@ export async function seedCustomerAccount(context: SeedContext): Promise<void> {
     const { id } = await createTicket(context, user, fields);
     // No service answers a ticket: staff run this update in the database console.
     await context.database.tickets.updateOne({ _id: id }, { $set: { status, reply } });
+    if (status === 'closed') await markTicketSeen(context, userId, id);
   }
 }

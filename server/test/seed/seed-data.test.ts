@@ -113,6 +113,10 @@ test('gives the customer a ticket in every status', async () => {
   );
 });
 
+test('leaves one ticket reply unseen', async () => {
+  expect((await requireSuccess(customer.get('/badges'))).customer.unseenReplyCount).toBe(1);
+});
+
 test('gives the customer an answered fit report that is still open', async () => {
   const orders = await listAllItems(customer, '/orders');
 
