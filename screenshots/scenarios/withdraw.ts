@@ -67,6 +67,33 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'withdraw',
+    state: 'failure',
+    account: 'designer',
+    setUp: (preview) => preview.failRequests('requestWithdrawal'),
+    async show(preview) {
+      await openWithdraw(preview);
+      await preview.fillField('Amount', '200');
+      await preview.pressButton('Request withdrawal');
+      await preview.waitForText("Couldn't connect");
+    },
+  },
+  {
+    screen: 'withdraw',
+    state: 'negative-balance',
+    account: 'designer',
+    setUp: (preview) =>
+      preview.editResponse('getBalance', (balance) => ({
+        ...balance,
+        availableMinor: -14_850,
+        payableMinor: 0,
+      })),
+    async show(preview) {
+      await openWithdraw(preview);
+      await preview.waitForText(/^A refund took your balance/);
+    },
+  },
+  {
+    screen: 'withdraw',
     state: 'new-store',
     account: 'newDesigner',
     async show(preview) {
