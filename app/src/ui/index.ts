@@ -36,5 +36,6 @@ export * from './typography';
 export * from './use-announcement';
 export * from './use-dismiss-gesture';
 export * from './use-hardware-back';
+export * from './use-min-width-style';
 export * from './use-scroll-to-view';
 export * from './use-text-input-colors';

@@ -3,7 +3,6 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import type { z } from 'zod';
 
 import { CARD_FIELD_MESSAGES, cardFormSchema } from './card-form-schema';
@@ -11,12 +10,11 @@ import { findCardBrand, formatCardNumber, formatExpiry, formatSecurityCode } fro
 import { UNKNOWN_RESULT_TEXT, describePaymentError } from './payment-error-text';
 import type { Payment } from './use-payment';
 import { hasErrorCode } from '../../api/request-error';
-import { Column, Icon, Notice, Row, Sheet, Text } from '../../ui';
+import { Column, Icon, Notice, Row, Sheet, Text, useMinWidthStyle } from '../../ui';
 import { FormTextField } from '../forms/form-text-field';
 import { SubmitButton } from '../forms/submit-button';
 import { useAppForm } from '../forms/use-app-form';
 
-/** With less room than this, scaled with the text, Expiry and Security code each take a line. */
 const MIN_SHORT_FIELD_WIDTH = 110;
 
 type CardControl = Control<z.input<typeof cardFormSchema>, unknown, Card>;
@@ -52,8 +50,7 @@ export function CardSheet({
   });
   const { isResultUnknown, isPending, error } = payment;
   const isRetry = error !== null && !hasErrorCode(error, 'price_changed');
-  const { fontScale } = useWindowDimensions();
-  const shortFieldStyle = { flexGrow: 1, flexBasis: MIN_SHORT_FIELD_WIDTH * fontScale };
+  const shortFieldStyle = useMinWidthStyle(MIN_SHORT_FIELD_WIDTH);
 
   return (
     <Sheet

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { LengthField } from './length-field';
 import { MissedDateReminder, NeededByField } from './needed-by-field';
-import { type OrderDetails, type OrderForm } from './order-form';
+import type { OrderDetails, OrderForm } from './order-form';
 import { OrderSummary, calculateTotalMinor } from './order-summary';
 import { describePaymentError } from './payment-error-text';
 import { SetField } from './set-field';
@@ -88,6 +88,7 @@ export function OrderFormSheet({
         control={control}
         name="address"
         label="Delivery address"
+        placeholder="Name, phone and address"
         hint={describeDelivery(product)}
         autoComplete="street-address"
         autoCapitalize="words"
@@ -100,6 +101,7 @@ export function OrderFormSheet({
         name="notes"
         label="Notes for the designer"
         isOptional
+        placeholder="The occasion, or how you like it to fit"
         lengthLimit={LIMITS.orderNotesLength}
         multiline
       />

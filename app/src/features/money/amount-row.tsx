@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row, Text } from '../../ui';
+import { Column, Row, Text, spacing, useMinWidthStyle } from '../../ui';
 import { formatAmount } from '../formatting/numbers';
+
+const MIN_LABEL_WIDTH = 90;
 
 interface AmountRowProps {
   label: string;
@@ -16,11 +19,18 @@ export function AmountRow({
   currency,
   isEmphasized,
 }: AmountRowProps): ReactElement {
+  const labelStyle = useMinWidthStyle(MIN_LABEL_WIDTH);
   const variant = isEmphasized ? 'bodyStrong' : 'body';
   const amount = formatAmount(amountMinor, currency);
   return (
-    <Row accessible aria-label={`${label}, ${amount}`} gap="md" align="flex-start">
-      <Column isFlexible>
+    <Row
+      accessible
+      aria-label={`${label}, ${amount}`}
+      align="flex-start"
+      isWrapping
+      style={styles.row}
+    >
+      <Column style={labelStyle}>
         <Text variant={variant} color={isEmphasized ? 'text' : 'textSecondary'}>
           {label}
         </Text>
@@ -31,3 +41,5 @@ export function AmountRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: spacing.md } });

@@ -1,17 +1,17 @@
 import type { Order } from '@toile/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isAwaitingShipment, isOrderActive } from './order-state';
 import { OrderStatusChip } from './order-status-chip';
 import { capitalizeText, describeOrderTiming } from './order-text';
 import { OrderTitle } from './order-title';
-import { Column, Row, Text, Touchable, createStyles, spacing } from '../../ui';
+import { Column, Row, Text, Touchable, createStyles, spacing, useMinWidthStyle } from '../../ui';
 import { countDaysUntil } from '../formatting/dates';
 import { useAppNavigation } from '../navigation/screen-params';
 import { Photo } from '../photos/photo';
 
-/** With less room than this, scaled with the text, the chip wraps to a line of its own. */
+const PHOTO_WIDTH = 52;
 const MIN_LINK_WIDTH = 156;
 
 interface DesignerOrderRowProps {
@@ -30,7 +30,7 @@ export function DesignerOrderRow({
 }: DesignerOrderRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const linkWidthStyle = useMinWidthStyle(MIN_LINK_WIDTH);
   const { text, isCritical } = describeOrderTiming(order);
   const isDueSoon = isAwaitingShipment(order) && countDaysUntil(order.dueDate) <= 1;
   const captionColor = isCritical || isDueSoon ? 'danger' : 'textSecondary';
@@ -39,9 +39,9 @@ export function DesignerOrderRow({
     <Row isWrapping justify="flex-end" style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('ProjectDetail', { orderId: order.id })}
-        style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}
+        style={[styles.link, linkWidthStyle]}
       >
-        <Photo image={order.product.image} width={52} />
+        <Photo image={order.product.image} width={PHOTO_WIDTH} />
         <Column isFlexible>
           <OrderTitle order={order} />
           <Row isWrapping style={styles.caption}>
@@ -73,8 +73,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   link: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -30,6 +30,26 @@ function findDisabledReason(order: Order, formValues: MeasurementFormValues): st
   return changes.length === 0 ? 'Change a measurement to continue.' : undefined;
 }
 
+function ClosedCorrectionNotice({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
+  if (order.status === 'cancelled')
+    return <Notice tone="neutral" title="This project was cancelled" />;
+  return (
+    <Notice
+      tone="warning"
+      title="Work has already started"
+      description={`Ask ${order.store.name} if the piece can still be adjusted.`}
+    >
+      <Button
+        label="Message the designer"
+        variant="secondary"
+        isSmall
+        onPress={() => navigation.navigate('ChatThread', { storeId: order.storeId })}
+      />
+    </Notice>
+  );
+}
+
 interface ReviewButtonProps {
   order: Order;
   form: MeasurementForm;
@@ -48,7 +68,6 @@ function ReviewButton({ order, form, onReview }: ReviewButtonProps): ReactElemen
 }
 
 export function CorrectionForm({ order }: { order: Order }): ReactElement {
-  const navigation = useAppNavigation();
   const { product, store, measurementSnapshot } = order;
   const form = useMeasurementForm(measurementSnapshot, product.requiredMeasurementKeys);
   const closeForm = useCloseForm(form.formState.isDirty);
@@ -69,22 +88,7 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
         order={order}
         description={`${store.name} · ${measurementSnapshot.label}`}
       />
-      {!canCorrectMeasurements(order) && (
-        <Notice
-          tone="warning"
-          title={
-            order.status === 'cancelled' ? 'This project was cancelled' : 'Work has already started'
-          }
-          description="Message the designer about the change."
-        >
-          <Button
-            label="Message the designer"
-            variant="secondary"
-            isSmall
-            onPress={() => navigation.navigate('ChatThread', { storeId: store.id })}
-          />
-        </Notice>
-      )}
+      {!canCorrectMeasurements(order) && <ClosedCorrectionNotice order={order} />}
       <MeasurementFields form={form} category={product.category} isUnitFixed />
       <CorrectionSheet
         order={order}

@@ -7,9 +7,10 @@ import { useAppNavigation } from '../../features/navigation/screen-params';
 import { isOrderActive } from '../../features/orders/order-state';
 import { OrderStatusChip } from '../../features/orders/order-status-chip';
 import { Photo } from '../../features/photos/photo';
-import { Column, Row, Text, Touchable, spacing } from '../../ui';
+import { Column, Row, Text, Touchable, spacing, useMinWidthStyle } from '../../ui';
 
 export const SUMMARY_PHOTO_WIDTH = 76;
+const MIN_TEXT_WIDTH = 160;
 
 interface ProjectSummaryProps extends ProjectProps {
   onChangeStatus: () => void;
@@ -17,10 +18,11 @@ interface ProjectSummaryProps extends ProjectProps {
 
 export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryProps): ReactElement {
   const navigation = useAppNavigation();
+  const textStyle = useMinWidthStyle(MIN_TEXT_WIDTH);
   const canChangeStatus = role === 'designer' && isOrderActive(order);
   const amount = formatAmount(order.amountMinor, order.currency);
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping>
       <Touchable
         aria-label={role === 'customer' ? 'View the piece' : 'View the product'}
         disabled={role === 'customer' && order.hasDeletedParty}
@@ -29,7 +31,7 @@ export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryPr
       >
         <Photo image={order.product.image} width={SUMMARY_PHOTO_WIDTH} />
       </Touchable>
-      <Column isFlexible>
+      <Column style={textStyle}>
         <Text role="heading" variant="title">
           {order.product.name}
         </Text>

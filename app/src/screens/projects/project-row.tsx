@@ -1,6 +1,5 @@
 import type { Order } from '@toile/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ProjectRowLayout } from './project-row-layout';
 import { formatAmount } from '../../features/formatting/numbers';
@@ -13,7 +12,9 @@ import {
   formatRelativeDay,
 } from '../../features/orders/order-text';
 import { OrderTitle } from '../../features/orders/order-title';
-import { Column, Row, Text, Touchable } from '../../ui';
+import { Column, Row, Text, Touchable, useMinWidthStyle } from '../../ui';
+
+const MIN_TEXT_WIDTH = 120;
 
 function RefundCaption({ order }: { order: Order }): ReactElement {
   const amount = formatAmount(order.amountMinor, order.currency);
@@ -26,6 +27,7 @@ function RefundCaption({ order }: { order: Order }): ReactElement {
 
 export function ProjectRow({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
+  const textStyle = useMinWidthStyle(MIN_TEXT_WIDTH);
   const { text, isCritical } = describeOrderTiming(order);
   const isAwaitingConfirmation = order.status === 'paid' && !isCritical;
   return (
@@ -40,8 +42,8 @@ export function ProjectRow({ order }: { order: Order }): ReactElement {
           )
         }
       >
-        <Row gap="sm" align="flex-start">
-          <Column isFlexible>
+        <Row gap="sm" align="flex-start" isWrapping>
+          <Column style={textStyle}>
             <OrderTitle order={order} />
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {order.store.name}
@@ -52,13 +54,9 @@ export function ProjectRow({ order }: { order: Order }): ReactElement {
                 : capitalizeText(text)}
             </Text>
           </Column>
-          <View style={styles.chip}>
-            <OrderStatusChip status={order.status} />
-          </View>
+          <OrderStatusChip status={order.status} />
         </Row>
       </ProjectRowLayout>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ chip: { maxWidth: '55%' } });

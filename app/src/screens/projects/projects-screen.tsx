@@ -23,12 +23,6 @@ const FILTER_OPTIONS: Option<ProjectFilter>[] = [
   { value: 'past', label: 'Past' },
 ];
 
-const PAST_EMPTY_STATE: EmptyStateProps = {
-  icon: Archive,
-  title: 'No past projects',
-  description: 'Completed and cancelled projects are kept here.',
-};
-
 function renderProject({ item }: { item: Checkout | Order }): ReactElement {
   return 'statusHistory' in item ? <ProjectRow order={item} /> : <CheckoutRow checkout={item} />;
 }
@@ -52,6 +46,12 @@ export function ProjectsScreen(): ReactElement {
       onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
     },
   };
+  const pastEmptyState: EmptyStateProps = {
+    icon: Archive,
+    title: 'No past projects',
+    description: 'Completed and cancelled projects are kept here.',
+    action: { label: 'Show active projects', onPress: () => setFilter('active') },
+  };
 
   return (
     <TabScreen title="Projects">
@@ -72,7 +72,7 @@ export function ProjectsScreen(): ReactElement {
         hasBanner={false}
         renderItem={renderProject}
         skeleton={<ProjectsSkeleton />}
-        emptyState={filter === 'active' ? activeEmptyState : PAST_EMPTY_STATE}
+        emptyState={filter === 'past' && !hasNoProjects ? pastEmptyState : activeEmptyState}
       />
     </TabScreen>
   );
