@@ -1,4 +1,4 @@
-import type { Order } from '@toile/contract';
+import { type Order, addDays, toCalendarDate } from '@toile/contract';
 
 import { openAccount } from '../account-menu.ts';
 import type { Preview } from '../preview.ts';
@@ -64,6 +64,17 @@ export const scenarios: Scenario[] = [
   createDetailScenario('paid', /Adire maxi gown/),
   createDetailScenario('corrected', /Camel wrap coat/, { act: (preview) => preview.scrollBy(300) }),
   createDetailScenario('shipped', /Kente A-line skirt/),
+  {
+    ...createDetailScenario('late', /Emerald wrap gown/, {
+      act: (preview) => preview.waitForText('Running late'),
+    }),
+    setUp: (preview) =>
+      preview.editResponse('getOrder', (order) => ({
+        ...order,
+        dueDate: toCalendarDate(addDays(new Date(), -3)),
+        canReportProblem: true,
+      })),
+  },
   createDetailScenario('completed', /White poplin shirt/, { filter: 'Past' }),
   createDetailScenario('cancelled', /Blue stripe shirt/, { filter: 'Past' }),
   createDetailScenario('problem-report', /Sage pleated skirt/),

@@ -2,17 +2,12 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, toCalendarDate } from '@toile/contract';
 
-import { prepareOrder, prepareReportedOrder } from './order-setup';
+import { openDesignerProject, prepareOrder, prepareReportedOrder } from './order-setup';
 import { toLocalCalendarDate } from '../../src/features/formatting/dates';
 import { launchApp } from '../support/launch-app';
 import { dropSockets, holdResponses } from '../support/test-network';
 import { advanceOrder, requireSuccess, server } from '../support/test-server';
 import { fillField, openTab, pressButton, pressControl } from '../support/user-actions';
-
-async function openProject(designer) {
-  await launchApp({ user: designer });
-  await pressButton(/Emerald wrap gown/);
-}
 
 async function confirmStatusChange(newChipName) {
   await pressButton('Confirm');
@@ -72,7 +67,7 @@ test('an order whose due date has passed is confirmed as due today', async () =>
 
 test('cancelling from the sheet refunds the customer', async () => {
   const { designer } = await prepareOrder();
-  await openProject(designer);
+  await openDesignerProject(designer);
 
   await pressButton('Update status');
   await pressControl('radio', /Amara gets \$100.00 back/);
@@ -83,7 +78,7 @@ test('cancelling from the sheet refunds the customer', async () => {
 
 test('a tracking note given on shipping appears on the timeline', async () => {
   const { designer } = await prepareOrder({ status: 'ready' });
-  await openProject(designer);
+  await openDesignerProject(designer);
 
   await pressButton('Update status');
   await fillField('Tracking note', 'DHL 4471 2290');

@@ -4,16 +4,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '../../api/connectivity';
-import { OFFLINE_TITLE } from '../../api/error-text';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { useAppNavigation } from '../../features/navigation/screen-params';
+import { isOrderActive } from '../../features/orders/order-state';
 import { useStatusChange } from '../../features/orders/use-status-change';
 import { Column, Divider, MenuRow, useDialogs, useToast } from '../../ui';
 
 function CancelOrderRow({ order }: { order: Order }): ReactElement {
-  const isOnline = useIsOnline();
   const showToast = useToast();
   const { askConfirmation } = useDialogs();
   const { showError } = useWriteGuard();
@@ -39,10 +37,11 @@ function CancelOrderRow({ order }: { order: Order }): ReactElement {
     <MenuRow
       icon={CircleX}
       label="Cancel order"
-      description={isOnline ? 'Full refund until the designer confirms.' : OFFLINE_TITLE}
+      description="Full refund until the designer confirms."
       isDestructive
       hasChevron={false}
-      isDisabled={!isOnline || statusChange.isPending}
+      requiresConnection
+      isDisabled={statusChange.isPending}
       onPress={cancelOrder}
     />
   );
@@ -50,7 +49,9 @@ function CancelOrderRow({ order }: { order: Order }): ReactElement {
 
 export function CustomerActions({ order }: { order: Order }): ReactElement | null {
   const navigation = useAppNavigation();
-  if (order.hasDeletedParty && !order.canReportProblem) return null;
+  // While the order is active, ProjectNotice offers the report instead.
+  const hasReportRow = order.canReportProblem && !isOrderActive(order);
+  if (order.hasDeletedParty && !hasReportRow) return null;
   return (
     <Column>
       <Divider />
@@ -61,7 +62,7 @@ export function CustomerActions({ order }: { order: Order }): ReactElement | nul
           onPress={() => navigation.navigate('Store', { storeId: order.storeId })}
         />
       )}
-      {order.canReportProblem && (
+      {hasReportRow && (
         <MenuRow
           icon={Flag}
           label="Report a problem"

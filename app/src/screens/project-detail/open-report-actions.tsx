@@ -17,7 +17,6 @@ interface ReportProps {
 }
 
 function CloseReportButton({ order, report }: ReportProps): ReactElement {
-  const isOnline = useIsOnline();
   const showToast = useToast();
   const { askConfirmation } = useDialogs();
   const { showError } = useWriteGuard();
@@ -44,7 +43,7 @@ function CloseReportButton({ order, report }: ReportProps): ReactElement {
     <Button
       label="Close report"
       isSmall
-      isDisabled={!isOnline}
+      requiresConnection
       isPending={closeReport.isPending}
       onPress={confirmClosing}
     />
@@ -72,7 +71,6 @@ function AnswerButton({ order, report }: ReportProps): ReactElement {
 
 function EscalateButton({ order, report }: ReportProps): ReactElement {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const showToast = useToast();
   const { askConfirmation } = useDialogs();
   const { showError } = useWriteGuard();
@@ -100,7 +98,7 @@ function EscalateButton({ order, report }: ReportProps): ReactElement {
       label="Ask Toile to step in"
       variant="secondary"
       isSmall
-      isDisabled={!isOnline}
+      requiresConnection
       isPending={escalateReport.isPending}
       onPress={confirmEscalation}
     />

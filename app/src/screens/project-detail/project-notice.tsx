@@ -1,16 +1,21 @@
-import { CONFIRMATION_PERIOD_DAYS, type Canceller } from '@toile/contract';
+import { CONFIRMATION_PERIOD_DAYS, type Canceller, type Order } from '@toile/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
+import Package from 'lucide-react-native/icons/package';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Star from 'lucide-react-native/icons/star';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { type ProjectProps, getOtherPartyName } from './project-props';
-import { formatLongDate, formatTime } from '../../features/formatting/dates';
+import { formatLongDate, formatShortDate, formatTime } from '../../features/formatting/dates';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { canCorrectMeasurements, findOpenReport } from '../../features/orders/order-state';
+import {
+  canCorrectMeasurements,
+  findOpenReport,
+  isOrderActive,
+} from '../../features/orders/order-state';
 import { Button, Notice } from '../../ui';
 
 function describeCanceller(canceller: Canceller, project: ProjectProps): string {
@@ -25,6 +30,33 @@ function describeRefund({ order, role }: ProjectProps): string {
   return order.refundStatus === 'refunded'
     ? `${amount} was refunded to ${recipient}.`
     : `A refund of ${amount} to ${recipient} is pending.`;
+}
+
+/** For an order that has shipped or is overdue. */
+function DeliveryNotice({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
+  const text =
+    order.status === 'shipped'
+      ? {
+          icon: Package,
+          title: 'Has it arrived?',
+          description: 'Try it on before you confirm receipt.',
+        }
+      : {
+          icon: Clock,
+          title: 'Running late',
+          description: `Ask ${order.store.name} for a new date, or report it.`,
+        };
+  return (
+    <Notice tone="neutral" {...text}>
+      <Button
+        label="Report a problem"
+        variant="secondary"
+        isSmall
+        onPress={() => navigation.navigate('ProblemReportForm', { orderId: order.id })}
+      />
+    </Notice>
+  );
 }
 
 function CustomerNotice({ order }: ProjectProps): ReactElement | null {
@@ -64,7 +96,7 @@ function DesignerNotice({ order }: ProjectProps): ReactElement {
         <Notice
           tone="info"
           icon={Clock}
-          title={`Confirm by ${formatLongDate(deadline)}, ${formatTime(deadline)}`}
+          title={`Confirm by ${formatShortDate(deadline)}, ${formatTime(deadline)}`}
           description="Otherwise it is cancelled and refunded."
         />
       ) : null}
@@ -93,7 +125,8 @@ export function DeletedPartyNotice({ role }: Pick<ProjectProps, 'role'>): ReactE
 
 /** What the order's current status asks of the user, if anything. */
 export function ProjectNotice(project: ProjectProps): ReactElement {
-  const { cancelledBy } = project.order;
+  const { order } = project;
+  const { cancelledBy } = order;
   if (cancelledBy) {
     return (
       <Notice
@@ -105,7 +138,10 @@ export function ProjectNotice(project: ProjectProps): ReactElement {
     );
   }
   return project.role === 'customer' ? (
-    <CustomerNotice {...project} />
+    <>
+      <CustomerNotice {...project} />
+      {order.canReportProblem && isOrderActive(order) && <DeliveryNotice order={order} />}
+    </>
   ) : (
     <DesignerNotice {...project} />
   );

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProjectRowLayout } from './project-row-layout';
-import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
@@ -35,7 +34,6 @@ function CheckoutHeading({ checkout }: CheckoutRowProps): ReactElement {
 
 function DeclinedRow({ checkout }: CheckoutRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const { showError } = useWriteGuard();
   const dismissCheckout = useApiMutation('dismissCheckout', {
     invalidatedRoutes: ['listCheckouts'],
@@ -65,7 +63,8 @@ function DeclinedRow({ checkout }: CheckoutRowProps): ReactElement {
         icon={X}
         label="Dismiss"
         color="textSecondary"
-        isDisabled={!isOnline || dismissCheckout.isPending}
+        requiresConnection
+        isDisabled={dismissCheckout.isPending}
         onPress={() => dismissCheckout.mutate({ params: { id: checkout.id } })}
         style={styles.dismissButton}
       />
