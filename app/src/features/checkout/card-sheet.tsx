@@ -3,6 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { CARD_FIELD_MESSAGES, cardFormSchema } from './card-form-schema';
@@ -52,6 +53,12 @@ export function CardSheet({
   const isRetry = error !== null && !hasErrorCode(error, 'price_changed');
   const shortFieldStyle = useMinWidthStyle(MIN_SHORT_FIELD_WIDTH);
 
+  function submitCard(card: Card): void {
+    // On a small phone, the keyboard and an error would leave no room for the fields.
+    Keyboard.dismiss();
+    onPay(card);
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -69,7 +76,7 @@ export function CardSheet({
           isPending={isPending}
           error={isResultUnknown ? undefined : error}
           errorText={describePaymentError(error)}
-          onPress={handleSubmit(onPay)}
+          onPress={handleSubmit(submitCard)}
         />
       }
     >

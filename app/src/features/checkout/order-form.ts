@@ -2,7 +2,6 @@ import {
   type MeasurementSet,
   type MeasurementUnit,
   type OrderFields,
-  convertAndRoundMeasurement,
   measurementUnitSchema,
   orderFieldsSchema,
 } from '@toile/contract';
@@ -15,6 +14,7 @@ import {
   findMeasurementError,
   parseMeasurementValue,
 } from '../measurements/measurement-input';
+import { convertToTapeValue } from '../measurements/tape-value';
 
 /** `unit` is the one that the text was typed in, which outlasts a change of set. */
 const lengthInputSchema = z.object({ text: z.string(), unit: measurementUnitSchema.optional() });
@@ -46,7 +46,7 @@ export function resolveLengthInput(
 export function parseLength(input: LengthInput | null, set: MeasurementSet): number | undefined {
   const { text, unit } = resolveLengthInput(input, set);
   const value = parseMeasurementValue(text, unit);
-  return value && convertAndRoundMeasurement(value, unit, set.unit);
+  return value && convertToTapeValue(value, unit, set.unit);
 }
 
 function createOrderFormSchema(

@@ -48,14 +48,18 @@ interface StatusFieldsProps {
 }
 
 function DueDateField({ order, control }: StatusFieldsProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'dueDate' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'dueDate' });
   return (
     <DateField
+      ref={ref}
       label="Due date"
-      value={field.value}
-      hint={describeRequestedDate(order, field.value)}
+      value={value}
+      hint={describeRequestedDate(order, value)}
       error={fieldState.error?.message}
-      onChange={field.onChange}
+      onChange={onChange}
     />
   );
 }
