@@ -78,7 +78,7 @@ export const scenarios: Scenario[] = [
     account: 'designer',
     routeName: 'listOrders',
     openScreen: (preview) => preview.pressButton('See all'),
-    loadedText: /problem reported/,
+    loadedText: /problem reported/i,
   }),
   {
     screen: 'all-projects',

@@ -5,7 +5,7 @@ import type { Scenario } from '../scenario.ts';
 
 const PAID_ROW = /Emerald wrap gown.*Noor/;
 const LATE_ROW = /late/;
-const REPORTED_ROW = /problem reported/;
+const REPORTED_ROW = /problem reported/i;
 const COMPLETED_ROW = /Emerald wrap gown.*Zainab/;
 
 /** Opens an active project from All projects. */

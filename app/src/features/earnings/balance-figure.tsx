@@ -6,6 +6,8 @@ import { formatAmount } from '../formatting/numbers';
 
 /** A longer amount does not fit a 320-point screen at the display size. */
 const MAX_DISPLAY_SIZE_LENGTH = 13;
+/** The figure is already twice the size of body text. */
+const FIGURE_MAX_FONT_SCALE = 1.4;
 
 interface BalanceFigureProps {
   availableMinor: number;
@@ -24,6 +26,7 @@ export function BalanceFigure({ availableMinor, currency }: BalanceFigureProps):
         color={availableMinor < 0 ? 'danger' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
       >
         {amount}
       </Text>

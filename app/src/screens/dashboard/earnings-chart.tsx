@@ -9,6 +9,8 @@ import { Column, Row, Sheet, Text, Touchable, createStyles, spacing } from '../.
 const TITLE = 'Earned each month';
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 2;
+/** Keeps the labels under the bars on one line. The sheet lists them at full scale. */
+const AXIS_MAX_FONT_SCALE = 1.25;
 
 /** A bar for each month. Pressing it lists the amounts, which is also its text alternative. */
 export function EarningsChart({
@@ -47,15 +49,16 @@ export function EarningsChart({
           ))}
         </Row>
         <Row gap="sm" justify="space-between">
-          <Text variant="caption" color="textSecondary">
-            {firstMonthName}
-          </Text>
-          <Text variant="caption" color="textSecondary" isCentered style={styles.title}>
-            {TITLE}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {lastMonthName}
-          </Text>
+          {[firstMonthName, TITLE, lastMonthName].map((label, index) => (
+            <Text
+              key={index}
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          ))}
         </Row>
       </Touchable>
       <Sheet
@@ -85,5 +88,4 @@ const useStyles = createStyles((colors) => ({
   bars: { gap: 6 },
   bar: { flex: 1, minHeight: MIN_BAR_HEIGHT, borderRadius: 3, backgroundColor: colors.mark },
   currentBar: { backgroundColor: colors.accent },
-  title: { flex: 1 },
 }));

@@ -38,7 +38,7 @@ function ClosedCorrectionNotice({ order }: { order: Order }): ReactElement {
     <Notice
       tone="warning"
       title="Work has already started"
-      description={`Ask ${order.store.name} if the piece can still be adjusted.`}
+      description={`Ask ${order.store.name} what can still change.`}
     >
       <Button
         label="Message the designer"

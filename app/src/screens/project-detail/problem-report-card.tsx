@@ -33,17 +33,19 @@ export function ProblemReportCard({ order, role, report }: ProblemReportCardProp
 
   return (
     <Column gap="md" style={styles.card}>
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>
-          <Text role="heading" variant="subtitle">
-            {PROBLEM_KIND_LABELS[report.kind]}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {`Reported on ${formatLongDate(report.createdAt)}`}
-          </Text>
-        </Column>
-        <StatusChip label={isOpen ? 'Open' : 'Closed'} tone={isOpen ? 'danger' : 'neutral'} />
-      </Row>
+      <Column>
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text role="heading" variant="subtitle">
+              {PROBLEM_KIND_LABELS[report.kind]}
+            </Text>
+          </Column>
+          <StatusChip label={isOpen ? 'Open' : 'Closed'} tone={isOpen ? 'danger' : 'neutral'} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {`Reported on ${formatLongDate(report.createdAt)}`}
+        </Text>
+      </Column>
       {report.text ? <Text>{report.text}</Text> : null}
       <PhotoStrip images={report.images} />
       {response && (

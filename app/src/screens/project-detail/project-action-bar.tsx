@@ -1,6 +1,7 @@
 import { type Order, getNextStatuses } from '@toile/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { type ProjectProps, getOtherPartyName } from './project-props';
 import { SubmitButton } from '../../features/forms/submit-button';
@@ -9,6 +10,9 @@ import { useAppNavigation } from '../../features/navigation/screen-params';
 import { findOpenReport, isOrderActive } from '../../features/orders/order-state';
 import { useStatusChange } from '../../features/orders/use-status-change';
 import { ActionBar, Button, Column, IconButton, Row, useDialogs } from '../../ui';
+
+/** A longer chat label, counted at the text's scale, would wrap inside its button. */
+const MAX_CHAT_LABEL_LENGTH = 28;
 
 function ConfirmReceiptButton({ order }: { order: Order }): ReactElement {
   const { showError } = useWriteGuard();
@@ -51,25 +55,28 @@ export function ProjectActionBar({
   onChangeStatus,
 }: ProjectActionBarProps): ReactElement {
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const isDesigner = role === 'designer';
   const canAdvance = isDesigner
     ? isOrderActive(order)
     : getNextStatuses(role, order.status).includes('completed');
-  const chatProps = {
-    icon: MessageCircle,
-    label: `Chat with ${getOtherPartyName({ order, role })}`,
-    onPress: () =>
-      navigation.navigate('ChatThread', {
-        storeId: order.storeId,
-        customerId: isDesigner ? order.customerId : undefined,
-      }),
-  };
+  const chatLabel = `Chat with ${getOtherPartyName({ order, role })}`;
+
+  function openChat(): void {
+    const customerId = isDesigner ? order.customerId : undefined;
+    navigation.navigate('ChatThread', { storeId: order.storeId, customerId });
+  }
 
   return (
     <ActionBar>
       {canAdvance ? (
         <Row gap="md" align="flex-end">
-          <IconButton variant="outlined" {...chatProps} />
+          <IconButton
+            icon={MessageCircle}
+            label={chatLabel}
+            variant="outlined"
+            onPress={openChat}
+          />
           <Column isFlexible>
             {isDesigner ? (
               <SubmitButton label="Update status" onPress={onChangeStatus} />
@@ -79,7 +86,13 @@ export function ProjectActionBar({
           </Column>
         </Row>
       ) : (
-        <Button variant="secondary" {...chatProps} />
+        <Button
+          label={chatLabel.length * fontScale > MAX_CHAT_LABEL_LENGTH ? 'Chat' : chatLabel}
+          accessibilityLabel={chatLabel}
+          icon={MessageCircle}
+          variant="secondary"
+          onPress={openChat}
+        />
       )}
     </ActionBar>
   );

@@ -11,6 +11,8 @@ import { Column, Row, Text, Touchable, spacing, useMinWidthStyle } from '../../u
 
 export const SUMMARY_PHOTO_WIDTH = 76;
 const MIN_TEXT_WIDTH = 160;
+/** A longer name is set in a smaller size, to keep the status in view. */
+const MAX_TITLE_SIZE_LENGTH = 36;
 
 interface ProjectSummaryProps extends ProjectProps {
   onChangeStatus: () => void;
@@ -20,6 +22,7 @@ export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryPr
   const navigation = useAppNavigation();
   const textStyle = useMinWidthStyle(MIN_TEXT_WIDTH);
   const canChangeStatus = role === 'designer' && isOrderActive(order);
+  const { name, image } = order.product;
   const amount = formatAmount(order.amountMinor, order.currency);
   return (
     <Row gap="md" isWrapping>
@@ -29,11 +32,11 @@ export function ProjectSummary({ order, role, onChangeStatus }: ProjectSummaryPr
         onPress={() => navigation.navigate('ProductDetail', { productId: order.productId })}
         style={styles.photo}
       >
-        <Photo image={order.product.image} width={SUMMARY_PHOTO_WIDTH} />
+        <Photo image={image} width={SUMMARY_PHOTO_WIDTH} />
       </Touchable>
       <Column style={textStyle}>
-        <Text role="heading" variant="title">
-          {order.product.name}
+        <Text role="heading" variant={name.length > MAX_TITLE_SIZE_LENGTH ? 'subtitle' : 'title'}>
+          {name}
         </Text>
         <Text variant="caption" color="textSecondary">
           {`${getOtherPartyName({ order, role })} · ${amount}`}

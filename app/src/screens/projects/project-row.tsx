@@ -1,5 +1,6 @@
 import type { Order } from '@toile/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ProjectRowLayout } from './project-row-layout';
 import { formatAmount } from '../../features/formatting/numbers';
@@ -12,9 +13,8 @@ import {
   formatRelativeDay,
 } from '../../features/orders/order-text';
 import { OrderTitle } from '../../features/orders/order-title';
-import { Column, Row, Text, Touchable, useMinWidthStyle } from '../../ui';
-
-const MIN_TEXT_WIDTH = 120;
+import { useIsChipStacked } from '../../features/orders/use-is-chip-stacked';
+import { Column, Row, Text, Touchable } from '../../ui';
 
 function RefundCaption({ order }: { order: Order }): ReactElement {
   const amount = formatAmount(order.amountMinor, order.currency);
@@ -27,7 +27,8 @@ function RefundCaption({ order }: { order: Order }): ReactElement {
 
 export function ProjectRow({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation();
-  const textStyle = useMinWidthStyle(MIN_TEXT_WIDTH);
+  const isChipStacked = useIsChipStacked();
+  const Stack = isChipStacked ? Column : Row;
   const { text, isCritical } = describeOrderTiming(order);
   const isAwaitingConfirmation = order.status === 'paid' && !isCritical;
   return (
@@ -42,8 +43,8 @@ export function ProjectRow({ order }: { order: Order }): ReactElement {
           )
         }
       >
-        <Row gap="sm" align="flex-start" isWrapping>
-          <Column style={textStyle}>
+        <Stack gap="sm" align="flex-start">
+          <Column isFlexible={!isChipStacked} style={styles.texts}>
             <OrderTitle order={order} />
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {order.store.name}
@@ -55,8 +56,10 @@ export function ProjectRow({ order }: { order: Order }): ReactElement {
             </Text>
           </Column>
           <OrderStatusChip status={order.status} />
-        </Row>
+        </Stack>
       </ProjectRowLayout>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ texts: { maxWidth: '100%' } });
