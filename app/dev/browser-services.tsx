@@ -14,12 +14,30 @@ import type {
 } from '../src/services/device-services';
 import { pickPhotos } from '../src/services/phone/phone-photo-service';
 
-/** As on a phone: no focus ring, no scroll bars, and multiline fields grow with their text. */
+/** As on a phone: no focus ring, scroll bar or image dragging, and multiline fields grow with their text. */
 const PHONE_STYLES = `
   :root { color-scheme: light dark; -webkit-font-smoothing: antialiased }
   input, textarea { outline: none }
   textarea { field-sizing: content }
+  img { -webkit-user-drag: none }
   * { scrollbar-width: none }`;
+
+const MAX_PRESS_DISTANCE = 10;
+
+/** A phone cancels a press once a drag starts. A browser clicks if the control moved with it. */
+function cancelClicksAfterDrags(): void {
+  let startY = 0;
+  addEventListener('pointerdown', ({ clientY }) => (startY = clientY), { capture: true });
+  addEventListener(
+    'click',
+    (event) => {
+      const isFromPointer = event.detail > 0;
+      if (isFromPointer && Math.abs(event.clientY - startY) > MAX_PRESS_DISTANCE)
+        event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
 
 function subscribeToWindow(eventNames: string[], listener: () => void): Unsubscribe {
   const controller = new AbortController();
@@ -89,6 +107,7 @@ function BrowserDatePicker({
 
 export function createBrowserServices(): DeviceServices {
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES}</style>`);
+  cancelClicksAfterDrags();
   // `npm run dev` sets the port; `npm run screenshots` serves the preview from the API itself.
   const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
   return {
