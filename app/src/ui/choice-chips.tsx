@@ -71,6 +71,7 @@ const useStyles = createStyles((colors) => ({
     maxWidth: '100%',
     minHeight: sizes.smallControl,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.inputBorder,

@@ -20,7 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout';
 import { useBottomPadding } from './screen';
 import { SheetScrollView } from './sheet-scroll-view';
-import { Text } from './text';
+import { COMPACT_MAX_FONT_SCALE, Text } from './text';
 import { MOTION_DURATION_MS, createStyles, radii, spacing } from './theme';
 import { useDismissGesture } from './use-dismiss-gesture';
 import { useHardwareBack } from './use-hardware-back';
@@ -118,13 +118,21 @@ export function SheetPanel({
               <View style={styles.grabber} />
               <Row gap="md">
                 <View ref={headingRef} accessible role="heading" style={styles.fill}>
-                  <Text variant="title" numberOfLines={3}>
+                  <Text
+                    variant="title"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                  >
                     {title}
                   </Text>
                 </View>
                 {accessory}
               </Row>
-              {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </View>
           </GestureDetector>
           {isFullHeight ? (

@@ -3,12 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
-import { Text } from './text';
+import { COMPACT_MAX_FONT_SCALE, Text } from './text';
 import { TONE_COLORS, type Tone, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
-
-/** At this scale the longest one-word status fits beside a thumbnail on a 320-point screen. */
-const CHIP_MAX_FONT_SCALE = 1.5;
 
 interface StatusChipProps {
   label: string;
@@ -31,7 +28,7 @@ export function StatusChip({
     <Text
       variant="captionStrong"
       color={foreground}
-      maxFontSizeMultiplier={CHIP_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       style={styles.label}
     >
       {label}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { SingleChoiceProps } from './segmented-control';
 import { TabList } from './tab-list';
-import { Text } from './text';
+import { COMPACT_MAX_FONT_SCALE, Text } from './text';
 import { createStyles, sizes, spacing } from './theme';
 import { Touchable } from './touchable';
 
@@ -29,6 +29,7 @@ export function TabStrip<Value extends string>({
             <Text
               variant={isSelected ? 'bodyStrong' : 'body'}
               color={isSelected ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -5,6 +5,8 @@ import { type ColorName, useColors } from './theme';
 import { type TextVariant, typography } from './typography';
 
 export const MAX_FONT_SCALE = 2;
+/** For text that is pinned or shares a narrow row, where more would crowd out the content. */
+export const COMPACT_MAX_FONT_SCALE = 1.5;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

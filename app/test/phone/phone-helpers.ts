@@ -16,7 +16,7 @@ export async function openAccount() {
 }
 
 /** Opens Maison Verte's "Emerald wrap gown" as a customer. */
-export async function openProduct() {
+async function openProduct() {
   const [customer, designer] = await Promise.all([
     createCustomer(server),
     createDesigner(server, { name: 'Maison Verte' }),

@@ -6,7 +6,16 @@ import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../api/connectivity';
 import { OFFLINE_TITLE, describeError } from '../../api/error-text';
-import { Icon, Row, Text, Touchable, createStyles, spacing, useAnnouncement } from '../../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  createStyles,
+  spacing,
+  useAnnouncement,
+} from '../../ui';
 import { countDaysUntil, formatShortDate, formatTime } from '../formatting/dates';
 
 type RefreshState = Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'isRefetchError'> & {
@@ -33,18 +42,33 @@ export function RefreshBanner({ query }: { query: RefreshState }): ReactElement 
     <Row role="alert" aria-live="polite" gap="sm" hasGutter style={styles.banner}>
       <Icon source={isOnline ? CircleAlert : WifiOff} size={17} color="warning" />
       <Row isFlexible isWrapping style={styles.texts}>
-        <Text variant="captionStrong" color="warning">
+        <Text
+          variant="captionStrong"
+          color="warning"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {isOnline ? errorTitle : OFFLINE_TITLE}
         </Text>
         {!isOnline && query.dataUpdatedAt > 0 && (
-          <Text variant="caption" color="warning">
+          <Text
+            variant="caption"
+            color="warning"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {describeLastUpdate(query.dataUpdatedAt)}
           </Text>
         )}
       </Row>
       {isOnline && (
         <Touchable hitSlop={spacing.lg} onPress={() => query.refetch()}>
-          <Text variant="captionStrong" color="warning" style={styles.action}>
+          <Text
+            variant="captionStrong"
+            color="warning"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.action}
+          >
             Try again
           </Text>
         </Touchable>
@@ -56,5 +80,6 @@ export function RefreshBanner({ query }: { query: RefreshState }): ReactElement 
 const useStyles = createStyles((colors) => ({
   banner: { paddingVertical: 10, backgroundColor: colors.warningSurface },
   texts: { columnGap: spacing.sm },
+  text: { flexShrink: 1 },
   action: { textDecorationLine: 'underline' },
 }));

@@ -2,6 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
+import { PREVIEW_MAX_FONT_SCALE } from './upload-preview';
 import { Icon, IconButton, Text, Touchable, createStyles, radii, spacing } from '../../ui';
 
 interface PhotoControlProps {
@@ -23,7 +24,12 @@ export function AddPhotoTile({
       style={[styles.addTile, { width, minHeight: height }]}
     >
       <Icon source={ImagePlus} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={PREVIEW_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

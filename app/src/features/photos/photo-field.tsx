@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { AddPhotoTile, RemovePhotoButton } from './photo-controls';
-import { UploadPreview } from './upload-preview';
+import { PREVIEW_MAX_FONT_SCALE, UploadPreview } from './upload-preview';
 import { usePhotoPicker } from './use-photo-picker';
 import type { PhotoUpload, PhotoUploads } from './use-photo-uploads';
 import { describeError } from '../../api/error-text';
@@ -82,7 +82,7 @@ export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps
   return (
     <Field
       {...fieldProps}
-      hint={photos.length > 1 ? 'Tap a photo to reorder it.' : fieldProps.hint}
+      hint={photos.length > 1 ? 'Tap a photo to move it.' : fieldProps.hint}
       error={describeUploadFailure(photos) ?? fieldProps.error}
       counter={{ count: photos.length, limit: maxCount }}
     >
@@ -100,7 +100,9 @@ export function PhotoField({ uploads, hasCover, ...fieldProps }: PhotoFieldProps
               <UploadPreview photo={photo} radius={radii.image} {...size} />
               {hasCover && index === 0 && (
                 <View style={styles.coverTag}>
-                  <Text variant="microStrong">Cover</Text>
+                  <Text variant="microStrong" maxFontSizeMultiplier={PREVIEW_MAX_FONT_SCALE}>
+                    Cover
+                  </Text>
                 </View>
               )}
             </Touchable>

@@ -21,8 +21,9 @@ import {
   useHardwareBack,
 } from '../../ui';
 
-/** The drag distance at which the screen beneath is fully visible. */
-const FADE_DISTANCE = 400;
+/** The drag distances at which each part has become transparent. */
+const BACKDROP_FADE_DISTANCE = 400;
+const HEADER_FADE_DISTANCE = 60;
 
 interface PhotoViewerProps {
   images: Image[];
@@ -51,8 +52,11 @@ function ViewerContent({
     testID: 'photo-viewer-drag',
     isEnabled: !isZoomed,
   });
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(0, 1 - dragOffset.get() / FADE_DISTANCE),
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - dragOffset.get() / BACKDROP_FADE_DISTANCE),
+  }));
+  const headerStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - dragOffset.get() / HEADER_FADE_DISTANCE),
   }));
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -64,8 +68,8 @@ function ViewerContent({
       style={styles.fill}
     >
       <StatusBar style="auto" />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
-      <Animated.View style={fadeStyle}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      <Animated.View style={headerStyle}>
         <Header
           title={images.length > 1 ? `${pageIndex + 1} of ${images.length}` : undefined}
           leading={<IconButton icon={X} label="Close" onPress={onClose} />}

@@ -7,6 +7,9 @@ import { useImageSource } from './use-image-source';
 import type { PhotoUpload } from './use-photo-uploads';
 import { Icon, Text, createStyles, radii, spacing } from '../../ui';
 
+/** For text on a photo's tile, whose size is fixed. */
+export const PREVIEW_MAX_FONT_SCALE = 1.3;
+
 interface UploadPreviewProps {
   photo: PhotoUpload;
   width: number;
@@ -38,8 +41,7 @@ export function UploadPreview({ photo, width, height, radius }: UploadPreviewPro
             variant="captionStrong"
             color="onPhoto"
             isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={PREVIEW_MAX_FONT_SCALE}
           >
             {describeProgress(photo.progress)}
           </Text>
@@ -51,7 +53,11 @@ export function UploadPreview({ photo, width, height, radius }: UploadPreviewPro
       {photo.status === 'failed' && (
         <View style={[StyleSheet.absoluteFill, styles.scrim]}>
           <Icon source={RotateCw} color="onPhoto" />
-          <Text variant="captionStrong" color="onPhoto">
+          <Text
+            variant="captionStrong"
+            color="onPhoto"
+            maxFontSizeMultiplier={PREVIEW_MAX_FONT_SCALE}
+          >
             Retry
           </Text>
         </View>
