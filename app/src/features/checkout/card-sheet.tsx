@@ -65,7 +65,7 @@ export function CardSheet({
       onClose={() => !isPending && onClose()}
       title="Pay by card"
       accessory={
-        <Text variant="headline" isTabular>
+        <Text variant="headline" isTabular maxFontSizeMultiplier={1.3}>
           {totalText}
         </Text>
       }

@@ -94,7 +94,7 @@ export function StatusFields({ order, control }: StatusFieldsProps): ReactElemen
           name="trackingNote"
           label="Tracking note"
           isOptional
-          placeholder="Courier and tracking number"
+          placeholder="Courier and number"
           lengthLimit={LIMITS.orderUpdateTextLength}
           autoComplete="off"
           autoCorrect={false}

@@ -38,10 +38,10 @@ function ClosedCorrectionNotice({ order }: { order: Order }): ReactElement {
     <Notice
       tone="warning"
       title="Work has already started"
-      description={`Ask ${order.store.name} what can still change.`}
+      description={`${order.store.name} may still be able to adjust it.`}
     >
       <Button
-        label="Message the designer"
+        label="Ask the designer"
         variant="secondary"
         isSmall
         onPress={() => navigation.navigate('ChatThread', { storeId: order.storeId })}

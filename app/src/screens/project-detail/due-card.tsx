@@ -1,5 +1,6 @@
 import type { Order } from '@toile/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { countDaysUntil, formatLongDate } from '../../features/formatting/dates';
 import { formatCount } from '../../features/formatting/numbers';
@@ -25,7 +26,9 @@ export function DueCard({ order }: { order: Order }): ReactElement | null {
   return (
     <Card gap="md">
       <Row gap="sm" justify="space-between" isWrapping>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
         {detail ? (
           <Text
             variant={isLate ? 'captionStrong' : 'caption'}
@@ -39,3 +42,5 @@ export function DueCard({ order }: { order: Order }): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -80,6 +80,7 @@ function TimelineStep({ order, role, status, isLast }: TimelineStepProps): React
           aria-label={`${label}, ${timestamp ?? 'not yet'}`}
           justify="space-between"
           isWrapping
+          style={styles.stepHeading}
         >
           <Text
             variant={isCurrent ? 'bodyStrong' : 'body'}
@@ -155,6 +156,7 @@ const useStyles = createStyles((colors) => ({
   connector: { flex: 1, width: 2, borderRadius: radii.pill, backgroundColor: colors.divider },
   reached: { borderColor: colors.accent, backgroundColor: colors.accent },
   cancelled: { borderColor: colors.textSecondary, backgroundColor: colors.textSecondary },
+  stepHeading: { columnGap: spacing.lg },
   stepContent: { paddingBottom: spacing.md },
   note: { padding: spacing.md, borderRadius: radii.input },
   addButton: { alignSelf: 'flex-start' },
