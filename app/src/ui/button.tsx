@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     minHeight: sizes.control,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
