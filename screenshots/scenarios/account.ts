@@ -104,6 +104,13 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'settings',
+    state: 'notifications-refused',
+    account: 'customer',
+    setUp: ({ page }) => page.addInitScript(`localStorage['dev.push-permission'] = 'denied'`),
+    show: showFromAccount(['Settings'], "Allow them in your phone's Settings"),
+  },
+  {
+    screen: 'settings',
     state: 'sign-out',
     account: 'customer',
     show: showFromAccount(['Settings', 'Sign out'], 'Sign out?'),

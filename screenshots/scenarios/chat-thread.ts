@@ -147,7 +147,7 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
     async show(preview) {
       await showMessages(preview);
       await preview.fillField('Message', `${REPLY} `.repeat(41));
-      await preview.waitForText(/^Too long to send/);
+      await preview.waitForText(/^Too long ·/);
     },
   },
   {

@@ -25,6 +25,16 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'inbox',
+    state: 'support-only',
+    account: 'customer',
+    setUp: (preview) => preview.replaceResponse('listChannels', { items: [], nextCursor: null }),
+    async show(preview) {
+      await openInbox(preview);
+      await preview.waitForText('Toile support');
+    },
+  },
+  {
+    screen: 'inbox',
     state: 'empty',
     account: 'newCustomer',
     async show(preview) {

@@ -51,7 +51,7 @@ export const scenarios: Scenario[] = [
     account: 'customer',
     routeName: 'listTickets',
     openScreen: (preview) => openAccount(preview, 'My tickets'),
-    loadedText: 'Answered',
+    loadedText: 'New reply',
   }),
   {
     screen: 'tickets',
@@ -63,7 +63,8 @@ export const scenarios: Scenario[] = [
     screen: 'ticket-detail',
     state: 'answered',
     account: 'customer',
-    show: showFromAccount(['My tickets', /, Answered$/], 'Toile support'),
+    setUp: (preview) => preview.replaceResponse('markTicketSeen', undefined),
+    show: showFromAccount(['My tickets', /, New reply$/], 'Toile support'),
   },
   {
     screen: 'ticket-detail',

@@ -36,6 +36,18 @@ describe('Help', () => {
 });
 
 describe('tickets', () => {
+  const REPLY = 'Measure from the shoulder point to the wrist.';
+
+  function createTicket(user) {
+    const fields = { type: 'question', subject: 'Sleeve length', body: 'Where does it start?' };
+    return requireSuccess(user.post('/tickets', fields));
+  }
+
+  function answerTicket({ id }) {
+    const update = { $set: { status: 'answered', reply: REPLY } };
+    return server.updateDocuments('tickets', { _id: id }, update);
+  }
+
   async function submitTicket() {
     await fillField('Subject', 'Sleeve length');
     await fillField('Message', 'Where does it start?');
@@ -73,21 +85,37 @@ describe('tickets', () => {
 
   test('the reply that staff write in the database console shows in the ticket', async () => {
     const user = await createCustomer(server);
-    const fields = { type: 'question', subject: 'Sleeve length', body: 'Where does it start?' };
-    const ticket = await requireSuccess(user.post('/tickets', fields));
+    const ticket = await createTicket(user);
     await openAccount(user, 'My tickets');
     await screen.findByText('Open');
 
-    await server.updateDocuments(
-      'tickets',
-      { _id: ticket.id },
-      { $set: { status: 'answered', reply: 'Measure from the shoulder point to the wrist.' } },
-    );
+    await answerTicket(ticket);
     await pressButton('Sleeve length, Open');
 
-    expect(
-      await screen.findByText('Measure from the shoulder point to the wrist.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(REPLY)).toBeOnTheScreen();
+  });
+
+  test.each(['customer', 'designer'])('a reply is counted on the %s inbox button', async (mode) => {
+    const user = await createDesigner(server);
+    await answerTicket(await createTicket(user));
+
+    await launchApp({ user, mode });
+
+    const value = { text: '1 unread' };
+    expect(await screen.findByRole('button', { name: 'Inbox', value })).toBeOnTheScreen();
+  });
+
+  test('a reply that is opened from the inbox is no longer counted', async () => {
+    const user = await createCustomer(server);
+    await answerTicket(await createTicket(user));
+    const device = await launchApp({ user });
+    await waitFor(() => expect(device.push.badgeCount).toBe(1));
+    await pressButton('Inbox');
+    await pressButton('Toile support');
+
+    await pressButton('Sleeve length, New reply');
+
+    await waitFor(() => expect(device.push.badgeCount).toBe(0));
   });
 });
 

@@ -18,3 +18,8 @@ export function useBadges(): Badges {
   );
   return data ?? EMPTY_BADGES;
 }
+
+/** Tickets belong to the account, so this count applies in both modes. */
+export function useUnseenReplyCount(): number {
+  return useBadges().customer.unseenReplyCount;
+}

@@ -1,6 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Gift from 'lucide-react-native/icons/gift';
-import Inbox from 'lucide-react-native/icons/inbox';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Mail from 'lucide-react-native/icons/mail';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -18,6 +17,7 @@ import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
 import { useRefetchOnFocus } from '../../features/navigation/use-refetch-on-focus';
 import { ModeSwitchCard } from '../../features/session/mode-switch-card';
+import { TicketsMenuRow } from '../../features/tickets/tickets-menu-row';
 import { Column, IconButton, MenuRow, Section } from '../../ui';
 
 function formatMenuCount(count: number | undefined): string | undefined {
@@ -80,7 +80,7 @@ export function AccountScreen(): ReactElement {
           <Column>
             <MenuRow label="Help & contacts" icon={LifeBuoy} onPress={() => navigate('Help')} />
             <MenuRow label="Submit ticket" icon={Mail} onPress={() => navigate('TicketForm', {})} />
-            <MenuRow label="My tickets" icon={Inbox} onPress={() => navigate('Tickets')} />
+            <TicketsMenuRow />
           </Column>
         </Section>
       </ScreenScrollView>

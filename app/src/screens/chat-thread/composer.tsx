@@ -38,7 +38,7 @@ function LengthCounter({ length }: { length: number }): ReactElement {
       isTabular
       style={styles.counter}
     >
-      {isTooLong ? `Too long to send · ${countText}` : countText}
+      {isTooLong ? `Too long · ${countText}` : countText}
     </Text>
   );
 }

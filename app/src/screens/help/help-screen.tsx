@@ -1,4 +1,3 @@
-import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,13 +8,13 @@ import { SupportContacts } from './support-contacts';
 import { ScreenScrollView } from '../../features/loading/screen-scroll-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { SearchBody } from '../../features/search/search-body';
+import { TicketsMenuRow } from '../../features/tickets/tickets-menu-row';
 import {
   ActionBar,
   Button,
   Column,
   EmptyState,
   Header,
-  IconButton,
   Screen,
   SearchField,
   Section,
@@ -35,6 +34,7 @@ const HelpContent = memo(function HelpContent({
         <Section title="Contact" gap="xs">
           <Column>
             <SupportContacts />
+            <TicketsMenuRow />
           </Column>
         </Section>
       )}
@@ -63,13 +63,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
   const deferredSearchText = useDeferredValue(searchText.trim());
   return (
     <Screen>
-      <Header title="Help & contacts">
-        <IconButton
-          icon={Inbox}
-          label="My tickets"
-          onPress={() => navigation.navigate('Tickets')}
-        />
-      </Header>
+      <Header title="Help & contacts" />
       <Column hasGutter style={styles.search}>
         <SearchField placeholder="Search help" value={searchText} onChangeText={setSearchText} />
       </Column>

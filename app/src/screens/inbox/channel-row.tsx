@@ -11,6 +11,8 @@ import { useAppNavigation } from '../../features/navigation/screen-params';
 import { Avatar } from '../../features/photos/avatar';
 import { Badge, Column, ListRow, Row, Text } from '../../ui';
 
+export const AVATAR_SIZE = 48;
+
 function describeLastMessage({ lastMessage }: Channel, peerId: string): string {
   if (!lastMessage) return 'No messages yet';
   const text = describeMessage(lastMessage).replace(/\s+/g, ' ');
@@ -38,7 +40,7 @@ export const ChannelRow = observer(function ChannelRow({
       aria-valuetext={isUnread ? `${unreadCount} unread. ${summary}` : summary}
       onPress={() => navigation.navigate('ChatThread', { channelId: channel.id })}
     >
-      <Avatar name={peer.name} imageUrl={peer.imageUrl} size={48} />
+      <Avatar name={peer.name} imageUrl={peer.imageUrl} size={AVATAR_SIZE} />
       <Column isFlexible style={styles.texts}>
         <Row gap="sm" align="baseline">
           <Text variant="bodyStrong" numberOfLines={1} style={styles.flexibleText}>

@@ -2,9 +2,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
 import { ChannelRow } from './channel-row';
+import { SupportRow } from './support-row';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { PagedList } from '../../features/loading/paged-list';
 import type { ScreenProps } from '../../features/navigation/screen-params';
+import { useUnseenReplyCount } from '../../features/notifications/use-badges';
 import { useCurrentUser } from '../../features/session/session-context';
 import { Header, Screen, SkeletonRows } from '../../ui';
 
@@ -24,12 +26,16 @@ const EMPTY_STATES = {
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const { mode } = useCurrentUser();
   const channelsQuery = usePagedQuery('listChannels', { query: { role: mode } });
+  const unseenReplyCount = useUnseenReplyCount();
   const { description, actionLabel, tabName } = EMPTY_STATES[mode];
   return (
     <Screen>
       <Header title="Inbox" />
       <PagedList
         query={channelsQuery}
+        header={
+          unseenReplyCount > 0 ? <SupportRow unseenReplyCount={unseenReplyCount} /> : undefined
+        }
         renderItem={({ item }) => <ChannelRow channel={item} />}
         skeleton={<SkeletonRows leading="avatar" />}
         emptyState={{

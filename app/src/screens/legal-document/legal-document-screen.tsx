@@ -17,7 +17,7 @@ function DocumentBlock({ type, text }: MarkdownBlock): ReactElement {
   switch (type) {
     case 'title':
       return (
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
           {text}
         </Text>
       );

@@ -44,6 +44,7 @@ export function ResendButton({ isPending, onPress }: ResendButtonProps): ReactEl
           variant="plain"
           isSmall
           isPending={isPending}
+          requiresConnection
           onPress={onPress}
         />
       )}

@@ -7,6 +7,7 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 
+import { useMarkTicketSeen } from './use-mark-ticket-seen';
 import { listCachedItems } from '../../api/query-cache';
 import { useApiQuery } from '../../api/use-api-query';
 import { QueryView } from '../../features/loading/query-view';
@@ -40,7 +41,7 @@ function SupportReply({ ticket }: { ticket: Ticket }): ReactElement {
       tone="neutral"
       icon={Clock}
       title="Waiting for a reply"
-      description="We have your ticket. Check back in My tickets for our answer."
+      description="We have your ticket. Our answer will appear in your Toile inbox."
     />
   );
 }
@@ -81,6 +82,7 @@ export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>): Reac
     },
   );
   const refreshControl = useRefreshControl(ticketQuery.refetch);
+  useMarkTicketSeen(ticketQuery.data);
 
   return (
     <Screen>

@@ -5,37 +5,47 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TicketStatusChip } from '../../features/tickets/ticket-status-chip';
 import { TICKET_STATUS_LABELS, describeTicket } from '../../features/tickets/ticket-text';
-import { Column, Divider, Row, Text, Touchable, spacing } from '../../ui';
+import { Column, ListRow, Row, StatusChip, Text, spacing } from '../../ui';
+
+const UNSEEN_REPLY_LABEL = 'New reply';
 
 export function TicketRow({ ticket }: { ticket: Ticket }): ReactElement {
   const navigation = useAppNavigation();
+  const { id, subject, body, status, reply, hasUnseenReply } = ticket;
+  const statusLabel = hasUnseenReply ? UNSEEN_REPLY_LABEL : TICKET_STATUS_LABELS[status];
   return (
-    <Column hasGutter>
-      <Touchable
-        aria-label={`${ticket.subject}, ${TICKET_STATUS_LABELS[ticket.status]}`}
-        accessibilityHint={describeTicket(ticket)}
-        onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
-        style={styles.row}
-      >
-        <Row gap="md" align="flex-start">
-          <Column isFlexible>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {ticket.subject}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {describeTicket(ticket)}
-            </Text>
-          </Column>
-          <TicketStatusChip status={ticket.status} />
+    <ListRow
+      aria-label={`${subject}, ${statusLabel}`}
+      accessibilityHint={describeTicket(ticket)}
+      onPress={() => navigation.navigate('TicketDetail', { ticketId: id })}
+    >
+      <Column isFlexible gap="sm" style={styles.content}>
+        <Column gap="xs">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {subject}
+          </Text>
+          <Text
+            variant="caption"
+            color={hasUnseenReply ? 'text' : 'textSecondary'}
+            numberOfLines={2}
+          >
+            <Text variant="captionStrong">{reply ? 'Support: ' : 'You: '}</Text>
+            {reply || body}
+          </Text>
+        </Column>
+        <Row gap="sm" isWrapping>
+          {hasUnseenReply ? (
+            <StatusChip label={UNSEEN_REPLY_LABEL} tone="accent" />
+          ) : (
+            <TicketStatusChip status={status} />
+          )}
+          <Text variant="caption" color="textSecondary">
+            {describeTicket(ticket)}
+          </Text>
         </Row>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          <Text variant="captionStrong">{ticket.reply ? 'Support: ' : 'You: '}</Text>
-          {ticket.reply || ticket.body}
-        </Text>
-      </Touchable>
-      <Divider />
-    </Column>
+      </Column>
+    </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: spacing.sm, paddingVertical: spacing.lg } });
+const styles = StyleSheet.create({ content: { paddingVertical: spacing.xs } });

@@ -10,15 +10,13 @@ export function TicketsSkeleton(): ReactElement {
     <Column hasGutter>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Column key={index} gap="sm" style={styles.row}>
-          <Row gap="md" align="flex-start">
-            <Column isFlexible gap="sm">
-              <SkeletonBlock width="80%" height={16} />
-              <SkeletonBlock width="48%" />
-            </Column>
-            <SkeletonBlock width={64} height={sizes.chip} radius={radii.pill} />
-          </Row>
+          <SkeletonBlock width="70%" height={16} />
           <SkeletonBlock />
-          <SkeletonBlock width="70%" />
+          <SkeletonBlock width="84%" />
+          <Row gap="sm">
+            <SkeletonBlock width={64} height={sizes.chip} radius={radii.pill} />
+            <SkeletonBlock width="40%" />
+          </Row>
         </Column>
       ))}
     </Column>
