@@ -17,7 +17,10 @@ import {
   SkeletonRows,
   Text,
   spacing,
+  useMinWidthStyle,
 } from '../../ui';
+
+const MIN_IDENTITY_WIDTH = 160;
 
 interface BlockedUserRowProps {
   user: PageItem<'listBlockedUsers'>;
@@ -26,20 +29,23 @@ interface BlockedUserRowProps {
 
 function BlockedUserRow({ user, onUnblock }: BlockedUserRowProps): ReactElement {
   const name = user.storeName ?? user.displayName;
+  const identityStyle = useMinWidthStyle(MIN_IDENTITY_WIDTH);
   return (
     <Column hasGutter>
-      <Row gap="md" style={styles.row}>
-        <Avatar name={name} imageUrl={user.avatarUrl} size={48} />
-        <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Text>
-          {user.storeName !== null && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {user.displayName}
+      <Row gap="md" isWrapping style={styles.row}>
+        <Row gap="md" style={identityStyle}>
+          <Avatar name={name} imageUrl={user.avatarUrl} size={48} />
+          <Column isFlexible>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {name}
             </Text>
-          )}
-        </Column>
+            {user.storeName !== null && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {user.displayName}
+              </Text>
+            )}
+          </Column>
+        </Row>
         <Button
           label="Unblock"
           accessibilityLabel={`Unblock ${name}`}

@@ -5,7 +5,7 @@ import { ProfileForm } from '../../features/profile/profile-form';
 import { useCurrentUser } from '../../features/session/session-context';
 import { StepHeading } from '../../features/session/step-heading';
 import { useSignOut } from '../../features/session/use-sign-out';
-import { Button, Header, Screen, Text, spacing } from '../../ui';
+import { Button, Header, Screen, spacing } from '../../ui';
 
 /** Saving a name replaces this screen with the tabs; see `SignedInNavigator`. */
 export function ProfileSetupScreen(): ReactElement {
@@ -26,10 +26,11 @@ export function ProfileSetupScreen(): ReactElement {
       <ProfileForm
         submitLabel="Continue"
         heading={
-          <StepHeading title="Set up your profile">
-            {"You're signed in as "}
-            <Text variant="bodyStrong">{email}</Text>
-          </StepHeading>
+          <StepHeading
+            title="Set up your profile"
+            description="You're signed in as"
+            email={email}
+          />
         }
       />
     </Screen>

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../features/navigation/screen-params';
 import { useSessionStore } from '../../features/session/session-context';
 import { StepHeading } from '../../features/session/step-heading';
 import { useSignInErrorText } from '../../features/session/use-sign-in-error-text';
-import { Column, Header, Screen, Text, playSuccessHaptic, useToast } from '../../ui';
+import { Column, Header, Screen, playSuccessHaptic, useToast } from '../../ui';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const { email } = route.params;
@@ -80,10 +80,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
           />
         }
       >
-        <StepHeading title="Check your email">
-          {`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to `}
-          <Text variant="bodyStrong">{email}</Text>
-        </StepHeading>
+        <StepHeading title="Check your email" description="We sent a code to" email={email} />
         <Column gap="sm">
           <CodeField code={code} error={codeError} onChange={changeCode} />
           <ResendButton

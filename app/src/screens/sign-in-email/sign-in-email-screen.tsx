@@ -42,9 +42,10 @@ export function SignInEmailScreen({ navigation, route }: ScreenProps<'SignInEmai
           />
         }
       >
-        <StepHeading title={TITLES[route.params.intent]}>
-          We'll email you a code, so there's no password to remember.
-        </StepHeading>
+        <StepHeading
+          title={TITLES[route.params.intent]}
+          description="We'll email you a code, so there's no password to remember."
+        />
         <FormTextField
           control={control}
           name="email"

@@ -1,14 +1,18 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import welcomeImage from '../../../assets/welcome.webp';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { Button, Column, Screen, Text, createStyles, spacing, useBottomPadding } from '../../ui';
 
+/** Wraps the tagline after its comma. */
+const TAGLINE_WIDTH = 320;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const { fontScale } = useWindowDimensions();
   return (
     <Screen>
       <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
@@ -26,7 +30,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             <Text role="heading" variant="wordmark">
               Toile
             </Text>
-            <Text variant="lead" color="textSecondary" style={styles.tagline}>
+            <Text
+              variant="lead"
+              color="textSecondary"
+              style={{ maxWidth: TAGLINE_WIDTH * fontScale }}
+            >
               Clothes from independent designers, cut to your measurements.
             </Text>
           </Column>
@@ -50,5 +58,4 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, gap: spacing.gutter },
   artwork: { flexGrow: 1, minHeight: 200, backgroundColor: colors.surface },
-  tagline: { maxWidth: 320 },
 }));
