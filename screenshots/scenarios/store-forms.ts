@@ -44,6 +44,19 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'store-setup',
+    state: 'currency-missing',
+    account: 'newCustomer',
+    async show(preview) {
+      await openStoreSetup(preview);
+      await preview.fillField('Account holder', 'Noor Rahman');
+      await preview.fillField('Account number or IBAN', '12345678');
+      await preview.fillField('Store name', 'Studio Noor');
+      await preview.pressButton('Open store');
+      await preview.page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    screen: 'store-setup',
     state: 'errors',
     account: 'newCustomer',
     async show(preview) {

@@ -137,7 +137,8 @@ test('a deleted client leaves the list', async () => {
   await pressButton(/Bisi Adeyemi/);
 
   await pressButton('Delete client');
-  await pressButton('Delete');
+  await screen.findByText('Delete Bisi Adeyemi?');
+  await pressButton('Delete client');
 
   expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
 });

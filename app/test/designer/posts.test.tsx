@@ -85,7 +85,7 @@ describe('post form', () => {
     await pressButton('Add post');
 
     await pressButton('All products');
-    await fillField('Search your products', 'rust');
+    await fillField('Search products', 'rust');
     await pressControl('checkbox', 'Rust pleated skirt');
     await pressButton('Done');
 

@@ -140,7 +140,7 @@ test('a deleted set leaves the list', async () => {
   await openSavedSet();
 
   await pressButton('Delete set');
-  await pressButton('Delete');
+  await pressButton('Delete measurements');
 
   expect(await screen.findByText('No measurements yet')).toBeOnTheScreen();
 });

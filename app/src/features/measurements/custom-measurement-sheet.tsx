@@ -49,7 +49,7 @@ export function CustomMeasurementSheet({
         control={control}
         name="name"
         label="What it measures"
-        placeholder="Thigh, wrist, upper arm"
+        placeholder="Thigh or wrist"
         lengthLimit={LIMITS.customMeasurementNameLength}
         autoComplete="off"
         enterKeyHint="done"

@@ -3,11 +3,14 @@ import type { Currency } from '@toile/contract';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { searchCurrencies } from './currency-search';
 import { Column, EmptyState, Icon, ListRow, SearchField, Text } from '../../ui';
 import { DEVICE_LOCALE } from '../formatting/numbers';
+
+/** Scaled with the text, so that the names align. */
+const CODE_WIDTH = 40;
 
 interface CurrencyPickerProps {
   selectedCode: string;
@@ -19,6 +22,7 @@ function CurrencyRow({
   selectedCode,
   onPick,
 }: CurrencyPickerProps & { currency: Currency }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isSelected = code === selectedCode;
   return (
     <ListRow
@@ -27,7 +31,11 @@ function CurrencyRow({
       aria-checked={isSelected}
       onPress={() => onPick(code)}
     >
-      <Text variant="captionStrong" color="textSecondary" style={styles.code}>
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        style={{ minWidth: CODE_WIDTH * fontScale }}
+      >
         {code}
       </Text>
       <Text variant={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
@@ -60,7 +68,7 @@ export function CurrencyPicker(props: CurrencyPickerProps): ReactElement {
           <EmptyState
             icon={SearchX}
             title="No currency found"
-            description="Try its three-letter code, such as EUR or NGN."
+            description="Try a country, or a code like EUR."
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}
@@ -71,7 +79,4 @@ export function CurrencyPicker(props: CurrencyPickerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  code: { minWidth: 40 },
-  name: { flex: 1 },
-});
+const styles = StyleSheet.create({ name: { flex: 1 } });

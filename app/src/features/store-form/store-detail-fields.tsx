@@ -56,7 +56,7 @@ export function StoreDetailFields({
         name="deliveryArea"
         label="Delivery area"
         isOptional
-        placeholder="A city, a country or worldwide"
+        placeholder="A city or a country"
         hint="Your prices include delivery within this area."
         lengthLimit={LIMITS.deliveryAreaLength}
         autoComplete="off"

@@ -28,6 +28,8 @@ export function OwnPostRow({ post, onEdit, onShowMenu }: OwnPostRowProps): React
   const styles = useStyles();
   const title = getPostTitle(post);
   const productCount = post.productIds.length;
+  // No-break spaces make the date wrap as a whole.
+  const date = formatShortDate(post.createdAt).replaceAll(' ', '\u00A0');
   return (
     <Row style={styles.row}>
       <Touchable onPress={() => onEdit(post)} style={styles.link}>
@@ -43,7 +45,7 @@ export function OwnPostRow({ post, onEdit, onShowMenu }: OwnPostRowProps): React
             </Row>
           ) : (
             <Text variant="caption" color="textSecondary">
-              {`${formatCount(productCount, 'product')} · ${formatShortDate(post.createdAt)}`}
+              {`${formatCount(productCount, 'product')} · ${date}`}
             </Text>
           )}
         </Column>

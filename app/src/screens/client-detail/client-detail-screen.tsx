@@ -14,7 +14,7 @@ import { QueryView } from '../../features/loading/query-view';
 import { ScreenScrollView } from '../../features/loading/screen-scroll-view';
 import { useRefreshControl } from '../../features/loading/use-refresh-control';
 import type { ScreenProps } from '../../features/navigation/screen-params';
-import { Header, IconButton, Screen, Section, Text } from '../../ui';
+import { ExpandableText, Header, IconButton, Screen, Section } from '../../ui';
 
 export function ClientDetailScreen({
   navigation,
@@ -44,7 +44,7 @@ export function ClientDetailScreen({
             <ClientSummary client={client} />
             {client.notes !== '' && (
               <Section title="Your notes">
-                <Text selectable>{client.notes}</Text>
+                <ExpandableText text={client.notes} collapsedLineCount={6} />
               </Section>
             )}
             <ClientMeasurements client={client} />

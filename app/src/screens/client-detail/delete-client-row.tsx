@@ -21,7 +21,7 @@ export function DeleteClientRow({ client }: { client: Client }): ReactElement {
     const isConfirmed = await askConfirmation({
       title: `Delete ${client.name}?`,
       description: "Your notes and their measurements are deleted too. This can't be undone.",
-      confirmLabel: 'Delete',
+      confirmLabel: 'Delete client',
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -10,7 +10,7 @@ export function useClientForm(client?: Client): UseFormReturn<ClientFields> {
   return useAppForm({
     schema: clientFieldsSchema,
     defaultValues: { name, phone, notes },
-    messages: { name: 'Enter a name', phone: 'Enter a phone number, such as +1 917 555 0123' },
+    messages: { name: 'Enter a name', phone: 'Enter a number, like +1 917 555 0123' },
   });
 }
 

@@ -12,7 +12,6 @@ import { type ReactElement, useState } from 'react';
 import { MeasuringStep } from './measuring-step';
 import { ReviewStep } from './review-step';
 import { findMeasurementError } from '../../features/measurements/measurement-input';
-import { MEASUREMENT_LABELS } from '../../features/measurements/measurement-labels';
 import { MeasurementSetLoader } from '../../features/measurements/measurement-set-loader';
 import { convertToTapeValue } from '../../features/measurements/tape-value';
 import { replaceValues } from '../../features/measurements/use-measurement-form';
@@ -36,7 +35,6 @@ function MeasuringSteps({ set, keys, category }: MeasuringStepsProps): ReactElem
   const [isRetaking, setIsRetaking] = useState(false);
   const key = keys[stepIndex];
   const nextIndex = isRetaking ? keys.length : stepIndex + 1;
-  const nextKey = keys[nextIndex];
 
   /** A step with invalid text comes before the review, which cannot show its error. */
   function showStep(index: number): void {
@@ -88,7 +86,7 @@ function MeasuringSteps({ set, keys, category }: MeasuringStepsProps): ReactElem
           measurementKey={key}
           category={category}
           progressLabel={`${stepIndex + 1} of ${keys.length}`}
-          nextLabel={nextKey ? `Next: ${MEASUREMENT_LABELS[nextKey]}` : 'Review'}
+          nextKey={keys[nextIndex]}
           onSkip={() => skipStep(key)}
           onNext={() => showStep(nextIndex)}
         />

@@ -20,17 +20,20 @@ import {
 } from '../../features/measurements/use-measurement-form';
 import { Button, Column, Row, Text, spacing } from '../../ui';
 
-/** The header, the text, the field with its keys and the buttons. */
+/** The header, the text, the field with its keys and the buttons. Scaled with the text. */
 const NON_DIAGRAM_HEIGHT = 470;
 const MIN_DIAGRAM_HEIGHT = 140;
 const MAX_DIAGRAM_HEIGHT = 460;
+/** The window width, divided by the font scale, that "Next: Shoulder" needs on one line. */
+const MIN_FULL_LABEL_WIDTH = 300;
 
 interface MeasuringStepProps {
   form: MeasurementForm;
   measurementKey: MeasurementKey;
   category: Category | undefined;
   progressLabel: string;
-  nextLabel: string;
+  /** Undefined if the review is next. */
+  nextKey: MeasurementKey | undefined;
   onSkip: () => void;
   onNext: () => void;
 }
@@ -41,7 +44,7 @@ export function MeasuringStep({
   measurementKey,
   category,
   progressLabel,
-  nextLabel,
+  nextKey,
   onSkip,
   onNext,
 }: MeasuringStepProps): ReactElement {
@@ -51,8 +54,11 @@ export function MeasuringStep({
   const snapshot = useDebouncedSnapshot(form);
   // A warning takes its height from the diagram, so that the field stays where it is.
   const [warningHeight, setWarningHeight] = useState(0);
-  const availableHeight = useWindowDimensions().height - NON_DIAGRAM_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const availableHeight = height - NON_DIAGRAM_HEIGHT * Math.max(1, fontScale);
   const label = MEASUREMENT_LABELS[measurementKey];
+  const nextLabel = nextKey ? `Next: ${MEASUREMENT_LABELS[nextKey]}` : 'Review';
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
 
   function changeText(text: string): void {
     form.clearErrors(field.name);
@@ -75,7 +81,12 @@ export function MeasuringStep({
       footer={
         <Row gap="md">
           <Button label="Skip" variant="secondary" onPress={onSkip} />
-          <Button label={nextLabel} onPress={submitStep} style={styles.nextButton} />
+          <Button
+            label={nextKey && isNarrow ? 'Next' : nextLabel}
+            accessibilityLabel={nextLabel}
+            onPress={submitStep}
+            style={styles.nextButton}
+          />
         </Row>
       }
     >

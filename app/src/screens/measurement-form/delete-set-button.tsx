@@ -22,9 +22,9 @@ export function DeleteSetButton({ set, onDeleted }: DeleteSetButtonProps): React
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: `Delete ${set.label}?`,
+      title: `Delete “${set.label}”?`,
       description: "This can't be undone. Projects keep the measurements they were ordered with.",
-      confirmLabel: 'Delete',
+      confirmLabel: 'Delete measurements',
       isDestructive: true,
     });
     if (isConfirmed) deleteSet.mutate({ params: { id: set.id } }, { onSuccess: onDeleted });

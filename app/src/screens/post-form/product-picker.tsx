@@ -20,7 +20,7 @@ export function ProductPicker(selection: ProductSelection): ReactElement {
   return (
     <Column isFlexible gap="sm">
       <Column hasGutter>
-        <DebouncedSearchField placeholder="Search your products" onSearch={setSearchText} />
+        <DebouncedSearchField placeholder="Search products" onSearch={setSearchText} />
       </Column>
       <PagedList
         query={productsQuery}

@@ -81,6 +81,7 @@ export function ProductsField(selection: ProductSelection): ReactElement {
         title="Products in this post"
         subtitle={`${formatCount(selectedProducts.length, 'product')} picked`}
         isFullHeight
+        hasFooterDivider
         footer={<Button label="Done" onPress={() => setIsPicking(false)} />}
       >
         <ProductPicker {...selection} />

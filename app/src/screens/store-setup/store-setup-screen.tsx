@@ -46,8 +46,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
     },
     messages: PAYOUT_ACCOUNT_MESSAGES,
   });
-  const { isDirty, errors } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty || bannerUploads.isChanged);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || bannerUploads.isChanged);
   const createStore = useApiMutation('createStore', {
     invalidatedRoutes: ['getCurrentUser'],
     async onSuccess(store) {
@@ -67,9 +66,7 @@ export function StoreSetupScreen({ navigation }: ScreenProps<'StoreSetup'>): Rea
         footer={
           <SubmitButton
             label="Open store"
-            disabledReason={
-              errors.currency ? 'Choose a currency to continue.' : bannerUploads.disabledReason
-            }
+            disabledReason={bannerUploads.disabledReason}
             isPending={createStore.isPending}
             error={getSubmitError(createStore.error)}
             onPress={form.handleSubmit((values) =>
