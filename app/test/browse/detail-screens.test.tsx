@@ -24,6 +24,16 @@ describe('store page', () => {
     expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
   });
 
+  test('of a blocked store lists its products again after Unblock', async () => {
+    const { customer, designer } = await launchFeed();
+    await requireSuccess(customer.put(`/blocked-users/${designer.id}`));
+    await pressButton('Maison Léa');
+
+    await pressButton('Unblock');
+
+    expect(await screen.findByText('$100.00 · 21 days')).toBeOnTheScreen();
+  });
+
   test('expands a truncated bio on Read more', async () => {
     await launchFeed();
     await pressButton('Maison Léa');
@@ -74,6 +84,17 @@ describe('post detail', () => {
     await pressButton(CAPTION);
 
     await pressButton('Go back');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+  });
+
+  test('closes once its store is blocked', async () => {
+    await launchFeed();
+    await pressButton(CAPTION);
+
+    await pressButton('More options');
+    await pressButton('Block Maison Léa');
+    await pressButton('Block');
 
     expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   });

@@ -27,8 +27,8 @@ const BLOCK_DEPENDENT_ROUTES: readonly RouteName[] = [
 ];
 
 interface Blocking {
-  /** Asks for confirmation first. */
-  blockUser(userId: string, name: string): void;
+  /** Asks for confirmation first. `onBlocked` runs once the server has applied the block. */
+  blockUser(userId: string, name: string, onBlocked?: () => void): void;
   unblockUser(userId: string, name: string): void;
 }
 
@@ -39,7 +39,7 @@ export function useBlocking(): Blocking {
   const block = useApiMutation('blockUser', { invalidatedRoutes: BLOCK_DEPENDENT_ROUTES });
   const unblock = useApiMutation('unblockUser', { invalidatedRoutes: BLOCK_DEPENDENT_ROUTES });
 
-  async function blockUser(userId: string, name: string): Promise<void> {
+  async function blockUser(userId: string, name: string, onBlocked?: () => void): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: `Block ${name}?`,
       description:
@@ -48,9 +48,10 @@ export function useBlocking(): Blocking {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await block
-      .mutateAsync({ params: { userId } })
-      .then(() => showToast({ message: `Blocked ${name}` }), showError);
+    await block.mutateAsync({ params: { userId } }).then(() => {
+      showToast({ message: `Blocked ${name}` });
+      onBlocked?.();
+    }, showError);
   }
 
   return {

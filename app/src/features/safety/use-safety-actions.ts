@@ -25,9 +25,15 @@ export function useSafetyActions(): (target: SafetyTarget) => MenuAction[] {
   const currentUserId = useCurrentUser().id;
   const { blockUser, unblockUser } = useBlocking();
 
+  function leaveScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return function getSafetyActions({ kind, targetId, authorId, authorName, isBlocked }) {
     if (authorId === currentUserId) return [];
 
+    // The screen of a post or a product has no blocked state.
+    const onBlocked = kind === 'post' || kind === 'product' ? leaveScreen : undefined;
     const blockAction: MenuAction = isBlocked
       ? {
           label: `Unblock ${authorName}`,
@@ -40,7 +46,7 @@ export function useSafetyActions(): (target: SafetyTarget) => MenuAction[] {
           icon: Ban,
           isDestructive: true,
           requiresConnection: true,
-          onPress: () => blockUser(authorId, authorName),
+          onPress: () => blockUser(authorId, authorName, onBlocked),
         };
     if (!kind || !targetId) return [blockAction];
 

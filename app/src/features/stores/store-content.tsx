@@ -28,6 +28,7 @@ import {
 } from '../products/product-grid';
 import { ReviewSummary } from '../reviews/review-summary';
 import { StoreReview } from '../reviews/store-review';
+import { useBlocking } from '../safety/use-blocking';
 import { useCurrentUser } from '../session/session-context';
 
 const TAB_OPTIONS: Option<StoreTab>[] = [
@@ -50,6 +51,7 @@ function renderStoreItem({ item, index }: { item: StoreItem; index: number }): R
 
 function useEmptyState(store: Store, tab: StoreTab): EmptyStateProps {
   const navigation = useAppNavigation();
+  const { unblockUser } = useBlocking();
   const isOwnStore = useCurrentUser().id === store.ownerId;
 
   if (tab === 'reviews') {
@@ -57,8 +59,12 @@ function useEmptyState(store: Store, tab: StoreTab): EmptyStateProps {
     return { icon: Star, title: 'No reviews yet', description };
   }
   if (store.isBlocked) {
-    const description = 'Unblock it from the menu above to see its work again.';
-    return { icon: Ban, title: 'You blocked this store', description };
+    return {
+      icon: Ban,
+      title: 'You blocked this store',
+      description: 'Unblock it to see its work again.',
+      action: { label: 'Unblock', onPress: () => unblockUser(store.ownerId, store.name) },
+    };
   }
   if (tab === 'posts') {
     const addPost = { label: 'Add post', onPress: () => navigation.navigate('PostForm', {}) };
