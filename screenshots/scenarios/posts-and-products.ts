@@ -176,6 +176,16 @@ export const scenarios: Scenario[] = [
   },
   {
     ...PRODUCT,
+    state: 'added-to-wishlist',
+    setUp: (preview) => preview.holdRequests('addWishlistItem'),
+    async show(preview) {
+      await openProductFromStore(preview);
+      await preview.pressButton('Add Emerald wrap gown to wishlist');
+      await preview.waitForText('Added to your wishlist');
+    },
+  },
+  {
+    ...PRODUCT,
     state: 'menu',
     async show(preview) {
       await openProductFromStore(preview);

@@ -91,6 +91,25 @@ export const scenarios: Scenario[] = [
   },
   {
     ...REVIEW_FORM,
+    state: 'offline',
+    async show(preview) {
+      await openNewReview(preview);
+      await preview.goOffline();
+      await preview.waitForText(/You're offline/);
+    },
+  },
+  {
+    ...REVIEW_FORM,
+    state: 'discard-confirmation',
+    async show(preview) {
+      await openNewReview(preview);
+      await preview.findControl('radio', '4 stars').click();
+      await preview.pressButton('Back');
+      await preview.waitForText('Discard your changes?');
+    },
+  },
+  {
+    ...REVIEW_FORM,
     state: 'without-order',
     setUp: (preview) => preview.replaceResponse('getOwnReview', { review: null, canReview: false }),
     async show(preview) {

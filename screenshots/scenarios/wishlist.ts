@@ -83,7 +83,7 @@ export const scenarios: Scenario[] = [
     async show(preview) {
       await openPicker(preview);
       await preview.openTab('Saved');
-      await preview.waitForText('No saved products');
+      await preview.waitForText('No saved products yet');
     },
   },
   {

@@ -1,12 +1,15 @@
 import type { ProductSummary } from '@toile/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Text, Touchable, spacing } from '../../ui';
 import { formatAmount, formatCount } from '../formatting/numbers';
 import { useAppNavigation } from '../navigation/screen-params';
 import { Photo } from '../photos/photo';
 import { SaveButton } from '../saves/save-button';
+
+/** The average advance of a digit or letter in `caption`, at a font scale of 1. */
+const CAPTION_CHARACTER_WIDTH = 7;
 
 interface ProductTileProps {
   product: ProductSummary;
@@ -24,9 +27,12 @@ export function ProductTile({
   onPress,
 }: ProductTileProps): ReactElement {
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const price = formatAmount(product.priceMinor, product.currency);
-  // The no-break space makes a long price wrap the lead time as a whole.
-  const detail = `${price} · ${formatCount(product.leadDays, 'day').replace(' ', '\u00A0')}`;
+  const leadTime = formatCount(product.leadDays, 'day');
+  const detail = `${price} · ${leadTime}`;
+  const fitsOneLine = detail.length * CAPTION_CHARACTER_WIDTH * fontScale <= width;
+  const detailLines = fitsOneLine ? [detail] : [price, leadTime];
   return (
     <View style={{ width }}>
       <Touchable
@@ -38,9 +44,18 @@ export function ProductTile({
         <Text variant="captionStrong" numberOfLines={2} style={styles.name}>
           {product.name}
         </Text>
-        <Text variant="caption" color="textSecondary" isTabular>
-          {detail}
-        </Text>
+        {detailLines.map((line, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            isTabular
+          >
+            {line}
+          </Text>
+        ))}
       </Touchable>
       <View style={styles.action}>{action}</View>
     </View>

@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { StoreBanner } from './store-banner';
 import { Button, Column, ExpandableText, Icon, Row, SkeletonBlock, Text, spacing } from '../../ui';
@@ -12,6 +12,9 @@ import { useAppNavigation } from '../navigation/screen-params';
 import { ProductGridSkeleton } from '../products/product-grid';
 import { RatingLabel } from '../reviews/rating-label';
 import { useCurrentUser } from '../session/session-context';
+
+/** At a font scale of 1. With less room, the button wraps under the name. */
+const MIN_NAME_WIDTH = 160;
 
 function StoreAction({ store }: { store: Store }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -43,17 +46,18 @@ interface StoreProfileProps {
 }
 
 export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const categories = store.categories.map((category) => CATEGORY_LABELS[category]).join(', ');
   return (
     <>
       <StoreBanner store={store} height={bannerHeight} />
       <Column hasGutter gap="sm" style={styles.details}>
-        <Row gap="md">
-          <Column isFlexible>
+        <Row gap="md" isWrapping>
+          <Column style={[styles.heading, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <Text role="heading" variant="title">
               {store.name}
             </Text>
-            <Row isWrapping style={styles.facts}>
+            <Row gap="xs" align="flex-start">
               <RatingLabel rating={store} />
               {categories ? (
                 <Text variant="caption" color="textSecondary" style={styles.wrappingText}>
@@ -97,7 +101,7 @@ export function StoreSkeleton({ bannerHeight }: { bannerHeight: number }): React
 
 const styles = StyleSheet.create({
   details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  facts: { columnGap: spacing.xs },
+  heading: { flexGrow: 1, flexShrink: 1 },
   wrappingText: { flexShrink: 1 },
   skeletonText: { padding: spacing.gutter },
 });

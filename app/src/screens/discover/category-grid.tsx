@@ -26,6 +26,9 @@ const CATEGORY_IMAGES: Record<Category, number> = {
   other: otherImage,
 };
 
+/** Keeps the longest label inside its tile, so that all labels have one size. */
+const LABEL_MAX_FONT_SCALE = 1.5;
+
 export function CategoryGrid(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -40,7 +43,12 @@ export function CategoryGrid(): ReactElement {
             style={styles.tile}
           >
             <Image source={CATEGORY_IMAGES[category]} accessible={false} style={styles.image} />
-            <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="subtitle"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+            >
               {CATEGORY_LABELS[category]}
             </Text>
           </Touchable>

@@ -31,8 +31,8 @@ export function OwnReviewsScreen({ navigation }: ScreenProps<'OwnReviews'>): Rea
 
   async function confirmDeletion({ store }: Review): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: `Delete your review of ${store.name}?`,
-      description: "It will no longer count towards the store's rating.",
+      title: 'Delete your review?',
+      description: `It will no longer appear on ${store.name} or count towards its rating.`,
       confirmLabel: 'Delete review',
       isDestructive: true,
     });

@@ -2,7 +2,7 @@ import type { StoreSummary } from '@toile/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ProductPreview } from './use-product-preview';
 import { useShare } from '../../features/links/use-share';
@@ -21,6 +21,9 @@ import {
   spacing,
   useDialogs,
 } from '../../ui';
+
+/** Above this, the rating may wrap under the store's name instead of truncating it. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface ProductHeadingProps {
   product: ProductPreview;
@@ -57,11 +60,12 @@ function ProductMenuButton({
 export function ProductHeading({ product, rating, isLoading }: ProductHeadingProps): ReactElement {
   const navigation = useAppNavigation();
   const share = useShare();
+  const { fontScale } = useWindowDimensions();
   const { id, name, storeId, store } = product;
   return (
     <Column style={styles.heading}>
       <Row>
-        <Row isFlexible gap="sm">
+        <Row isFlexible isWrapping={fontScale > MAX_INLINE_FONT_SCALE} style={styles.links}>
           {!store && isLoading ? (
             <SkeletonBlock width={140} />
           ) : (
@@ -100,7 +104,8 @@ export function ProductHeading({ product, rating, isLoading }: ProductHeadingPro
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.xs, paddingLeft: spacing.gutter, paddingRight: spacing.sm },
-  link: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  links: { columnGap: spacing.sm },
+  link: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   storeLink: { flexShrink: 1 },
   storeName: { textDecorationLine: 'underline' },
   name: { marginTop: -spacing.xs, paddingRight: spacing.md, pointerEvents: 'none' },

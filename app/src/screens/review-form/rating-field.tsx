@@ -12,6 +12,7 @@ import {
   Touchable,
   playSelectionHaptic,
   sizes,
+  spacing,
 } from '../../ui';
 
 const RATING_NAMES = ['Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
@@ -60,7 +61,7 @@ export function RatingField({ value, error, onChange, ref }: RatingFieldProps): 
 }
 
 const styles = StyleSheet.create({
-  stars: { marginLeft: -8 },
+  stars: { marginLeft: -spacing.sm },
   star: {
     alignItems: 'center',
     justifyContent: 'center',

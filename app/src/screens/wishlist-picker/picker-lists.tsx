@@ -41,7 +41,7 @@ export function SavedProducts(selection: WishlistSelection): ReactElement {
       query={savedQuery}
       emptyState={{
         icon: Bookmark,
-        title: 'No saved products',
+        title: 'No saved products yet',
         description: 'Search, or browse the newest pieces.',
       }}
     />

@@ -42,6 +42,7 @@ export function WishlistScreen({ navigation }: ScreenProps<'Wishlist'>): ReactEl
             icon={X}
             label={`Remove ${product.name} from wishlist`}
             variant="floatingSmall"
+            requiresConnection
             onPress={() => removeProduct(product)}
           />
         )}
