@@ -15,6 +15,28 @@ import { useCurrentUser } from '../session/session-context';
 
 /** At a font scale of 1. With less room, the button wraps under the name. */
 const MIN_NAME_WIDTH = 160;
+/** At a font scale of 1. A narrower window has no room for the categories beside the rating. */
+const MIN_INLINE_WINDOW_WIDTH = 360;
+const MAX_INLINE_CATEGORY_COUNT = 2;
+
+function RatingAndCategories({ store }: { store: Store }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const categories = store.categories.map((category) => CATEGORY_LABELS[category]).join(', ');
+  const isInline =
+    width / fontScale >= MIN_INLINE_WINDOW_WIDTH &&
+    store.categories.length <= MAX_INLINE_CATEGORY_COUNT;
+  const Container = isInline ? Row : Column;
+  return (
+    <Container gap="xs" align="flex-start">
+      <RatingLabel rating={store} />
+      {categories ? (
+        <Text variant="caption" color="textSecondary" style={styles.wrappingText}>
+          {isInline ? `· ${categories}` : categories}
+        </Text>
+      ) : null}
+    </Container>
+  );
+}
 
 function StoreAction({ store }: { store: Store }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -47,7 +69,6 @@ interface StoreProfileProps {
 
 export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const categories = store.categories.map((category) => CATEGORY_LABELS[category]).join(', ');
   return (
     <>
       <StoreBanner store={store} height={bannerHeight} />
@@ -57,14 +78,7 @@ export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactE
             <Text role="heading" variant="title">
               {store.name}
             </Text>
-            <Row gap="xs" align="flex-start">
-              <RatingLabel rating={store} />
-              {categories ? (
-                <Text variant="caption" color="textSecondary" style={styles.wrappingText}>
-                  {`· ${categories}`}
-                </Text>
-              ) : null}
-            </Row>
+            <RatingAndCategories store={store} />
           </Column>
           <StoreAction store={store} />
         </Row>

@@ -13,7 +13,15 @@ import traditionalImage from '../../../assets/categories/traditional.webp';
 import { CATEGORY_LABELS } from '../../features/categories/category-labels';
 import { ScreenScrollView } from '../../features/loading/screen-scroll-view';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { Row, Text, Touchable, createStyles, radii, spacing } from '../../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  Row,
+  Text,
+  Touchable,
+  createStyles,
+  radii,
+  spacing,
+} from '../../ui';
 
 const CATEGORY_IMAGES: Record<Category, number> = {
   dresses: dressesImage,
@@ -25,9 +33,6 @@ const CATEGORY_IMAGES: Record<Category, number> = {
   accessories: accessoriesImage,
   other: otherImage,
 };
-
-/** Keeps the longest label inside its tile, so that all labels have one size. */
-const LABEL_MAX_FONT_SCALE = 1.5;
 
 export function CategoryGrid(): ReactElement {
   const styles = useStyles();
@@ -47,7 +52,7 @@ export function CategoryGrid(): ReactElement {
               variant="subtitle"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {CATEGORY_LABELS[category]}
             </Text>
