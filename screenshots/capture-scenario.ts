@@ -8,7 +8,7 @@ import { getScenarioName } from './load-scenarios.ts';
 import type { PreviewServer } from './preview-server.ts';
 import { Preview } from './preview.ts';
 import type { Scenario } from './scenario.ts';
-import { applyLargeText, applyLongText, reportLargeFontScale } from './stress-modes.ts';
+import { applyLargeText, prepareLongText, reportLargeFontScale } from './stress-modes.ts';
 
 const ACTION_TIMEOUT_MS = 15_000;
 const NAVIGATION_TIMEOUT_MS = 60_000;
@@ -73,6 +73,7 @@ export async function captureScenario(
     await setSafeAreaInsets(page, viewport);
     await storeSession(page, server, scenario);
     await page.clock.install();
+    const applyLongText = hasLongText ? await prepareLongText(page) : undefined;
     // Opening a screen must not change the badges that later scenarios show.
     await preview.replaceResponse('markOrderSeen', undefined);
     await preview.replaceResponse('markChannelRead', undefined);
@@ -80,7 +81,7 @@ export async function captureScenario(
     await scenario.setUp?.(preview);
     await page.goto(server.url);
     await scenario.show(preview);
-    if (hasLongText) await applyLongText(page);
+    await applyLongText?.();
     if (hasLargeText) await applyLargeText(page);
     await saveScreenshots(page, pathPrefix);
   } catch (error) {

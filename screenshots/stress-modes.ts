@@ -31,18 +31,29 @@ function lengthenValue(this: object, key: string, value: unknown): unknown {
   return length && value ? ''.padEnd(length, MIXED_SCRIPT_TEXT).toWellFormed() : value;
 }
 
-/** Refetches the screen with every text at its longest, in several scripts, and large amounts. */
-export async function applyLongText(page: Page): Promise<void> {
+/**
+ * Returns `applyLongText`, which refetches the screen with large amounts and every text at its
+ * longest, in several scripts. Call this first, so that the scenario's interceptors take priority.
+ */
+export async function prepareLongText(page: Page): Promise<() => Promise<void>> {
+  let isApplied = false;
   await page.route('**', async (route) => {
     const request = route.request();
-    if (request.method() !== 'GET' || request.resourceType() !== 'fetch') return route.fallback();
+    const isQuery = request.method() === 'GET' && request.resourceType() === 'fetch';
+    if (!isApplied || !isQuery) return route.fallback();
     const response = await route.fetch();
     if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
     await route.fulfill({ response, json: JSON.parse(await response.text(), lengthenValue) });
   });
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
-  await page.waitForTimeout(REFETCH_DELAY_MS);
+
+  return async function applyLongText() {
+    const isOnline = await page.evaluate('navigator.onLine');
+    if (!isOnline) return;
+    isApplied = true;
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+    await page.waitForTimeout(REFETCH_DELAY_MS);
+  };
 }
 
 /** Makes `useWindowDimensions` report the large font scale, which a browser does not have. */
