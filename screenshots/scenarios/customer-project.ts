@@ -50,9 +50,11 @@ function closeStore(order: Order): Order {
 /** Opens a project from a ticket, so that no list has cached it. */
 async function openUncachedProject(preview: Preview): Promise<void> {
   await preview.editResponse('getTicket', (ticket) => ({ ...ticket, orderId: ticket.id }));
-  const ticketResponse = preview.page.waitForResponse(/\/tickets\/\w+$/);
-  await openAccount(preview, 'My tickets', /, Answered$/);
-  await ticketResponse;
+  await openAccount(preview, 'My tickets');
+  await Promise.all([
+    preview.page.waitForResponse(/\/tickets\/\w+$/),
+    preview.pressButton(/, Answered$/),
+  ]);
   await preview.pressButton('View project');
 }
 
