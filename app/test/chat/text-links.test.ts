@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 
-import { listUrls, splitAtUrls } from '../../src/screens/chat-thread/message-links';
+import { listUrls, splitAtUrls } from '../../src/features/links/text-links';
 
 test.each([
   ['See https://example.com/a?b=1#c', ['https://example.com/a?b=1#c']],

@@ -15,7 +15,7 @@ import {
   requireSuccess,
   server,
 } from '../support/test-server';
-import { pressButton } from '../support/user-actions';
+import { pressButton, pressControl } from '../support/user-actions';
 
 async function placePendingOrder(cardNumber) {
   const customer = await createCustomer(server);
@@ -107,6 +107,17 @@ test('a requested date of 2027-06-12 is shown as 12 June in New York', async () 
   await openCustomerProject(customer);
 
   expect(await screen.findByText(/^12 June/)).toBeOnTheScreen();
+});
+
+test('a link in the tracking note opens', async () => {
+  const { customer } = await prepareOrder({ status: 'shipped' });
+  const trackingNote = 'DHL, see https://example.com/4471.';
+  await server.updateDocuments('orders', {}, { $set: { trackingNote } });
+  const device = await openCustomerProject(customer);
+
+  await pressControl('link', 'https://example.com/4471');
+
+  expect(device.system.openUrl).toHaveBeenCalledWith('https://example.com/4471');
 });
 
 test('cancelling a paid order shows its refund', async () => {

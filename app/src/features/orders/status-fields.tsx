@@ -94,7 +94,7 @@ export function StatusFields({ order, control }: StatusFieldsProps): ReactElemen
           name="trackingNote"
           label="Tracking note"
           isOptional
-          placeholder="Courier and number"
+          placeholder="Courier and number, or a link"
           lengthLimit={LIMITS.orderUpdateTextLength}
           autoComplete="off"
           autoCorrect={false}

@@ -2,9 +2,9 @@ import type { ChannelDetail, Message } from '@toile/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 
-import { listUrls } from './message-links';
 import { formatDayAndTime } from './thread-rows';
 import { getChannelPeer } from '../../features/chat/channel-peer';
+import { listUrls } from '../../features/links/text-links';
 import { useOpenUrl } from '../../features/links/use-open-url';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import { useDeviceServices } from '../../services/device-services';

@@ -6,6 +6,7 @@ import { View, useWindowDimensions } from 'react-native';
 
 import type { ProjectProps } from './project-props';
 import { formatShortDate, formatTime } from '../../features/formatting/dates';
+import { LinkedText } from '../../features/links/linked-text';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { findStatusTime, isOrderActive } from '../../features/orders/order-state';
 import { ORDER_STATUS_LABELS } from '../../features/orders/order-text';
@@ -98,9 +99,7 @@ function TimelineStep({ order, role, status, isLast }: TimelineStepProps): React
           <Row gap="sm" align="flex-start">
             <Icon source={Truck} size={18} color="textSecondary" />
             <Column isFlexible>
-              <Text variant="caption" selectable>
-                {order.trackingNote}
-              </Text>
+              <LinkedText text={order.trackingNote} variant="caption" selectable />
             </Column>
           </Row>
         )}
