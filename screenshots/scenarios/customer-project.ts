@@ -50,10 +50,11 @@ function closeStore(order: Order): Order {
 /** Opens a project from a ticket, so that no list has cached it. */
 async function openUncachedProject(preview: Preview): Promise<void> {
   await preview.editResponse('getTicket', (ticket) => ({ ...ticket, orderId: ticket.id }));
+  await preview.replaceResponse('markTicketSeen', undefined);
   await openAccount(preview, 'My tickets');
   await Promise.all([
     preview.page.waitForResponse(/\/tickets\/\w+$/),
-    preview.pressButton(/, Answered$/),
+    preview.pressButton(/, (New reply|Answered)$/),
   ]);
   await preview.pressButton('View project');
 }
