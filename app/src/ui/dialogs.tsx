@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, createContext, use, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 
 import { Button } from './button';
 import type { IconSource } from './icon';
@@ -36,6 +44,8 @@ interface Dialogs {
   /** Resolves to false if the user cancels or dismisses the sheet. */
   askConfirmation(confirmation: Confirmation): Promise<boolean>;
   showMenu(menu: Menu): void;
+  /** Closes the menu or confirmation, if one is open. */
+  closeDialog(): void;
 }
 
 type PendingConfirmation = Confirmation & { resolve: (isConfirmed: boolean) => void };
@@ -55,9 +65,7 @@ interface DialogState {
   openDialog?: 'menu' | 'confirmation';
 }
 
-const DialogStateContext = createContext<{ state: DialogState; closeDialog: () => void } | null>(
-  null,
-);
+const DialogStateContext = createContext<DialogState>({});
 
 /** Wraps the `PortalHost`, so that a sheet's content can open dialogs too. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
@@ -73,30 +81,30 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
           })),
         ),
       showMenu: (menu) => setState((previous) => ({ ...previous, menu, openDialog: 'menu' })),
+      closeDialog: () => setState((previous) => ({ ...previous, openDialog: undefined })),
     }),
     [],
   );
-  function closeDialog(): void {
-    setState((previous) => ({ ...previous, openDialog: undefined }));
-  }
+  // However a confirmation closes, it is declined. `resolve` has no effect on a confirmed one.
+  useEffect(() => {
+    if (state.openDialog !== 'confirmation') state.confirmation?.resolve(false);
+  }, [state]);
 
   return (
     <DialogContext value={dialogs}>
-      <DialogStateContext value={{ state, closeDialog }}>{children}</DialogStateContext>
+      <DialogStateContext value={state}>{children}</DialogStateContext>
     </DialogContext>
   );
 }
 
 /** Renders the open dialog. Place it inside the `PortalHost`. */
 export function DialogOutlet(): ReactElement {
-  const context = use(DialogStateContext);
-  if (!context) throw new Error('DialogOutlet requires a DialogProvider ancestor');
-  const { state, closeDialog } = context;
-  const { menu, confirmation, openDialog } = state;
+  const { closeDialog } = useDialogs();
+  const { menu, confirmation, openDialog } = use(DialogStateContext);
 
-  function answerConfirmation(isConfirmed: boolean): void {
+  function acceptConfirmation(): void {
+    confirmation?.resolve(true);
     closeDialog();
-    confirmation?.resolve(isConfirmed);
   }
 
   return (
@@ -122,19 +130,19 @@ export function DialogOutlet(): ReactElement {
       {confirmation && (
         <Sheet
           isOpen={openDialog === 'confirmation'}
-          onClose={() => answerConfirmation(false)}
+          onClose={closeDialog}
           title={confirmation.title}
           footer={
             <>
               <Button
                 label={confirmation.confirmLabel}
                 variant={confirmation.isDestructive ? 'destructive' : 'primary'}
-                onPress={() => answerConfirmation(true)}
+                onPress={acceptConfirmation}
               />
               <Button
                 label={confirmation.cancelLabel ?? 'Cancel'}
                 variant="secondary"
-                onPress={() => answerConfirmation(false)}
+                onPress={closeDialog}
               />
             </>
           }

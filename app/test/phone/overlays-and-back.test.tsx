@@ -13,10 +13,13 @@ import {
 } from './phone-helpers';
 import { fillField, pressButton, pressHardwareBack } from '../support/user-actions';
 
+const UNKNOWN_ID = '0'.repeat(24);
+
 async function openEditedForm() {
-  await openAccount();
+  const device = await openAccount();
   await pressButton('Submit ticket');
   await fillField('Subject', 'Sleeve length');
+  return device;
 }
 
 function getDialog() {
@@ -116,6 +119,26 @@ test.each([
   await dragDown(gestureTestId, 120);
 
   expect(await findProductScreen()).toBeOnTheScreen();
+});
+
+test('a link closes an open menu', async () => {
+  const device = await openProductMenu();
+
+  await device.openLink(`toile://posts/${UNKNOWN_ID}`);
+
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});
+
+test('a tapped notification declines an open confirmation', async () => {
+  const device = await openEditedForm();
+  await pressButton('Back');
+  await screen.findByText('Discard your changes?');
+
+  await device.push.tapNotification({ type: 'order', role: 'customer', orderId: UNKNOWN_ID });
+  await screen.findByRole('heading', { name: 'Project' });
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('Sleeve length')).toBeOnTheScreen();
 });
 
 test("an opened sheet takes the screen reader's focus", async () => {

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import type { LinkTarget } from './link-format';
 import { usePendingLink } from './pending-link-provider';
+import { useDialogs } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
 import { useCurrentUser } from '../session/session-context';
 
@@ -25,12 +26,14 @@ function createPushAction({ kind, id }: LinkTarget): StackActionType {
  */
 export function useDeepLinks(): void {
   const navigation = useAppNavigation();
+  const { closeDialog } = useDialogs();
   const hasProfile = useCurrentUser().displayName !== '';
   const [pendingLink, setPendingLink] = usePendingLink();
 
   useEffect(() => {
     if (!pendingLink || !hasProfile) return;
     setPendingLink(null);
+    closeDialog();
     navigation.dispatch(createPushAction(pendingLink));
-  }, [navigation, hasProfile, pendingLink, setPendingLink]);
+  }, [navigation, closeDialog, hasProfile, pendingLink, setPendingLink]);
 }

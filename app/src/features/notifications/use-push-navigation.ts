@@ -3,6 +3,7 @@ import { pushTargetSchema } from '@toile/contract';
 import { use, useEffect, useEffectEvent } from 'react';
 
 import { useDeviceServices } from '../../services/device-services';
+import { useDialogs } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
 import { useCurrentUser } from '../session/session-context';
 import { useSwitchMode } from '../session/use-switch-mode';
@@ -14,12 +15,14 @@ export function usePushNavigation(): void {
   const navigationContainer = use(NavigationContainerRefContext);
   const user = useCurrentUser();
   const switchMode = useSwitchMode();
+  const { closeDialog } = useDialogs();
 
   const openTarget = useEffectEvent((data: unknown) => {
     const { data: target } = pushTargetSchema.safeParse(data);
     if (!target || user.displayName === '') return;
     if (target.role === 'designer' && user.storeId === null) return;
 
+    closeDialog();
     if (target.role !== user.mode) switchMode(target.role);
     if (target.type === 'order') navigation.navigate('ProjectDetail', { orderId: target.orderId });
     else navigation.navigate('ChatThread', { channelId: target.channelId });
