@@ -34,6 +34,7 @@ export interface PhotoService {
   compressPhoto(uri: string): Promise<string>;
   /** Posts the file as the multipart field `file`. Rejects only if there is no response. */
   uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
+  /** Deletes downloaded images, and the files that `pickPhotos` and `compressPhoto` created. */
   clearImageCache(): Promise<void>;
 }
 

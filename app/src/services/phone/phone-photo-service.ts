@@ -1,4 +1,4 @@
-import { File, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import {
   type ImagePickerOptions,
@@ -51,13 +51,35 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
   return toPickResult(result, maxCount);
 }
 
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.cache, 'photos');
+}
+
+/**
+ * The picker and the compressor each leave their output in a different directory. Collecting it in
+ * one lets `clearImageCache` delete it, including the output of earlier launches.
+ */
+async function moveToPhotoDirectory(uri: string): Promise<string> {
+  const directory = getPhotoDirectory();
+  directory.create({ idempotent: true });
+  const source = new File(uri);
+  const destination = new File(directory, source.name);
+  // The compressor may return its input, which has already been moved.
+  if (!destination.exists) await source.move(destination);
+  return destination.uri;
+}
+
 export function createPhonePhotoService(
   compressPhoto: PhotoService['compressPhoto'],
 ): PhotoService {
   if (Platform.OS === 'ios') Image.configureCache({ maxDiskSize: MAX_IMAGE_CACHE_BYTES });
   return {
-    pickPhotos,
-    compressPhoto,
+    async pickPhotos(source, maxCount) {
+      const result = await pickPhotos(source, maxCount);
+      if (!result.isPermitted) return result;
+      return { isPermitted: true, uris: await Promise.all(result.uris.map(moveToPhotoDirectory)) };
+    },
+    compressPhoto: async (uri) => moveToPhotoDirectory(await compressPhoto(uri)),
     uploadFile: ({ url, fileUri, headers, signal, onProgress }) =>
       new File(fileUri).upload(url, {
         uploadType: UploadType.MULTIPART,
@@ -72,6 +94,8 @@ export function createPhonePhotoService(
       }),
     async clearImageCache() {
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+      const directory = getPhotoDirectory();
+      if (directory.exists) directory.delete();
     },
   };
 }
