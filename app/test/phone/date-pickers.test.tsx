@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 
@@ -11,6 +11,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+
+afterEach(() => jest.clearAllMocks());
 
 function createPickerProps() {
   return {
@@ -28,6 +30,17 @@ test('a render does not reopen the Android dialog', async () => {
   await screen.rerender(<AndroidDatePicker {...createPickerProps()} />);
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+});
+
+test('an Android dialog that fails to open is reported as dismissed', async () => {
+  const props = createPickerProps();
+  DateTimePickerAndroid.open.mockImplementationOnce(({ onError }) =>
+    onError(new Error('E_NO_ACTIVITY')),
+  );
+
+  await render(<AndroidDatePicker {...props} />);
+
+  expect(props.onDismiss).toHaveBeenCalledTimes(1);
 });
 
 test('Done picks the date that the iOS calendar opened on', async () => {
