@@ -33,6 +33,13 @@ function createCodeErrorScenario(state: string, code: ErrorCode, text: RegExp): 
 export const scenarios: Scenario[] = [
   { screen: 'welcome', state: 'default', show: (preview) => preview.waitForText('Sign up') },
   {
+    screen: 'welcome',
+    state: 'session-expired',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('getCurrentUser', 'unauthenticated'),
+    show: (preview) => preview.waitForText(/^Your session has expired/),
+  },
+  {
     screen: 'sign-in-email',
     state: 'default',
     async show(preview) {
@@ -81,6 +88,16 @@ export const scenarios: Scenario[] = [
       await openCodeScreen(preview);
       await preview.page.clock.fastForward(RESEND_DELAY_MS);
       await preview.waitForText('Resend code');
+    },
+  },
+  {
+    screen: 'sign-in-code',
+    state: 'offline',
+    async show(preview) {
+      await openCodeScreen(preview);
+      await preview.page.clock.fastForward(RESEND_DELAY_MS);
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
     },
   },
   createCodeErrorScenario('wrong-code', 'invalid_code', /That code didn't work/),

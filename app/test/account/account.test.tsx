@@ -3,11 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import { openAccount } from './account-helpers';
 import { launchApp } from '../support/launch-app';
+import { dropSockets } from '../support/test-network';
 import {
   createCustomer,
   createDesigner,
   createMeasurementSet,
   createOrder,
+  requireSuccess,
   server,
 } from '../support/test-server';
 import { fillField, openTab, pressButton } from '../support/user-actions';
@@ -80,6 +82,17 @@ describe('deleting the account', () => {
 
     expect(await screen.findByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
     expect((await user.get('/me')).status).toBe(401);
+  });
+
+  test('an expired session is reported, since it deletes nothing', async () => {
+    const user = await createCustomer(server);
+    await openAccount(user, 'Settings', 'Delete account', 'Delete my account');
+    dropSockets();
+    await requireSuccess(user.delete('/auth/sessions/current'));
+
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText(/^Your session has expired/)).toBeOnTheScreen();
   });
 
   test('an open order is named and prevents it', async () => {

@@ -2,10 +2,10 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createApiClient } from '../../../server/test/support/api-client.ts';
-import { launchThread, sendText } from '../chat/chat-helpers';
+import { launchThread, sendText, waitForSocket } from '../chat/chat-helpers';
 import { launchApp } from '../support/launch-app';
-import { readStoredText } from '../support/test-device';
-import { failRequests, interceptRequests } from '../support/test-network';
+import { createTestDevice, readStoredText } from '../support/test-device';
+import { failRequests, holdResponses, interceptRequests } from '../support/test-network';
 import { createCustomer, createDesigner, createPost, server } from '../support/test-server';
 import { fillField, openTab, pressButton, pressControl, signOut } from '../support/user-actions';
 
@@ -149,6 +149,20 @@ describe('signing in', () => {
   });
 });
 
+test('a session that the first release stored stays signed in', async () => {
+  const { id, token } = await createCustomer(server, { email: EMAIL });
+  const device = createTestDevice();
+  device.secureStorage.values.set('session.token', token);
+  device.storage.values.set(
+    'session.user',
+    `{"id":"${id}","displayName":"Amara","avatarUrl":null,"authId":"1","email":"${EMAIL}","mode":"customer","storeId":null,"createdAt":"2027-01-04T09:00:00.000Z"}`,
+  );
+
+  await launchApp({ device });
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
 test('a session that was stored without some fields of User stays signed in', async () => {
   const device = await launchApp({ user: await createCustomer(server) });
   const { authId, createdAt, ...storedUser } = JSON.parse(
@@ -187,6 +201,17 @@ describe('signing out', () => {
 
     expect(await screen.findByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
     expect((await user.get('/me')).status).toBe(401);
+  });
+
+  test('a socket that closes before the response is not reported as an expiry', async () => {
+    await launchApp({ user: await createCustomer(server) });
+    await waitForSocket();
+    holdResponses('DELETE /auth/sessions/current');
+
+    await signOut();
+
+    await screen.findByRole('button', { name: 'Sign up' });
+    expect(screen.queryByText(/^Your session has expired/)).toBeNull();
   });
 
   test('cached data and images are erased', async () => {

@@ -165,7 +165,7 @@ describe('after a restart with no network', () => {
     expect(await screen.findByText(CAPTION)).toBeOnTheScreen();
   });
 
-  test('an expired session returns to Welcome on the first 401', async () => {
+  test('on the first 401, Welcome says that the session has expired', async () => {
     const { device } = await launchCustomer();
     await restartOffline(device);
     await screen.findByText(CAPTION);
@@ -174,6 +174,6 @@ describe('after a restart with no network', () => {
 
     await device.goOnline();
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your session has expired/)).toBeOnTheScreen();
   });
 });

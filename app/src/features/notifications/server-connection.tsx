@@ -52,7 +52,7 @@ export function ServerConnectionProvider({ children }: { children: ReactNode }):
           if (event.type === 'chat_message') outbox.removeMessages([event.message]);
         },
         onConnectionFailure: () => setIsUnreachable(true),
-        onUnauthenticated: () => void sessionStore.endSession(token),
+        onUnauthenticated: () => void sessionStore.expireSession(token),
       }),
   );
 

@@ -25,7 +25,7 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
 
   const [queryClient] = useState(createQueryClient);
   const [apiClient] = useState(
-    () => new ApiClient(services, token, () => token && void sessionStore.endSession(token)),
+    () => new ApiClient(services, token, () => token && void sessionStore.expireSession(token)),
   );
   useEffect(() => () => void queryClient.cancelQueries(), [queryClient]);
 

@@ -19,9 +19,16 @@ export interface Session {
 export class SessionStore {
   isRestored = false;
   session: Session | null = null;
+  private isTokenRejected = false;
+  private isRevocationRequested = false;
 
   constructor(private readonly services: DeviceServices) {
     makeAutoObservable<this, 'services'>(this, { services: false, session: observableRef });
+  }
+
+  /** Whether the server ended the last session without the user having asked for that. */
+  get isSessionExpired(): boolean {
+    return this.isTokenRejected && !this.isRevocationRequested;
   }
 
   /** An unreadable stored session counts as signed out. */
@@ -38,6 +45,8 @@ export class SessionStore {
     await this.services.storage.setItem(USER_KEY, JSON.stringify(session.user));
     runInAction(() => {
       this.session = session;
+      this.isTokenRejected = false;
+      this.isRevocationRequested = false;
     });
   }
 
@@ -49,6 +58,18 @@ export class SessionStore {
 
   setMode(mode: Role): void {
     if (this.session) this.replaceUser({ ...this.session.user, mode });
+  }
+
+  /** Set before a request that revokes the token: the socket closes before its response arrives. */
+  setRevocationRequested(isRequested: boolean): void {
+    this.isRevocationRequested = isRequested;
+  }
+
+  /** Ends the session because the server rejected `token`. */
+  async expireSession(token: string): Promise<void> {
+    if (this.session?.token !== token) return;
+    this.isTokenRejected = true;
+    await this.endSession(token);
   }
 
   /** Erases the account's data from the phone, unless `token` is of an earlier session. */

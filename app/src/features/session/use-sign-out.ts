@@ -29,10 +29,13 @@ export function useSignOut(): SignOut {
   }
 
   const deleteSession = useApiMutation('deleteSession', {
+    onMutate: () => sessionStore.setRevocationRequested(true),
     onSuccess: () => sessionStore.endSession(token),
     onError(error) {
       // On a 401, the API client has already ended the session.
-      if (!hasErrorCode(error, 'unauthenticated')) void offerLocalSignOut();
+      if (hasErrorCode(error, 'unauthenticated')) return;
+      sessionStore.setRevocationRequested(false);
+      void offerLocalSignOut();
     },
   });
 

@@ -20,7 +20,9 @@ function DeletionForm({ blockers, forfeitedBalance }: DeletionCheck): ReactEleme
   const { askConfirmation } = useDialogs();
   const deleteAccount = useApiMutation('deleteAccount', {
     invalidatedRoutes: ['checkAccountDeletion'],
+    onMutate: () => sessionStore.setRevocationRequested(true),
     onSuccess: () => sessionStore.endSession(token),
+    onError: () => sessionStore.setRevocationRequested(false),
   });
   const isBlocked = blockers.length > 0;
   const forfeitedAmount =
@@ -58,7 +60,7 @@ function DeletionForm({ blockers, forfeitedBalance }: DeletionCheck): ReactEleme
         <Text color="textSecondary">
           {isBlocked
             ? 'Money or work is still on its way. Come back once it is settled.'
-            : "You'll be signed out on every phone. You can sign up again later, starting afresh."}
+            : "You'll be signed out on every phone. You can sign up again later."}
         </Text>
       </Column>
       {isBlocked && <BlockerList blockers={blockers} />}
