@@ -78,6 +78,23 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'edit-profile',
+    state: 'error',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('updateCurrentUser'),
+    show: showFromAccount(['Edit profile', 'Save'], "Couldn't connect"),
+  },
+  {
+    screen: 'edit-profile',
+    state: 'offline',
+    account: 'customer',
+    async show(preview) {
+      await openAccount(preview, 'Edit profile');
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
+    },
+  },
+  {
+    screen: 'edit-profile',
     state: 'photo',
     account: 'customer',
     async show(preview) {
@@ -108,6 +125,16 @@ export const scenarios: Scenario[] = [
     account: 'customer',
     setUp: ({ page }) => page.addInitScript(`localStorage['dev.push-permission'] = 'denied'`),
     show: showFromAccount(['Settings'], "Allow them in your phone's Settings"),
+  },
+  {
+    screen: 'settings',
+    state: 'offline',
+    account: 'customer',
+    async show(preview) {
+      await openAccount(preview, 'Settings');
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
+    },
   },
   {
     screen: 'settings',
@@ -160,6 +187,16 @@ export const scenarios: Scenario[] = [
     state: 'blocked',
     account: 'customer',
     show: showFromAccount(['Settings', 'Delete account'], 'A project is still open'),
+  },
+  {
+    screen: 'delete-account',
+    state: 'deletion-failed',
+    account: 'newCustomer',
+    setUp: (preview) => preview.failRequests('deleteAccount'),
+    show: showFromAccount(
+      ['Settings', 'Delete account', 'Delete my account', 'Delete for good'],
+      "Couldn't connect",
+    ),
   },
   {
     screen: 'delete-account',

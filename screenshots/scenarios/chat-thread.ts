@@ -6,6 +6,11 @@ import type { Scenario } from '../scenario.ts';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const LAST_MESSAGE = 'Here’s the bodice on the stand. Are you happy with this neckline?';
 const REPLY = 'Yes, that neckline is exactly what I had in mind.';
+const MULTILINGUAL_TEXTS = [
+  'Ẹ ṣé o, aṣọ-òkè náà dára gan-an 🧵✨',
+  'बनारसी रेशम की साड़ी कब तक तैयार होगी?',
+  'هل يمكن تطريز القفطان بخيط ذهبي؟',
+];
 const FABRIC_URL = 'https://example.com/silks/emerald';
 /** What a 300-point keyboard leaves of a 360 × 640 screen. */
 const KEYBOARD_VIEWPORT = { width: 360, height: 340 };
@@ -58,6 +63,22 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
     async show(preview) {
       await openThread(preview, 'Indigo House');
       await preview.waitForText(/^Seen /);
+    },
+  },
+  {
+    state: 'multilingual',
+    setUp: (preview) =>
+      preview.editResponse('listMessages', ({ items, nextCursor }) => ({
+        nextCursor,
+        items: items.map((message, index) => ({
+          ...message,
+          text: MULTILINGUAL_TEXTS[index % MULTILINGUAL_TEXTS.length] ?? '',
+          image: null,
+        })),
+      })),
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForText(/बनारसी/);
     },
   },
   {
@@ -140,6 +161,20 @@ const threadScenarios: Omit<Scenario, 'screen'>[] = [
       await preview.findControl('button', /^Photo/).hover();
       await preview.scrollBy(-300);
       await preview.findControl('button', 'Go to latest message').waitFor();
+    },
+  },
+  {
+    state: 'earlier-messages-error',
+    async setUp(preview) {
+      await preview.editResponse('listMessages', ({ items, nextCursor }) => ({
+        nextCursor,
+        items: items.slice(-1),
+      }));
+      await preview.page.route(/beforeSequenceNumber=\d\b/, (route) => route.abort());
+    },
+    async show(preview) {
+      await openThread(preview);
+      await preview.waitForText("Earlier messages couldn't load");
     },
   },
   {

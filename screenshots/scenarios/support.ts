@@ -29,6 +29,24 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'help',
+    state: 'contacts-loading',
+    account: 'customer',
+    setUp: (preview) => preview.holdRequests('getSettings'),
+    show: showFromAccount(['Help & contacts'], 'How do I take my measurements?'),
+  },
+  {
+    screen: 'help',
+    state: 'offline',
+    account: 'customer',
+    async show(preview) {
+      await openAccount(preview);
+      await preview.goOffline();
+      await preview.pressButton('Help & contacts');
+      await preview.waitForText('How do I take my measurements?');
+    },
+  },
+  {
+    screen: 'help',
     state: 'search',
     account: 'customer',
     async show(preview) {
@@ -79,6 +97,16 @@ export const scenarios: Scenario[] = [
     setUp: (preview) =>
       preview.editResponse('getTicket', (ticket) => ({ ...ticket, status: 'closed' })),
     show: showFromAccount(['My tickets', /, Open$/], 'Closed without a reply'),
+  },
+  {
+    screen: 'ticket-detail',
+    state: 'offline',
+    account: 'customer',
+    async show(preview) {
+      await showFromAccount(['My tickets', /, Open$/], 'Waiting for a reply')(preview);
+      await preview.goOffline();
+      await preview.waitForText("You're offline");
+    },
   },
   {
     screen: 'ticket-detail',

@@ -57,7 +57,7 @@ export function ClosedNotice({ channel }: { channel: ChannelDetail }): ReactElem
         tone="neutral"
         icon={Ban}
         title="This conversation is closed"
-        description="You can still read it, but you can't send new messages."
+        description="You can read it, but you can't reply."
       />
     );
   }

@@ -33,7 +33,7 @@ function FailureActions({ message }: { message: UnsentMessage }): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: 'Delete this message?',
-      description: "It hasn't been sent, and you can't get it back.",
+      description: "It hasn't been sent and will be lost.",
       confirmLabel: 'Delete message',
       isDestructive: true,
     });

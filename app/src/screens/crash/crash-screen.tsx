@@ -14,7 +14,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
         <EmptyState
           icon={Unplug}
           title="Something went wrong"
-          description="Your orders and measurements are safe. Restart to carry on."
+          description="Your projects and measurements are safe. Restart to carry on."
           action={{ label: 'Restart Toile', onPress: resetErrorBoundary }}
         />
       </ScrollView>

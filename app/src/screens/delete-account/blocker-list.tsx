@@ -22,7 +22,7 @@ const BLOCKER_TEXTS: Record<DeletionBlocker, BlockerText> = {
   },
   open_problem_report: {
     title: 'A problem report is open',
-    description: 'The customer or support has to close it first.',
+    description: 'It has to be resolved first.',
     destinations: ['customerProjects', 'storeProjects'],
   },
   pending_checkout: {

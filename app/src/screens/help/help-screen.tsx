@@ -51,7 +51,7 @@ const HelpContent = memo(function HelpContent({
         <EmptyState
           icon={SearchX}
           title="No answers found"
-          description="Try another word, or submit a ticket and we will help."
+          description="Try another word, or submit a ticket and we'll help."
         />
       )}
     </ScreenScrollView>

@@ -2,10 +2,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useApiQuery } from '../../api/use-api-query';
 import { useOpenUrl } from '../../features/links/use-open-url';
-import { Column, MenuRow, Skeleton, SkeletonBlock, Text, radii, sizes } from '../../ui';
+import { Column, Divider, MenuRow, Row, Skeleton, SkeletonBlock, spacing } from '../../ui';
 
 export function SupportContacts(): ReactElement {
   const openUrl = useOpenUrl();
@@ -32,23 +33,30 @@ export function SupportContacts(): ReactElement {
       </Column>
     );
   }
-  if (isPaused) {
-    return <Text color="textSecondary">You're offline. Our contacts load once you reconnect.</Text>;
-  }
-  if (error) {
+  if (error || isPaused) {
     return (
       <MenuRow
-        label="Try again"
+        label={isPaused ? 'Email us' : 'Try again'}
         description="Our contacts didn't load."
-        icon={RotateCw}
+        icon={isPaused ? Mail : RotateCw}
         hasChevron={false}
+        requiresConnection
         onPress={refetch}
       />
     );
   }
   return (
     <Skeleton>
-      <SkeletonBlock height={sizes.control} radius={radii.input} />
+      <Row gap="md" style={styles.skeletonRow}>
+        <SkeletonBlock width={22} height={22} />
+        <Column isFlexible gap="sm">
+          <SkeletonBlock width="30%" height={14} />
+          <SkeletonBlock width="52%" />
+        </Column>
+      </Row>
+      <Divider />
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({ skeletonRow: { paddingVertical: spacing.lg } });

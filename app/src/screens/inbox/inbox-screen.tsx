@@ -40,7 +40,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
         skeleton={<SkeletonRows leading="avatar" />}
         emptyState={{
           icon: MessageCircle,
-          title: 'No messages yet',
+          title: 'No conversations yet',
           description,
           action: {
             label: actionLabel,
