@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
 import { openAccount, openProductMenu } from './phone-helpers';
-import { pressButton } from '../support/user-actions';
+import { fillField, pressButton } from '../support/user-actions';
 
 async function openRefusingPicker() {
   const device = await openAccount();
@@ -23,6 +23,18 @@ test('submitting a form scrolls to its invalid choice', async () => {
   await pressButton('Send report');
 
   await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 600 }));
+});
+
+test('leaving an empty field without typing shows no error', async () => {
+  await openAccount();
+  await pressButton('Submit ticket');
+
+  await fillField('Subject', '');
+  // The error of this later blur shows that validation has finished.
+  await fillField('Message', 'a'.repeat(10_000));
+
+  await screen.findByText(/characters or fewer/);
+  expect(screen.getByLabelText('Subject').props.accessibilityHint).toBeUndefined();
 });
 
 test('a refused photo permission is explained', async () => {

@@ -32,7 +32,8 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       error={fieldState.error?.message}
       onChangeText={(text) => onChange(formatText ? formatText(text) : text)}
-      onBlur={onBlur}
+      // A field that the user only passed through has no error until submit.
+      onBlur={value === '' && !fieldState.isDirty ? undefined : onBlur}
       {...(props.enterKeyHint === 'next' && {
         submitBehavior: 'submit',
         onSubmitEditing: () => KeyboardController.setFocusTo('next'),
