@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    // The padding offsets the margin once a large font makes the label taller than `minHeight`.
+    paddingVertical: spacing.md,
     marginVertical: -spacing.sm,
   },
   toggleLabel: { textDecorationLine: 'underline' },

@@ -43,7 +43,7 @@ export function Header({ title, leading = <BackButton />, children }: HeaderProp
           variant="headline"
           numberOfLines={1}
           maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          style={styles.title}
+          style={children ? styles.titleBesideActions : styles.title}
         >
           {title}
         </Text>
@@ -95,7 +95,8 @@ export function FloatingHeader({ children }: { children?: ReactNode }): ReactEle
 const styles = StyleSheet.create({
   header: { minHeight: sizes.control, paddingHorizontal: spacing.sm },
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
-  title: { maxWidth: '62%' },
+  title: { flexShrink: 1 },
+  titleBesideActions: { maxWidth: '62%' },
   tabHeader: { minHeight: 56, paddingLeft: spacing.gutter, paddingRight: 10 },
   tabTitle: { flex: 1, paddingTop: spacing.xs },
   floatingHeader: {

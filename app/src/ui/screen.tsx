@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { COMPACT_MAX_FONT_SCALE, MaxFontScaleContext } from './text';
 import { createStyles, spacing } from './theme';
 
 /** The root of every screen. Its header and `ActionBar` handle the safe areas. */
@@ -25,7 +26,7 @@ export function ActionBar({ children, onLayout }: ActionBarProps): ReactElement 
   const styles = useStyles();
   return (
     <View onLayout={onLayout} style={[styles.actionBar, { paddingBottom: useBottomPadding() }]}>
-      {children}
+      <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { MAX_FONT_SCALE } from './text';
+import { COMPACT_MAX_FONT_SCALE } from './text';
 import { createStyles, radii, sizes, spacing } from './theme';
 import { fonts } from './typography';
 import { useTextInputColors } from './use-text-input-colors';
@@ -29,7 +29,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         {...inputColors}
         style={styles.input}
         {...props}

@@ -20,7 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout';
 import { useBottomPadding } from './screen';
 import { SheetScrollView } from './sheet-scroll-view';
-import { COMPACT_MAX_FONT_SCALE, Text } from './text';
+import { COMPACT_MAX_FONT_SCALE, MaxFontScaleContext, Text } from './text';
 import { MOTION_DURATION_MS, createStyles, radii, spacing } from './theme';
 import { useDismissGesture } from './use-dismiss-gesture';
 import { useHardwareBack } from './use-hardware-back';
@@ -129,7 +129,11 @@ export function SheetPanel({
                 {accessory}
               </Row>
               {subtitle ? (
-                <Text color="textSecondary" numberOfLines={2}>
+                <Text
+                  color="textSecondary"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
                   {subtitle}
                 </Text>
               ) : null}
@@ -146,7 +150,7 @@ export function SheetPanel({
               gap="sm"
               style={[styles.footer, hasFooterDivider && styles.dividedFooter]}
             >
-              {footer}
+              <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
             </Column>
           ) : null}
         </Animated.View>

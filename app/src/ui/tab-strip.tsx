@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import type { SingleChoiceProps } from './segmented-control';
 import { TabList } from './tab-list';
-import { COMPACT_MAX_FONT_SCALE, Text } from './text';
+import { Text } from './text';
 import { createStyles, sizes, spacing } from './theme';
 import { Touchable } from './touchable';
+
+/** Three labels fit on one line of a screen that is 320 points wide. */
+const TAB_MAX_FONT_SCALE = 1.3;
 
 /** Underlined tabs that switch the content of one screen. It has its own gutter. */
 export function TabStrip<Value extends string>({
@@ -29,7 +32,7 @@ export function TabStrip<Value extends string>({
             <Text
               variant={isSelected ? 'bodyStrong' : 'body'}
               color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={TAB_MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

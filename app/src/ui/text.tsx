@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorName, useColors } from './theme';
@@ -7,6 +7,9 @@ import { type TextVariant, typography } from './typography';
 export const MAX_FONT_SCALE = 2;
 /** For text that is pinned or shares a narrow row, where more would crowd out the content. */
 export const COMPACT_MAX_FONT_SCALE = 1.5;
+
+/** The default `maxFontSizeMultiplier` of each `Text`. A pinned footer lowers it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,9 +28,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },
