@@ -40,7 +40,7 @@ const ERROR_TEXTS: Partial<Record<RequestErrorCode, [string, string]>> = {
   ],
   payment_declined: ['Payment was declined', "You haven't been charged. Try another card."],
   payments_unavailable: ['Payments are unavailable', 'No money has moved. Please try again later.'],
-  price_changed: ['The price has changed', 'Nothing was charged. Check the new total.'],
+  price_changed: ['The price has changed', "You haven't been charged. Check the new total."],
   checkout_pending: ['Confirming payment', 'Your earlier payment for this piece is in Projects.'],
   measurements_missing: ['Some measurements are missing', 'Add the ones that this piece needs.'],
   invalid_transition: ['This project has moved on', 'Its status changed while you were looking.'],
