@@ -43,6 +43,7 @@ export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   | 'renderItem'
   | 'numColumns'
+  | 'overrideItemLayout'
   | 'extraData'
   | 'onScroll'
   | 'onViewableItemsChanged'

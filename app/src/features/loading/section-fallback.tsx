@@ -5,10 +5,16 @@ import { OFFLINE_TITLE, describeError } from '../../api/error-text';
 import type { PagedQuery } from '../../api/use-paged-query';
 import { Button, Notice, Skeleton, SkeletonBlock, radii } from '../../ui';
 
-const SKELETON_HEIGHT = 120;
+interface SectionFallbackProps {
+  query: PagedQuery<unknown>;
+  skeletonHeight?: number;
+}
 
 /** A compact `QueryFallback`, for a list that is one section of a screen. Null once it has data. */
-export function SectionFallback({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+export function SectionFallback({
+  query,
+  skeletonHeight = 120,
+}: SectionFallbackProps): ReactElement | null {
   if (query.data) return null;
   if (query.isPaused) {
     return (
@@ -29,7 +35,7 @@ export function SectionFallback({ query }: { query: PagedQuery<unknown> }): Reac
   }
   return (
     <Skeleton>
-      <SkeletonBlock height={SKELETON_HEIGHT} radius={radii.card} />
+      <SkeletonBlock height={skeletonHeight} radius={radii.card} />
     </Skeleton>
   );
 }
