@@ -98,7 +98,7 @@ export const scenarios: Scenario[] = [
     await waitForSet(preview);
     await preview.goOffline();
   }),
-  createScenario('card', (preview) => fillCard(preview, '4242424242424242')),
+  createScenario('card', (preview) => fillCard(preview, '5555555555554444')),
   createScenario('card-errors', async (preview) => {
     await fillCard(preview, '4242424242424241', '0121');
     await preview.waitForText('This card has expired');

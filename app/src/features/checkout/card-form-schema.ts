@@ -20,7 +20,7 @@ export const cardFormSchema = z
         abort: true,
       })
       .pipe(cardSchema.shape.number)
-      .refine(hasValidLuhnChecksum, "That card number isn't right. Check each digit"),
+      .refine(hasValidLuhnChecksum, 'Check each digit of the card number'),
     expiry: z
       .string()
       .transform(parseExpiry)

@@ -1,33 +1,20 @@
 import type { Card } from '@toile/contract';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import type { z } from 'zod';
 
 import { CARD_FIELD_MESSAGES, cardFormSchema } from './card-form-schema';
-import { findCardBrand, formatCardNumber, formatExpiry, formatSecurityCode } from './card-text';
+import { CardNumberField } from './card-number-field';
+import { formatExpiry, formatSecurityCode } from './card-text';
 import { UNKNOWN_RESULT_TEXT, describePaymentError } from './payment-error-text';
 import type { Payment } from './use-payment';
 import { hasErrorCode } from '../../api/request-error';
-import { Column, Icon, Notice, Row, Sheet, Text, useMinWidthStyle } from '../../ui';
+import { Column, Notice, Row, Sheet, Text, useMinWidthStyle } from '../../ui';
 import { FormTextField } from '../forms/form-text-field';
 import { SubmitButton } from '../forms/submit-button';
 import { useAppForm } from '../forms/use-app-form';
 
 const MIN_SHORT_FIELD_WIDTH = 110;
-
-type CardControl = Control<z.input<typeof cardFormSchema>, unknown, Card>;
-
-function CardBrandName({ control }: { control: CardControl }): ReactElement {
-  const brand = findCardBrand(useWatch({ control, name: 'number' }));
-  return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-      {brand?.name}
-    </Text>
-  );
-}
 
 interface CardSheetProps {
   totalText: string;
@@ -81,17 +68,7 @@ export function CardSheet({
       }
     >
       {isResultUnknown && <Notice tone="warning" {...UNKNOWN_RESULT_TEXT} />}
-      <FormTextField
-        control={control}
-        name="number"
-        label="Card number"
-        formatText={formatCardNumber}
-        inputMode="numeric"
-        autoComplete="cc-number"
-        enterKeyHint="next"
-        leading={<Icon source={CreditCard} size={20} />}
-        trailing={<CardBrandName control={control} />}
-      />
+      <CardNumberField control={control} />
       <Row gap="md" align="flex-start" isWrapping>
         <Column style={shortFieldStyle}>
           <FormTextField
