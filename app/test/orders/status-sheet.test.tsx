@@ -5,7 +5,7 @@ import { addDays, toCalendarDate } from '@toile/contract';
 import { openDesignerProject, prepareOrder, prepareReportedOrder } from './order-setup';
 import { toLocalCalendarDate } from '../../src/features/formatting/dates';
 import { launchApp } from '../support/launch-app';
-import { dropSockets, holdResponses } from '../support/test-network';
+import { dropSockets, holdResponses, interceptRequests } from '../support/test-network';
 import { advanceOrder, requireSuccess, server } from '../support/test-server';
 import { fillField, openTab, pressButton, pressControl } from '../support/user-actions';
 
@@ -110,6 +110,21 @@ test('a refused change replaces the options with those of the current status', a
   releaseResponses();
 
   expect(await screen.findByRole('radio', { name: /^Ready/ })).not.toBeChecked();
+});
+
+test('a change that fails after a tap outside the sheet shows its error', async () => {
+  const { designer } = await prepareOrder();
+  const { promise: response, reject: rejectResponse } = Promise.withResolvers();
+  interceptRequests('PATCH /orders/', () => response);
+  await launchApp({ user: designer });
+  await pressButton('Paid, update status');
+  await pressButton('Confirm');
+  await screen.findByRole('button', { name: 'Confirm', busy: true });
+
+  await pressButton('Close');
+  rejectResponse(new TypeError('Network request failed'));
+
+  expect(await screen.findByText("Couldn't connect")).toBeOnTheScreen();
 });
 
 test('the open sheet reports that the customer cancelled', async () => {

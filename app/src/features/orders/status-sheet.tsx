@@ -73,6 +73,8 @@ function StatusForm({ initialOrder, isOpen, onClose }: StatusFormProps): ReactEl
   }
 
   function closeSheet(): void {
+    // A failure is displayed only in the sheet.
+    if (statusChange.isPending) return;
     if (statusChange.isError) statusChange.reset();
     onClose();
   }

@@ -42,7 +42,7 @@ export function AnswerSheet({ order, report, isOpen, onClose }: AnswerSheetProps
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={() => !answerReport.isPending && onClose()}
       title={`Answer ${order.customer.displayName}`}
       footer={
         <SubmitButton
