@@ -68,6 +68,16 @@ export const scenarios: Scenario[] = [
   createDetailScenario('corrected', /Camel wrap coat/, { act: (preview) => preview.scrollBy(300) }),
   createDetailScenario('shipped', /Kente A-line skirt/),
   {
+    ...createDetailScenario('tracking-link', /Kente A-line skirt/, {
+      act: (preview) => preview.findControl('link', /^https/).scrollIntoViewIfNeeded(),
+    }),
+    setUp: (preview) =>
+      preview.editResponse('getOrder', (order) => ({
+        ...order,
+        trackingNote: 'DHL Express: https://example.com/track/4821773015',
+      })),
+  },
+  {
     ...createDetailScenario('late', /Emerald wrap gown/, {
       act: (preview) => preview.waitForText('Running late'),
     }),

@@ -65,7 +65,7 @@ export function EarningsChart({
         isOpen={isTableOpen}
         onClose={() => setIsTableOpen(false)}
         title={TITLE}
-        subtitle="Completed projects, after the Toile fee"
+        subtitle="After the Toile fee"
       >
         <Column gap="md">
           {[...months].reverse().map(({ startDate, earnedMinor }, index) => (

@@ -40,7 +40,7 @@ function DeliveryNotice({ order }: { order: Order }): ReactElement {
       ? {
           icon: Package,
           title: 'Has it arrived?',
-          description: 'Try it on before you confirm receipt.',
+          description: 'Try it on, then confirm receipt. If something is wrong, report it first.',
         }
       : {
           icon: Clock,

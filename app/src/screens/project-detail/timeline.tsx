@@ -90,7 +90,7 @@ function TimelineStep({ order, role, status, isLast }: TimelineStepProps): React
             {label}
           </Text>
           {timestamp ? (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.timestamp}>
               {timestamp}
             </Text>
           ) : null}
@@ -156,6 +156,7 @@ const useStyles = createStyles((colors) => ({
   reached: { borderColor: colors.accent, backgroundColor: colors.accent },
   cancelled: { borderColor: colors.textSecondary, backgroundColor: colors.textSecondary },
   stepHeading: { columnGap: spacing.lg },
+  timestamp: { flexShrink: 1 },
   stepContent: { paddingBottom: spacing.md },
   note: { padding: spacing.md, borderRadius: radii.input },
   addButton: { alignSelf: 'flex-start' },
