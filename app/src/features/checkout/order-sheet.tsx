@@ -109,6 +109,7 @@ function Checkout({ product, variantId, isOpen, onClose, onResult }: CheckoutPro
         onClose={closeCardSheet}
       />
       <RecoveredPaymentSheet
+        product={product}
         result={isOpen ? recoveredResult : undefined}
         onView={viewRecoveredResult}
         onOrderAgain={orderAgain}

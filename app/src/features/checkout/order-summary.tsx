@@ -1,9 +1,8 @@
 import { type ProductDetail, type Variant, calculateDueDate } from '@toile/contract';
 import type { ReactElement } from 'react';
 
-import { Column, Row, Text } from '../../ui';
 import { formatShortDate } from '../formatting/dates';
-import { Photo } from '../photos/photo';
+import { OrderHeading } from '../orders/order-heading';
 
 function findVariant(product: ProductDetail, variantId?: string): Variant | undefined {
   return product.variants.find(({ id }) => id === variantId);
@@ -22,14 +21,11 @@ export function OrderSummary({ product, variantId }: OrderSummaryProps): ReactEl
   const variant = findVariant(product, variantId);
   const readyDate = formatShortDate(calculateDueDate(new Date(), product.leadDays));
   return (
-    <Row gap="md">
-      <Photo image={product.images[0]} width={48} />
-      <Column isFlexible>
-        <Text variant="bodyStrong">{product.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {variant ? `${variant.name} · ready about ${readyDate}` : `Ready about ${readyDate}`}
-        </Text>
-      </Column>
-    </Row>
+    <OrderHeading
+      product={{ name: product.name, image: product.images[0] }}
+      description={
+        variant ? `${variant.name} · ready about ${readyDate}` : `Ready about ${readyDate}`
+      }
+    />
   );
 }

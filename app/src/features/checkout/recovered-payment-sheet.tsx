@@ -1,4 +1,4 @@
-import type { CheckoutResult } from '@toile/contract';
+import type { CheckoutResult, ProductDetail } from '@toile/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
@@ -6,9 +6,10 @@ import { type ReactElement, useState } from 'react';
 import { Button, Notice, Sheet } from '../../ui';
 import { formatLongDate } from '../formatting/dates';
 import { formatAmount } from '../formatting/numbers';
-import { OrderFormHeading } from '../orders/order-form-heading';
+import { OrderHeading } from '../orders/order-heading';
 
 interface RecoveredPaymentSheetProps {
+  product: ProductDetail;
   /** Undefined closes the sheet. */
   result: CheckoutResult | undefined;
   onView: (result: CheckoutResult) => void;
@@ -18,6 +19,7 @@ interface RecoveredPaymentSheetProps {
 
 /** Shows the result of a payment whose response was lost, before the customer can pay again. */
 export function RecoveredPaymentSheet({
+  product,
   result,
   onView,
   onOrderAgain,
@@ -44,16 +46,17 @@ export function RecoveredPaymentSheet({
         </>
       }
     >
+      <OrderHeading
+        product={{ name: product.name, image: product.images[0] }}
+        description={product.store.name}
+      />
       {order ? (
-        <>
-          <OrderFormHeading order={order} description={order.store.name} />
-          <Notice
-            tone="success"
-            icon={CircleCheck}
-            title="Your payment went through"
-            description={`You paid ${formatAmount(order.amountMinor, order.currency)} on ${formatLongDate(order.createdAt)}.`}
-          />
-        </>
+        <Notice
+          tone="success"
+          icon={CircleCheck}
+          title="Your payment went through"
+          description={`You paid ${formatAmount(order.amountMinor, order.currency)} on ${formatLongDate(order.createdAt)}.`}
+        />
       ) : (
         <Notice
           tone="warning"

@@ -19,7 +19,7 @@ import {
   useMeasurementForm,
 } from '../../features/measurements/use-measurement-form';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { OrderFormHeading } from '../../features/orders/order-form-heading';
+import { OrderHeading } from '../../features/orders/order-heading';
 import { canCorrectMeasurements } from '../../features/orders/order-state';
 import { Button, Notice } from '../../ui';
 
@@ -84,8 +84,8 @@ export function CorrectionForm({ order }: { order: Order }): ReactElement {
       accessoryHeight={FRACTION_KEYS_HEIGHT}
       footer={<ReviewButton order={order} form={form} onReview={reviewChanges} />}
     >
-      <OrderFormHeading
-        order={order}
+      <OrderHeading
+        product={order.product}
         description={`${store.name} · ${measurementSnapshot.label}`}
       />
       {!canCorrectMeasurements(order) && <ClosedCorrectionNotice order={order} />}

@@ -13,7 +13,7 @@ import { useCloseForm } from '../../features/forms/use-close-form';
 import { QueryView } from '../../features/loading/query-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { ORDER_DEPENDENT_ROUTES } from '../../features/orders/order-cache';
-import { OrderFormHeading } from '../../features/orders/order-form-heading';
+import { OrderHeading } from '../../features/orders/order-heading';
 import { isAwaitingShipment } from '../../features/orders/order-state';
 import { PROBLEM_KIND_LABELS } from '../../features/orders/order-text';
 import { useOrderQuery } from '../../features/orders/use-order-query';
@@ -66,7 +66,7 @@ function ProblemReportForm({ order }: { order: Order }): ReactElement {
         />
       }
     >
-      <OrderFormHeading order={order} description={order.store.name} />
+      <OrderHeading product={order.product} description={order.store.name} />
       <FormChoiceField
         control={control}
         name="kind"

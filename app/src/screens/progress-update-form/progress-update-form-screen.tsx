@@ -14,7 +14,7 @@ import { useCloseForm } from '../../features/forms/use-close-form';
 import { QueryView } from '../../features/loading/query-view';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { ORDER_DEPENDENT_ROUTES, updateCachedOrder } from '../../features/orders/order-cache';
-import { OrderFormHeading } from '../../features/orders/order-form-heading';
+import { OrderHeading } from '../../features/orders/order-heading';
 import { useOrderQuery } from '../../features/orders/use-order-query';
 import { PhotoField } from '../../features/photos/photo-field';
 import { usePhotoUploads } from '../../features/photos/use-photo-uploads';
@@ -57,8 +57,8 @@ function ProgressUpdateForm({ order }: { order: Order }): ReactElement {
         />
       }
     >
-      <OrderFormHeading
-        order={order}
+      <OrderHeading
+        product={order.product}
         description={`${order.customer.displayName} sees this on the timeline.`}
       />
       <FormTextField
