@@ -56,6 +56,7 @@ export function ChoiceChips<Value extends string>({
   return (
     <ScrollView
       horizontal
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
