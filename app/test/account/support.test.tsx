@@ -2,6 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openAccount } from './account-helpers';
+import { waitForSocket } from '../chat/chat-helpers';
 import { launchApp } from '../support/launch-app';
 import { loseResponses } from '../support/test-network';
 import {
@@ -103,6 +104,19 @@ describe('tickets', () => {
 
     const value = { text: '1 unread' };
     expect(await screen.findByRole('button', { name: 'Inbox', value })).toBeOnTheScreen();
+  });
+
+  test('a reply that arrives while the app is open is listed in the inbox', async () => {
+    const user = await createCustomer(server);
+    const ticket = await createTicket(user);
+    await launchApp({ user });
+    await waitForSocket();
+    await screen.findByText('No posts yet');
+    await answerTicket(ticket);
+
+    await pressButton('Inbox');
+
+    expect(await screen.findByText('We answered your ticket')).toBeOnTheScreen();
   });
 
   test('a reply that is opened from the inbox is no longer counted', async () => {

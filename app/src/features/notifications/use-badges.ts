@@ -1,6 +1,7 @@
 import type { Badges } from '@toile/contract';
 
 import { useApiQuery } from '../../api/use-api-query';
+import { useRefetchOnFocus } from '../navigation/use-refetch-on-focus';
 
 const EMPTY_COUNTS = { unreadMessageCount: 0, unseenOrderCount: 0 };
 const EMPTY_BADGES: Badges = {
@@ -22,4 +23,11 @@ export function useBadges(): Badges {
 /** Tickets belong to the account, so this count applies in both modes. */
 export function useUnseenReplyCount(): number {
   return useBadges().customer.unseenReplyCount;
+}
+
+/** Refetches the counts on focus, since a ticket reply sends no event. Returns `refetchBadges`. */
+export function useBadgeRefresh(): () => Promise<unknown> {
+  const { refetch } = useApiQuery('getBadges', {});
+  useRefetchOnFocus(refetch);
+  return refetch;
 }

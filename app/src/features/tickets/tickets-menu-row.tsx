@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import { MenuRow } from '../../ui';
 import { useAppNavigation } from '../navigation/screen-params';
-import { useUnseenReplyCount } from '../notifications/use-badges';
+import { useBadgeRefresh, useUnseenReplyCount } from '../notifications/use-badges';
 
 export function TicketsMenuRow(): ReactElement {
   const navigation = useAppNavigation();
   const unseenReplyCount = useUnseenReplyCount();
+  useBadgeRefresh();
   return (
     <MenuRow
       label="My tickets"

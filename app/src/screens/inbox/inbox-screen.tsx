@@ -6,7 +6,7 @@ import { SupportRow } from './support-row';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { PagedList } from '../../features/loading/paged-list';
 import type { ScreenProps } from '../../features/navigation/screen-params';
-import { useUnseenReplyCount } from '../../features/notifications/use-badges';
+import { useBadgeRefresh, useUnseenReplyCount } from '../../features/notifications/use-badges';
 import { useCurrentUser } from '../../features/session/session-context';
 import { Header, Screen, SkeletonRows } from '../../ui';
 
@@ -27,12 +27,18 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
   const { mode } = useCurrentUser();
   const channelsQuery = usePagedQuery('listChannels', { query: { role: mode } });
   const unseenReplyCount = useUnseenReplyCount();
+  const refetchBadges = useBadgeRefresh();
   const { description, actionLabel, tabName } = EMPTY_STATES[mode];
+
+  async function refreshInbox(): Promise<void> {
+    await Promise.all([channelsQuery.refresh(), refetchBadges()]);
+  }
+
   return (
     <Screen>
       <Header title="Inbox" />
       <PagedList
-        query={channelsQuery}
+        query={{ ...channelsQuery, refresh: refreshInbox }}
         header={
           unseenReplyCount > 0 ? <SupportRow unseenReplyCount={unseenReplyCount} /> : undefined
         }

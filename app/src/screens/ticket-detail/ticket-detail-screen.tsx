@@ -41,7 +41,7 @@ function SupportReply({ ticket }: { ticket: Ticket }): ReactElement {
       tone="neutral"
       icon={Clock}
       title="Waiting for a reply"
-      description="We have your ticket. Our answer will appear in your Toile inbox."
+      description="We have your ticket. Our answer will appear here."
     />
   );
 }
