@@ -136,7 +136,7 @@ describe('when sending is impossible', () => {
 
     await pressButton('Block');
 
-    expect(await screen.findByText('You blocked Maison Verte')).toBeOnTheScreen();
+    expect(await screen.findByText('You blocked this store')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
 });

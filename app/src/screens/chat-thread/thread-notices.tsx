@@ -18,7 +18,7 @@ interface UnavailableProps {
 
 function describeOutage(error: unknown): string {
   if (!hasErrorCode(error, 'timeout')) return "We can't reach Toile right now.";
-  return `${describeError(error).title}. Your connection may be slow.`;
+  return `${describeError(error).title}.`;
 }
 
 /** Above the composer, when there are cached messages to show. */
@@ -65,7 +65,7 @@ export function ClosedNotice({ channel }: { channel: ChannelDetail }): ReactElem
     <Notice
       tone="neutral"
       icon={Ban}
-      title={`You blocked ${name}`}
+      title={channel.role === 'customer' ? 'You blocked this store' : 'You blocked this customer'}
       description="Neither of you can send messages."
     >
       <Button

@@ -32,7 +32,7 @@ function DeletionForm({ blockers, forfeitedBalance }: DeletionCheck): ReactEleme
     const forfeitText = forfeitedAmount ? ` You give up your balance of ${forfeitedAmount}.` : '';
     const isConfirmed = await askConfirmation({
       title: 'Delete your account?',
-      description: `This erases the account for ${user.email}.${forfeitText}`,
+      description: `The account for ${user.email} will be erased.${forfeitText}`,
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,
