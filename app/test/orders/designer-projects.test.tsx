@@ -55,6 +55,15 @@ test('All projects lists a late project first and marks it', async () => {
   expect(firstRow).toHaveTextContent(/Emerald wrap gown.*2 days late/);
 });
 
+test('All projects opens on All when no recent project is active', async () => {
+  const { designer } = await prepareOrder({ status: 'completed' });
+  await launchApp({ user: designer });
+
+  await pressButton('See all');
+
+  expect(await screen.findByRole('radio', { name: 'All' })).toBeChecked();
+});
+
 test('All projects filters by status', async () => {
   const { designer } = await prepareOrder({ status: 'completed' });
   const product = await createProduct(designer, { name: 'Gold slip dress' });

@@ -8,10 +8,12 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useApiQuery } from '../../api/use-api-query';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { PagedList } from '../../features/loading/paged-list';
 import { RefreshBanner } from '../../features/loading/refresh-banner';
 import { DesignerOrderRow } from '../../features/orders/designer-order-row';
+import { isOrderActive } from '../../features/orders/order-state';
 import { ORDER_STATUS_LABELS } from '../../features/orders/order-text';
 import { StatusSheet } from '../../features/orders/status-sheet';
 import {
@@ -43,7 +45,9 @@ const NO_PROJECTS_STATE = {
 };
 
 export function AllProjectsScreen(): ReactElement {
-  const [filter, setFilter] = useState<StatusFilter>('active');
+  const recentOrders = useApiQuery('getDashboard', {}, { enabled: false }).data?.recentOrders;
+  const hasActiveOrders = recentOrders?.some(isOrderActive) ?? true;
+  const [filter, setFilter] = useState<StatusFilter>(hasActiveOrders ? 'active' : 'all');
   const [sheetOrder, setSheetOrder] = useState<Order | null>(null);
   const sort = DUE_DATE_FILTERS.includes(filter) ? 'due_date' : 'newest';
   const ordersQuery = usePagedQuery('listOrders', {
