@@ -86,6 +86,10 @@ export const scenarios: Scenario[] = [
     await openProject(preview, REPORTED_ROW);
     await preview.pressButton('Edit answer');
   }),
+  createDetailScenario('completion', async (preview) => {
+    await openProject(preview, /Black slip dress/);
+    await preview.pressButton('Update status');
+  }),
   createDetailScenario('completion-refused', async (preview) => {
     await openProject(preview, REPORTED_ROW);
     await preview.pressButton('Update status');

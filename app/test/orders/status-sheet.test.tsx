@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, toCalendarDate } from '@toile/contract';
 
 import { openDesignerProject, prepareOrder, prepareReportedOrder } from './order-setup';
@@ -85,6 +85,26 @@ test('a tracking note given on shipping appears on the timeline', async () => {
   await pressButton('Confirm');
 
   expect(await screen.findByText('DHL 4471 2290')).toBeOnTheScreen();
+});
+
+test('changing the status from a list removes the unseen mark', async () => {
+  const { designer } = await prepareOrder();
+  await launchApp({ user: designer });
+  await screen.findByLabelText('Updated');
+  await pressButton('Paid, update status');
+
+  await confirmStatusChange('Confirmed, update status');
+
+  await waitFor(() => expect(screen.queryByLabelText('Updated')).not.toBeOnTheScreen());
+});
+
+test('the sheet says that completing an order delays its payout', async () => {
+  const { designer } = await prepareOrder({ status: 'shipped' });
+  await launchApp({ user: designer });
+
+  await pressButton('Shipped, update status');
+
+  expect(await screen.findByText(/paid out 14 days after the due date/)).toBeOnTheScreen();
 });
 
 test('an open report disables completing, and the sheet says why', async () => {

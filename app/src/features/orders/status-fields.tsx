@@ -2,16 +2,18 @@ import {
   LIMITS,
   type Order,
   type OrderStatus,
+  REPORT_PERIOD_DAYS,
   type StatusChange,
   getNextStatuses,
 } from '@toile/contract';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { calculateEarningsMinor } from './order-state';
+import { calculateEarningsMinor, findOpenReport } from './order-state';
 import { ORDER_STATUS_LABELS } from './order-text';
-import { Column, OptionCard } from '../../ui';
-import { formatLongDate } from '../formatting/dates';
+import { Column, Notice, OptionCard } from '../../ui';
+import { countDaysUntil, formatLongDate } from '../formatting/dates';
 import { formatAmount } from '../formatting/numbers';
 import { DateField } from '../forms/date-field';
 import { FormTextField } from '../forms/form-text-field';
@@ -40,6 +42,22 @@ function describeRequestedDate(order: Order, dueDate: string | undefined): strin
   if (requestedDeliveryDate === null) return undefined;
   const request = `${customer.displayName} needs it by ${formatLongDate(requestedDeliveryDate)}.`;
   return dueDate && dueDate > requestedDeliveryDate ? `${request} This date is later.` : request;
+}
+
+/** Earnings are released at once only if the customer completes the order. */
+function PayoutDelayNotice({ order }: { order: Order }): ReactElement {
+  const delay =
+    countDaysUntil(order.dueDate) > 0
+      ? `${REPORT_PERIOD_DAYS} days after the due date, ${formatLongDate(order.dueDate)}`
+      : `in ${REPORT_PERIOD_DAYS} days`;
+  return (
+    <Notice
+      tone="info"
+      icon={Clock}
+      title="Waiting may pay you sooner"
+      description={`If you complete it, the money can be paid out ${delay}. If ${order.customer.displayName} confirms receipt first, it can be paid at once.`}
+    />
+  );
 }
 
 interface StatusFieldsProps {
@@ -87,6 +105,9 @@ export function StatusFields({ order, control }: StatusFieldsProps): ReactElemen
           <MeasurementWarnings snapshot={order.measurementSnapshot} />
           <DueDateField order={order} control={control} />
         </>
+      )}
+      {selectedStatus === 'completed' && !findOpenReport(order) && (
+        <PayoutDelayNotice order={order} />
       )}
       {selectedStatus === 'shipped' && (
         <FormTextField
