@@ -21,6 +21,7 @@ import { formatMeasurementNames } from '../measurements/measurement-labels';
 import { useAppNavigation } from '../navigation/screen-params';
 
 const LABEL = 'Measurements';
+const FIELD_HEIGHT = 60;
 
 function describeCompleteness(
   product: ProductDetail,
@@ -77,7 +78,7 @@ export function SetField({ product, selection }: SetFieldProps): ReactElement {
   if (!query.data) {
     return (
       <Field label={LABEL}>
-        <SectionFallback query={query} />
+        <SectionFallback query={query} skeletonHeight={FIELD_HEIGHT} />
       </Field>
     );
   }

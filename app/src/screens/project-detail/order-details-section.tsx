@@ -4,10 +4,20 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ProjectProps } from './project-props';
 import { formatLongDate } from '../../features/formatting/dates';
-import { Column, Icon, type IconSource, Row, Section, Text } from '../../ui';
+import {
+  Column,
+  Icon,
+  type IconSource,
+  MAX_FONT_SCALE,
+  Row,
+  Section,
+  Text,
+  typography,
+} from '../../ui';
 
 interface DetailRowProps {
   icon: IconSource;
@@ -17,10 +27,13 @@ interface DetailRowProps {
 }
 
 function DetailRow({ icon, label, value }: DetailRowProps): ReactElement | null {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   if (!value) return null;
   return (
     <Row gap="md" align="flex-start">
-      <Icon source={icon} size={20} />
+      <Column justify="center" style={{ minHeight: typography.caption.lineHeight * fontScale }}>
+        <Icon source={icon} size={20} />
+      </Column>
       <Column isFlexible>
         <Text variant="caption" color="textSecondary">
           {label}

@@ -26,6 +26,8 @@ import {
 } from '../../ui';
 
 const MARKER_SIZE = 12;
+/** On a narrower screen, counted at the text's scale, every timestamp goes under its label. */
+const MIN_INLINE_WIDTH = 300;
 
 function formatTimestamp(instant: string): string {
   return `${formatShortDate(instant)}, ${formatTime(instant)}`;
@@ -54,7 +56,9 @@ interface TimelineStepProps extends ProjectProps {
 function TimelineStep({ order, role, status, isLast }: TimelineStepProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const label = ORDER_STATUS_LABELS[status];
   const reachedAt = findStatusTime(order, status);
   const timestamp = reachedAt && formatTimestamp(reachedAt);
@@ -64,7 +68,7 @@ function TimelineStep({ order, role, status, isLast }: TimelineStepProps): React
   return (
     <Row gap="md" align="stretch">
       <Column align="center">
-        <Column justify="center" style={{ height: typography.body.lineHeight * fontScale }}>
+        <Column justify="center" style={{ height: lineHeight }}>
           <View
             style={[
               styles.marker,
@@ -90,7 +94,11 @@ function TimelineStep({ order, role, status, isLast }: TimelineStepProps): React
             {label}
           </Text>
           {timestamp ? (
-            <Text variant="caption" color="textSecondary" style={styles.timestamp}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={isStacked && styles.stackedTimestamp}
+            >
               {timestamp}
             </Text>
           ) : null}
@@ -156,7 +164,7 @@ const useStyles = createStyles((colors) => ({
   reached: { borderColor: colors.accent, backgroundColor: colors.accent },
   cancelled: { borderColor: colors.textSecondary, backgroundColor: colors.textSecondary },
   stepHeading: { columnGap: spacing.lg },
-  timestamp: { flexShrink: 1 },
+  stackedTimestamp: { width: '100%' },
   stepContent: { paddingBottom: spacing.md },
   note: { padding: spacing.md, borderRadius: radii.input },
   addButton: { alignSelf: 'flex-start' },
