@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   openCustomerProject,
@@ -44,6 +44,16 @@ test('a fit report opens the saved set for correction', async () => {
   await pressButton('Correct your saved measurements');
 
   expect(await screen.findByDisplayValue('74')).toBeOnTheScreen();
+});
+
+test('a fit report does not offer to correct a deleted set', async () => {
+  const { customer, order } = await prepareReportedOrder();
+  await requireSuccess(customer.delete(`/measurement-sets/${order.measurementSetId}`));
+
+  await openCustomerProject(customer);
+
+  await screen.findByText('The waist is tight.');
+  await waitFor(() => expect(screen.queryByText(/^Correct your saved/)).not.toBeOnTheScreen());
 });
 
 test('the customer closes a fit report after reading the answer', async () => {

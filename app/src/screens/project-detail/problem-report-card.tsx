@@ -1,24 +1,13 @@
 import type { ProblemReport } from '@toile/contract';
-import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
 import { OpenReportActions } from './open-report-actions';
 import type { ProjectProps } from './project-props';
+import { SavedSetRow } from './saved-set-row';
 import { formatLongDate, formatShortDate } from '../../features/formatting/dates';
-import { useAppNavigation } from '../../features/navigation/screen-params';
 import { PROBLEM_KIND_LABELS } from '../../features/orders/order-text';
 import { PhotoStrip } from '../../features/photos/photo-strip';
-import {
-  Column,
-  Divider,
-  MenuRow,
-  Row,
-  StatusChip,
-  Text,
-  createStyles,
-  radii,
-  spacing,
-} from '../../ui';
+import { Column, Row, StatusChip, Text, createStyles, radii, spacing } from '../../ui';
 
 interface ProblemReportCardProps extends ProjectProps {
   report: ProblemReport;
@@ -26,7 +15,6 @@ interface ProblemReportCardProps extends ProjectProps {
 
 export function ProblemReportCard({ order, role, report }: ProblemReportCardProps): ReactElement {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const { response, escalatedAt } = report;
   const isOpen = report.status === 'open';
   const isCustomer = role === 'customer';
@@ -69,19 +57,7 @@ export function ProblemReportCard({ order, role, report }: ProblemReportCardProp
         </Text>
       ) : null}
       {isOpen && <OpenReportActions order={order} role={role} report={report} />}
-      {isCustomer && report.kind === 'fit' && (
-        <Column style={styles.footer}>
-          <Divider />
-          <MenuRow
-            icon={Ruler}
-            label="Correct your saved measurements"
-            description="So that your next order fits."
-            onPress={() =>
-              navigation.navigate('MeasurementForm', { setId: order.measurementSetId })
-            }
-          />
-        </Column>
-      )}
+      {isCustomer && report.kind === 'fit' && <SavedSetRow setId={order.measurementSetId} />}
     </Column>
   );
 }
@@ -94,6 +70,4 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   response: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.surface },
-  // Puts the row's own bottom border on the card's.
-  footer: { marginTop: spacing.xs, marginBottom: -spacing.lg - 1 },
 }));
