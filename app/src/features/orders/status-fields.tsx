@@ -115,7 +115,8 @@ export function StatusFields({ order, control }: StatusFieldsProps): ReactElemen
           name="trackingNote"
           label="Tracking note"
           isOptional
-          placeholder="Courier and number, or a link"
+          placeholder="Courier and number"
+          hint="You can paste a link too."
           lengthLimit={LIMITS.orderUpdateTextLength}
           autoComplete="off"
           autoCorrect={false}

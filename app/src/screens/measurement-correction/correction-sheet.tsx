@@ -104,7 +104,7 @@ export function CorrectionSheet({
       isOpen={isOpen}
       onClose={() => !correctOrder.isPending && onClose()}
       title="What changes"
-      subtitle={`${order.store.name} will see the old and new values.`}
+      subtitle="The designer sees the old and new values."
       footer={
         <SubmitButton
           label="Send correction"

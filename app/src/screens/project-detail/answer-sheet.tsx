@@ -43,7 +43,7 @@ export function AnswerSheet({ order, report, isOpen, onClose }: AnswerSheetProps
     <Sheet
       isOpen={isOpen}
       onClose={() => !answerReport.isPending && onClose()}
-      title={`Answer ${order.customer.displayName}`}
+      title="Your answer"
       footer={
         <SubmitButton
           label="Send answer"
