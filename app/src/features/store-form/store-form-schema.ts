@@ -5,7 +5,7 @@ export type StoreFormValues = Omit<StoreFields, 'bannerUrl'>;
 
 export const storeDetailsSchema = storeFieldsSchema
   .omit({ bannerUrl: true, payoutAccount: true })
-  .extend({ currency: z.string().min(1, 'Choose a currency') });
+  .extend({ currency: z.string().min(1, 'Choose the currency of your prices') });
 
 export const EMPTY_PAYOUT_ACCOUNT = { holderName: '', accountNumber: '' };
 

@@ -64,6 +64,7 @@ export function DeleteProductSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={`Delete ${product.name}?`}
+      hasFooterDivider={Boolean(postsQuery.data?.length)}
       footer={
         <>
           {postsQuery.isError ? (
@@ -88,7 +89,7 @@ export function DeleteProductSheet({
       }
     >
       <Text color="textSecondary">
-        {"It leaves your store and your posts for good. Orders already placed don't change."}
+        {"It leaves your store and your posts for good. Existing projects don't change."}
       </Text>
       {postsQuery.data && (
         <DependentPosts posts={postsQuery.data} hasMore={postsQuery.hasNextPage} />

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { OwnPostListSkeleton } from './own-post-list-skeleton';
 import { OwnPostRow } from './own-post-row';
 import { getPostTitle } from './post-title';
 import { useApiMutation } from '../../api/use-api-mutation';
@@ -14,7 +15,7 @@ import { formatLongDate } from '../../features/formatting/dates';
 import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { PagedList } from '../../features/loading/paged-list';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { SkeletonRows, playSuccessHaptic, useDialogs } from '../../ui';
+import { playSuccessHaptic, useDialogs } from '../../ui';
 
 export function OwnPostList(): ReactElement {
   const navigation = useAppNavigation();
@@ -69,7 +70,7 @@ export function OwnPostList(): ReactElement {
       renderItem={({ item }) => (
         <OwnPostRow post={item} onEdit={editPost} onShowMenu={showPostMenu} />
       )}
-      skeleton={<SkeletonRows leading="garment" />}
+      skeleton={<OwnPostListSkeleton />}
       emptyState={{
         icon: Images,
         title: 'No posts yet',

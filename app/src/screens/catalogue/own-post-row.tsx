@@ -18,6 +18,8 @@ import {
   spacing,
 } from '../../ui';
 
+export const POST_PHOTO_WIDTH = 84;
+
 interface OwnPostRowProps {
   post: Post;
   onEdit: (post: Post) => void;
@@ -33,7 +35,7 @@ export function OwnPostRow({ post, onEdit, onShowMenu }: OwnPostRowProps): React
   return (
     <Row style={styles.row}>
       <Touchable onPress={() => onEdit(post)} style={styles.link}>
-        <Photo image={post.images[0]} width={84} />
+        <Photo image={post.images[0]} width={POST_PHOTO_WIDTH} />
         <Column isFlexible gap="xs">
           <Text numberOfLines={2}>{title}</Text>
           {productCount === 0 ? (

@@ -15,7 +15,7 @@ const MIN_TEXT_WIDTH = 120;
 
 function describeClient({ source, orderCount, lastMeasuredAt }: Client): string {
   if (source === 'purchase') return `Ordered · ${formatCount(orderCount, 'project')}`;
-  if (!lastMeasuredAt) return 'Added by you · no measurements';
+  if (!lastMeasuredAt) return 'Added by you · not measured';
   // No-break spaces make the date wrap as a whole.
   return `Added by you · measured ${formatShortDate(lastMeasuredAt).replaceAll(' ', '\u00A0')}`;
 }

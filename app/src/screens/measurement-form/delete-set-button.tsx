@@ -23,7 +23,9 @@ export function DeleteSetButton({ set, onDeleted }: DeleteSetButtonProps): React
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: `Delete “${set.label}”?`,
-      description: "This can't be undone. Projects keep the measurements they were ordered with.",
+      description: set.clientId
+        ? "This can't be undone. Any other sets that you took for this client are kept."
+        : "This can't be undone. Projects keep the measurements they were ordered with.",
       confirmLabel: 'Delete measurements',
       isDestructive: true,
     });

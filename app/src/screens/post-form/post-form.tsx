@@ -108,7 +108,7 @@ export function PostForm({ postId, draft = {} }: PostFormProps): ReactElement {
         name="caption"
         label="Caption"
         isOptional
-        placeholder="The story behind the piece"
+        placeholder="The story behind these photos"
         lengthLimit={LIMITS.postCaptionLength}
         multiline
       />

@@ -15,6 +15,10 @@ import { Button, Column, Field, Notice, Row, Sheet } from '../../ui';
 
 const INLINE_PRODUCT_COUNT = 4;
 
+function describeSelection(productCount: number): string {
+  return productCount === 0 ? 'None picked yet' : `${formatCount(productCount, 'product')} picked`;
+}
+
 /** Lists the selected and the newest products; a sheet has the others. */
 export function ProductsField(selection: ProductSelection): ReactElement {
   const navigation = useAppNavigation();
@@ -79,7 +83,7 @@ export function ProductsField(selection: ProductSelection): ReactElement {
         isOpen={isPicking}
         onClose={() => setIsPicking(false)}
         title="Products in this post"
-        subtitle={`${formatCount(selectedProducts.length, 'product')} picked`}
+        subtitle={describeSelection(selectedProducts.length)}
         isFullHeight
         hasFooterDivider
         footer={<Button label="Done" onPress={() => setIsPicking(false)} />}
