@@ -81,6 +81,17 @@ export const scenarios: Scenario[] = [
       await preview.waitForText('No longer available');
     },
   },
+  {
+    screen: 'measurement-form',
+    state: 'delete-client-set',
+    account: 'designer',
+    async show(preview) {
+      await openClient(preview, 'Ruth');
+      await preview.pressButton('Concert gown');
+      await preview.pressButton('Delete set');
+      await preview.waitForText('Delete measurements');
+    },
+  },
   { screen: 'client-form', state: 'default', account: 'designer', show: openNewClient },
   {
     screen: 'client-form',
@@ -101,6 +112,18 @@ export const scenarios: Scenario[] = [
       await openClient(preview, 'Ruth');
       await preview.pressButton('Edit client');
       await preview.waitForText('Only you can see these.');
+    },
+  },
+  {
+    screen: 'client-form',
+    state: 'save-failed',
+    account: 'designer',
+    setUp: (preview) => preview.failRequests('createClient'),
+    async show(preview) {
+      await openNewClient(preview);
+      await preview.fillField('Name', 'Noor Rahman');
+      await preview.pressButton('Save and measure');
+      await preview.waitForText("Couldn't connect");
     },
   },
   {

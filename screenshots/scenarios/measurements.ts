@@ -112,6 +112,12 @@ export const scenarios: Scenario[] = [
     await preview.scrollBy(1000);
   }),
   createFormScenario('delete', (preview) => preview.pressButton('Delete set')),
+  createFormScenario('save-failed', async (preview) => {
+    await preview.failRequests('updateMeasurementSet');
+    await preview.fillField('Waist', '30');
+    await preview.pressButton('Save measurements');
+    await preview.waitForText("Couldn't connect");
+  }),
   createFormScenario('offline', async (preview) => {
     await preview.goOffline();
     await preview.waitForText('Save measurements');

@@ -66,6 +66,17 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'post-form',
+    state: 'product-no-match',
+    account: 'designer',
+    async show(preview) {
+      await openNewPost(preview);
+      await preview.pressButton('All products');
+      await preview.fillField('Search products', 'kimono');
+      await preview.waitForText('No product found');
+    },
+  },
+  {
+    screen: 'post-form',
     state: 'no-products',
     account: 'newDesigner',
     async show(preview) {

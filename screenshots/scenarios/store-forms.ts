@@ -86,6 +86,18 @@ export const scenarios: Scenario[] = [
   { screen: 'store-edit', state: 'default', account: 'designer', show: openStoreEdit },
   {
     screen: 'store-edit',
+    state: 'loading',
+    account: 'designer',
+    async show(preview) {
+      await preview.openTab('Store');
+      await preview.findControl('button', 'Edit store').waitFor();
+      await preview.holdRequests('getStore');
+      await preview.pressButton('Edit store');
+      await preview.waitForSkeleton();
+    },
+  },
+  {
+    screen: 'store-edit',
     state: 'save-failed',
     account: 'designer',
     setUp: (preview) => preview.failRequests('updateStore', 'internal_error'),
