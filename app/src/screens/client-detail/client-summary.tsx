@@ -24,7 +24,7 @@ export function ClientSummary({ client }: { client: Client }): ReactElement {
   const { system } = useDeviceServices();
   const showToast = useToast();
   const { name, phone, storeId, userId, orderCount } = client;
-  const since = `Client since ${formatMonthAndYear(client.createdAt)}`;
+  const sinceText = `Client since ${formatMonthAndYear(client.createdAt)}`;
 
   function callClient(): void {
     system
@@ -40,7 +40,7 @@ export function ClientSummary({ client }: { client: Client }): ReactElement {
           {name}
         </Text>
         <Text variant="caption" color="textSecondary" isCentered>
-          {orderCount > 0 ? `${since} · ${formatCount(orderCount, 'project')}` : since}
+          {orderCount > 0 ? `${sinceText} · ${formatCount(orderCount, 'project')}` : sinceText}
         </Text>
         {phone !== '' && (
           <Text variant="caption" color="textSecondary" isCentered selectable>

@@ -65,7 +65,7 @@ export function createEmptyValues(category: Category): ProductFormValues {
   };
 }
 
-export function toFormValues(product: Product): ProductFormValues {
+export function createFormValues(product: Product): ProductFormValues {
   const { name, description, category, currency, requiredMeasurementKeys } = product;
   const formatText = (amountMinor: number): string =>
     amountMinor === 0 ? '' : formatMoneyInput(amountMinor, currency, DEVICE_LOCALE);

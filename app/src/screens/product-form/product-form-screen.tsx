@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ProductForm } from './product-form';
-import { createEmptyValues, toFormValues } from './product-form-schema';
+import { createEmptyValues, createFormValues } from './product-form-schema';
 import { useApiQuery } from '../../api/use-api-query';
 import { FormQueryView } from '../../features/forms/form-query-view';
 import { FormSkeleton } from '../../features/forms/form-skeleton';
@@ -29,7 +29,7 @@ function ExistingProductForm({ productId }: { productId: string }): ReactElement
         <ProductForm
           product={product}
           currency={product.currency}
-          defaultValues={toFormValues(product)}
+          defaultValues={createFormValues(product)}
         />
       )}
     </FormQueryView>
