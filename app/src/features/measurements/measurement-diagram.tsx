@@ -14,6 +14,8 @@ import {
 import { createStyles, radii, useColors } from '../../ui';
 
 const HEIGHT_WITH_KEYBOARD = 112;
+/** A shorter diagram is illegible, so it is hidden. */
+const MIN_VISIBLE_HEIGHT = 80;
 /** Stroke widths are in 1/340 of the view's height, so that they do not grow with the zoom. */
 const STROKE_UNITS_PER_VIEW = 340;
 /** Wider than any panel, so that the view's height alone sets the scale. */
@@ -113,7 +115,8 @@ export function MeasurementDiagram({
   const { progress } = useReanimatedKeyboardAnimation();
   const heightStyle = useAnimatedStyle(() => {
     const fullHeight = height + (HEIGHT_WITH_KEYBOARD - height) * progress.get();
-    return { height: Math.max(0, fullHeight - heightReduction) };
+    const reducedHeight = fullHeight - heightReduction;
+    return { height: reducedHeight < MIN_VISIBLE_HEIGHT ? 0 : reducedHeight };
   });
 
   const geometry = getDiagramGeometry(measurementKey, category);

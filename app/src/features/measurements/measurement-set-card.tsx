@@ -11,7 +11,7 @@ import {
   formatMeasurementWithUnit,
 } from './measurement-labels';
 import { Card, Icon, Row, Text, Touchable, spacing } from '../../ui';
-import { formatLongDate } from '../formatting/dates';
+import { formatShortDate } from '../formatting/dates';
 
 function describeValues(set: MeasurementSet): string {
   return listMeasurementEntries(set, set.unit)
@@ -39,7 +39,7 @@ export function MeasurementSetCard({ set, onPress }: MeasurementSetCardProps): R
             {set.label}
           </Text>
           <Text variant="caption" color="textSecondary" style={styles.text}>
-            {`${formatLongDate(set.updatedAt)} · ${UNIT_NAMES[set.unit]}`}
+            {`${formatShortDate(set.updatedAt)} · ${UNIT_NAMES[set.unit]}`}
           </Text>
         </Row>
         <MeasurementGrid snapshot={set} isUnitHidden />

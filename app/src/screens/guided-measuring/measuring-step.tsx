@@ -24,8 +24,8 @@ import { Button, Column, Row, Text, spacing } from '../../ui';
 const NON_DIAGRAM_HEIGHT = 470;
 const MIN_DIAGRAM_HEIGHT = 140;
 const MAX_DIAGRAM_HEIGHT = 460;
-/** The window width, divided by the font scale, that "Next: Shoulder" needs on one line. */
-const MIN_FULL_LABEL_WIDTH = 300;
+/** The window width, divided by the font scale, that "Next: Shoulder" and large figures need. */
+const MIN_FULL_LAYOUT_WIDTH = 300;
 
 interface MeasuringStepProps {
   form: MeasurementForm;
@@ -58,7 +58,7 @@ export function MeasuringStep({
   const availableHeight = height - NON_DIAGRAM_HEIGHT * Math.max(1, fontScale);
   const label = MEASUREMENT_LABELS[measurementKey];
   const nextLabel = nextKey ? `Next: ${MEASUREMENT_LABELS[nextKey]}` : 'Review';
-  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
+  const isNarrow = width / fontScale < MIN_FULL_LAYOUT_WIDTH;
 
   function changeText(text: string): void {
     form.clearErrors(field.name);
@@ -120,7 +120,7 @@ export function MeasuringStep({
           measurementKey={measurementKey}
           label={label}
           isLabelHidden
-          isLarge
+          isLarge={!isNarrow}
           unit={unit}
           value={field.value.text}
           error={fieldState.error?.message}
