@@ -38,7 +38,12 @@ export const scenarios: Scenario[] = [
     async show(preview) {
       await openStoreSetup(preview);
       await preview.pressButton(/^Currency/);
-      await preview.fillField('Search currencies', 'doubloon');
+      // Fast typing interrupts the list's renders, which a single fill does not.
+      const searchField = preview.page.getByPlaceholder('Search currencies');
+      for (const text of ['japan', 'jpy', 'doubloon']) {
+        await searchField.clear();
+        await searchField.pressSequentially(text);
+      }
       await preview.waitForText('No currency found');
     },
   },

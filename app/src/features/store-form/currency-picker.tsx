@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Currency } from '@toile/contract';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { searchCurrencies } from './currency-search';
@@ -49,8 +49,8 @@ function CurrencyRow({
 /** The content of a full-height sheet. */
 export function CurrencyPicker(props: CurrencyPickerProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const deferredText = useDeferredValue(searchText);
-  const currencies = useMemo(() => searchCurrencies(deferredText, DEVICE_LOCALE), [deferredText]);
+  // With useDeferredValue, fast typing makes FlashList pass an undefined item to renderItem.
+  const currencies = useMemo(() => searchCurrencies(searchText, DEVICE_LOCALE), [searchText]);
   return (
     <Column isFlexible gap="sm">
       <Column hasGutter>
