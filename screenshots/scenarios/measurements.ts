@@ -92,6 +92,17 @@ export const scenarios: Scenario[] = [
     account: 'customer',
     show: (preview) => openNewSet(preview, 'Enter them on one page'),
   },
+  {
+    screen: 'measurement-form',
+    state: 'not-found',
+    account: 'customer',
+    setUp: (preview) => preview.failRequests('getMeasurementSet', 'not_found'),
+    async show(preview) {
+      await openMeasurements(preview);
+      await preview.pressButton('Me, January');
+      await preview.waitForText('No longer available');
+    },
+  },
   createFormScenario('default', (preview) => preview.findControl('textbox', 'Waist').focus()),
   createFormScenario('warning-and-error', async (preview) => {
     await preview.fillField('Chest', '361/4');

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 
 import { openMeasurements, openNewSet, saveSet } from './measurement-actions';
 import { failRequests } from '../support/test-network';
-import { createCustomer, createMeasurementSet, server } from '../support/test-server';
+import {
+  createCustomer,
+  createMeasurementSet,
+  requireSuccess,
+  server,
+} from '../support/test-server';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
 
 const ADULT_VALUES = { chest: 92, waist: 74, hips: 99, shoulder: 39, height: 168 };
@@ -143,4 +148,16 @@ test('a deleted set leaves the list', async () => {
   await pressButton('Delete measurements');
 
   expect(await screen.findByText('No measurements yet')).toBeOnTheScreen();
+});
+
+test('a cached set that was deleted elsewhere opens as removed', async () => {
+  const customer = await createCustomer(server);
+  const set = await createMeasurementSet(customer);
+  await openMeasurements(customer);
+  await screen.findByRole('button', { name: 'Me' });
+  await requireSuccess(customer.delete(`/measurement-sets/${set.id}`));
+
+  await pressButton('Me');
+
+  expect(await screen.findByText('This set was removed.')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { MeasurementFormSkeleton } from './measurement-form-skeleton';
 import { listCachedItems } from '../../api/query-cache';
+import { hasErrorCode } from '../../api/request-error';
 import { useApiQuery } from '../../api/use-api-query';
 import { Header, Screen } from '../../ui';
 import { QueryView } from '../loading/query-view';
@@ -27,7 +28,8 @@ export function MeasurementSetLoader({ setId, children }: MeasurementSetLoaderPr
     },
   );
 
-  if (setId === undefined || setQuery.data) return children(setQuery.data);
+  const isDeleted = hasErrorCode(setQuery.error, 'not_found');
+  if (setId === undefined || (setQuery.data && !isDeleted)) return children(setQuery.data);
   return (
     <Screen>
       <Header title="Measurements" />
