@@ -39,7 +39,7 @@ export const scenarios: Scenario[] = [
     account: 'newCustomer',
     async show(preview) {
       await openInbox(preview);
-      await preview.waitForText('No conversations yet');
+      await preview.waitForText('No chats yet');
     },
   },
 ];

@@ -57,7 +57,7 @@ describe('opening', () => {
 
     await pressButton('Inbox');
 
-    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
   });
 });
 

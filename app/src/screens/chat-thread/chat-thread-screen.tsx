@@ -15,7 +15,16 @@ import { QueryFallback } from '../../features/loading/query-fallback';
 import { RefreshBanner } from '../../features/loading/refresh-banner';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { useServerConnection } from '../../features/notifications/server-connection';
-import { Column, Header, Screen, createStyles, spacing, useBottomPadding } from '../../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  Column,
+  Header,
+  MaxFontScaleContext,
+  Screen,
+  createStyles,
+  spacing,
+  useBottomPadding,
+} from '../../ui';
 
 export function ChatThreadScreen(props: ScreenProps<'ChatThread'>): ReactElement {
   const styles = useStyles();
@@ -68,14 +77,16 @@ export function ChatThreadScreen(props: ScreenProps<'ChatThread'>): ReactElement
         )}
         {hasFooter && (
           <Column gap="sm" style={[styles.footer, { paddingBottom: bottomPadding }]}>
-            {messages && isUnavailable && (
-              <UnavailableNotice error={error} onRetry={retryConnection} />
-            )}
-            {channel?.canSend === false ? (
-              <ClosedNotice channel={channel} />
-            ) : (
-              <Composer channelId={channel?.id} isDisabled={isUnavailable} />
-            )}
+            <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>
+              {messages && isUnavailable && (
+                <UnavailableNotice error={error} onRetry={retryConnection} />
+              )}
+              {channel?.canSend === false ? (
+                <ClosedNotice channel={channel} />
+              ) : (
+                <Composer channelId={channel?.id} isDisabled={isUnavailable} />
+              )}
+            </MaxFontScaleContext>
           </Column>
         )}
       </KeyboardAvoidingView>

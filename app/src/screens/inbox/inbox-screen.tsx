@@ -46,7 +46,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
         skeleton={<SkeletonRows leading="avatar" />}
         emptyState={{
           icon: MessageCircle,
-          title: 'No conversations yet',
+          title: 'No chats yet',
           description,
           action: {
             label: actionLabel,
