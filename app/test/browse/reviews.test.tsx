@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
+import { reportHeight } from './native-events';
 import { formatAverageRating } from '../../src/features/reviews/rating';
 import { launchApp } from '../support/launch-app';
 import { failRequests } from '../support/test-network';
@@ -97,6 +98,18 @@ test('a failed request keeps the text of the review', async () => {
 
   expect(await screen.findByText("Couldn't connect")).toBeOnTheScreen();
   expect(screen.getByLabelText('Your review')).toHaveDisplayValue('It fits.');
+});
+
+test('a truncated review offers Read more', async () => {
+  await launchWithOrder({ review: { rating: 5, text: 'It fits.' } });
+  await openOwnReviews();
+  const visibleText = await screen.findByText('It fits.');
+  const [invisibleCopy] = screen.getAllByText('It fits.', { includeHiddenElements: true });
+
+  await reportHeight(visibleText, 88);
+  await reportHeight(invisibleCopy, 220);
+
+  expect(screen.getByRole('button', { name: 'Read more' })).toBeOnTheScreen();
 });
 
 test('editing replaces the review', async () => {

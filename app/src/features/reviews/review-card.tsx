@@ -3,8 +3,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StarRow } from './star-row';
-import { Column, Row, Text, createStyles, spacing } from '../../ui';
+import {
+  Column,
+  ExpandableText,
+  Row,
+  SkeletonBlock,
+  Text,
+  createStyles,
+  radii,
+  sizes,
+  spacing,
+} from '../../ui';
 import { formatLongDate } from '../formatting/dates';
+
+const SKELETON_CARD_COUNT = 4;
 
 interface ReviewCardProps {
   review: Review;
@@ -31,8 +43,30 @@ export function ReviewCard({ review, heading, action, children }: ReviewCardProp
           {review.updatedAt === review.createdAt ? date : `Edited ${date}`}
         </Text>
       </Row>
-      {review.text ? <Text>{review.text}</Text> : null}
+      {review.text ? (
+        // The key collapses the text when the list recycles this card for another review.
+        <ExpandableText key={review.id} text={review.text} collapsedLineCount={4} />
+      ) : null}
       {children}
+    </Column>
+  );
+}
+
+export function ReviewListSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <Column key={index} gap="md" style={styles.card}>
+          <Row gap="md" style={styles.skeletonHeading}>
+            <SkeletonBlock width={36} height={36} radius={radii.pill} />
+            <SkeletonBlock width="36%" height={14} />
+          </Row>
+          <SkeletonBlock width="54%" />
+          <SkeletonBlock width="94%" />
+          <SkeletonBlock width="72%" />
+        </Column>
+      ))}
     </Column>
   );
 }
@@ -46,4 +80,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   action: { marginRight: -10 },
+  skeletonHeading: { height: sizes.touchTarget },
 }));

@@ -13,9 +13,9 @@ import { useWriteGuard } from '../../features/forms/use-write-guard';
 import { PagedList } from '../../features/loading/paged-list';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { REVIEW_DEPENDENT_ROUTES } from '../../features/reviews/review-cache';
-import { ReviewCard } from '../../features/reviews/review-card';
+import { ReviewCard, ReviewListSkeleton } from '../../features/reviews/review-card';
 import { StoreRow } from '../../features/stores/store-row';
-import { Button, Header, Row, Screen, SkeletonRows, spacing, useDialogs } from '../../ui';
+import { Button, Header, Row, Screen, spacing, useDialogs } from '../../ui';
 
 export function OwnReviewsScreen({ navigation }: ScreenProps<'OwnReviews'>): ReactElement {
   const queryClient = useQueryClient();
@@ -81,7 +81,7 @@ export function OwnReviewsScreen({ navigation }: ScreenProps<'OwnReviews'>): Rea
       <PagedList
         query={reviewsQuery}
         renderItem={renderReview}
-        skeleton={<SkeletonRows leading="avatar" />}
+        skeleton={<ReviewListSkeleton />}
         emptyState={{
           icon: Star,
           title: 'No reviews yet',
