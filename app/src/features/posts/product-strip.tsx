@@ -9,12 +9,16 @@ import { Photo } from '../photos/photo';
 import { SaveButton } from '../saves/save-button';
 
 const PHOTO_WIDTH = 72;
+/** At a font scale of 1. A narrower card puts the text under the photo. */
+const MIN_INLINE_CARD_WIDTH = 220;
 /** Leaves the edge of the next card visible, which shows that the strip scrolls. */
 const NEXT_CARD_VISIBLE_WIDTH = 36;
 
 function ProductCard({ product, width }: { product: ProductSummary; width: number }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_CARD_WIDTH;
   const price = formatAmount(product.priceMinor, product.currency);
   const leadTime = formatCount(product.leadDays, 'day');
   return (
@@ -23,14 +27,14 @@ function ProductCard({ product, width }: { product: ProductSummary; width: numbe
         aria-label={product.name}
         aria-valuetext={`${price}, ${leadTime}`}
         onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
-        style={styles.link}
+        style={isStacked ? styles.stackedLink : styles.link}
       >
         <Photo image={product.images[0]} width={PHOTO_WIDTH} />
-        <Column isFlexible>
+        <Column isFlexible={!isStacked}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {product.name}
           </Text>
-          <Text variant="caption" isTabular>
+          <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit isTabular>
             {price}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -38,7 +42,9 @@ function ProductCard({ product, width }: { product: ProductSummary; width: numbe
           </Text>
         </Column>
       </Touchable>
-      <SaveButton item={product} />
+      <View style={isStacked && styles.cornerButton}>
+        <SaveButton item={product} />
+      </View>
     </View>
   );
 }
@@ -81,4 +87,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.sm,
   },
+  stackedLink: { flex: 1, alignSelf: 'stretch', gap: spacing.sm, padding: spacing.md },
+  cornerButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

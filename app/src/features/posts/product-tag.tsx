@@ -1,7 +1,15 @@
 import type { ProductSummary } from '@toile/contract';
 import type { ReactElement } from 'react';
 
-import { Column, Text, Touchable, createStyles, radii, spacing } from '../../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  Column,
+  Text,
+  Touchable,
+  createStyles,
+  radii,
+  spacing,
+} from '../../ui';
 import { formatAmount } from '../formatting/numbers';
 import { useAppNavigation } from '../navigation/screen-params';
 import { Photo } from '../photos/photo';
@@ -31,10 +39,20 @@ export function ProductTag({ products, isPhotoDeferred }: ProductTagProps): Reac
     >
       <Photo image={product.images[0]} width={THUMBNAIL_WIDTH} isDeferred={isPhotoDeferred} />
       <Column style={styles.texts}>
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text
+          variant="captionStrong"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          numberOfLines={1}
+        >
           {product.name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} isTabular>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          numberOfLines={1}
+          isTabular
+        >
           {detail}
         </Text>
       </Column>

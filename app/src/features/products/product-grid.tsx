@@ -6,19 +6,26 @@ import { ProductTile } from './product-tile';
 import { Column, GARMENT_ASPECT_RATIO, Row, SkeletonBlock, spacing } from '../../ui';
 import { PagedList, type PagedListProps } from '../loading/paged-list';
 
-export const PRODUCT_COLUMN_COUNT = 2;
+/** At a font scale of 1. In a narrower window, two columns would break names and prices. */
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 220;
 const SKELETON_TILE_COUNT = 6;
+
+export function useProductColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_TWO_COLUMN_WINDOW_WIDTH ? 2 : 1;
+}
 
 function useTileWidth(): number {
   const { width } = useWindowDimensions();
-  return Math.floor((width - 2 * spacing.gutter - spacing.md) / PRODUCT_COLUMN_COUNT);
+  const columnCount = useProductColumnCount();
+  return Math.floor((width - 2 * spacing.gutter - (columnCount - 1) * spacing.md) / columnCount);
 }
 
 type ProductGridCellProps = Omit<ComponentProps<typeof ProductTile>, 'width'> & { index: number };
 
-/** A tile with the margins of its column, for a list of `PRODUCT_COLUMN_COUNT` columns. */
+/** A tile with the margins of its column, for a list of `useProductColumnCount()` columns. */
 export function ProductGridCell({ index, ...tileProps }: ProductGridCellProps): ReactElement {
-  const isFirstColumn = index % PRODUCT_COLUMN_COUNT === 0;
+  const isFirstColumn = index % useProductColumnCount() === 0;
   return (
     <View style={[styles.cell, { paddingLeft: isFirstColumn ? spacing.gutter : spacing.md / 2 }]}>
       <ProductTile width={useTileWidth()} {...tileProps} />
@@ -56,10 +63,11 @@ export function ProductGrid<Item extends ProductSummary>({
   onPressProduct,
   ...listProps
 }: ProductGridProps<Item>): ReactElement {
+  const columnCount = useProductColumnCount();
   return (
     <PagedList
       {...listProps}
-      numColumns={PRODUCT_COLUMN_COUNT}
+      numColumns={columnCount}
       skeleton={<ProductGridSkeleton />}
       renderItem={({ item, index }) => (
         <ProductGridCell

@@ -3,11 +3,13 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 
 import { type Rating, formatAverageRating } from './rating';
+import { useStarSize } from './star-row';
 import { Icon, Row, Text } from '../../ui';
 import { formatCount } from '../formatting/numbers';
 
 /** "4.0 (1)" after a star, or "No reviews yet". */
 export function RatingLabel({ rating }: { rating: Rating }): ReactElement {
+  const starSize = useStarSize();
   if (rating.ratingCount === 0) {
     return (
       <Text variant="caption" color="textSecondary">
@@ -23,7 +25,7 @@ export function RatingLabel({ rating }: { rating: Rating }): ReactElement {
       aria-label={`Rated ${average} of ${MAX_RATING}, ${formatCount(rating.ratingCount, 'review')}`}
       gap="xs"
     >
-      <Icon source={Star} size={13} isFilled />
+      <Icon source={Star} size={starSize} isFilled />
       <Text variant="caption" color="textSecondary">
         <Text variant="captionStrong">{average}</Text>
         {` (${rating.ratingCount})`}

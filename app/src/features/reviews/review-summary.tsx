@@ -62,7 +62,7 @@ function ReviewPrompt({ storeId }: { storeId: string }): ReactElement | null {
   }
   return (
     <Button
-      label={data?.review ? 'Edit your review' : 'Write review'}
+      label={data?.review ? 'Edit review' : 'Write review'}
       icon={Pencil}
       variant="secondary"
       onPress={() => navigation.navigate('ReviewForm', { storeId })}

@@ -13,7 +13,6 @@ import {
   Column,
   type EmptyStateProps,
   type Option,
-  SkeletonRows,
   TabStrip,
   createStyles,
   spacing,
@@ -22,10 +21,11 @@ import { PagedList, type PagedListProps } from '../loading/paged-list';
 import { useAppNavigation } from '../navigation/screen-params';
 import { PostCard, PostCardSkeleton } from '../posts/post-card';
 import {
-  PRODUCT_COLUMN_COUNT,
   ProductGridCell,
   ProductGridSkeleton,
+  useProductColumnCount,
 } from '../products/product-grid';
+import { ReviewListSkeleton } from '../reviews/review-card';
 import { ReviewSummary } from '../reviews/review-summary';
 import { StoreReview } from '../reviews/store-review';
 import { useBlocking } from '../safety/use-blocking';
@@ -40,7 +40,7 @@ const TAB_OPTIONS: Option<StoreTab>[] = [
 const SKELETONS: Record<StoreTab, ReactElement> = {
   products: <ProductGridSkeleton />,
   posts: <PostCardSkeleton />,
-  reviews: <SkeletonRows leading="avatar" />,
+  reviews: <ReviewListSkeleton />,
 };
 
 function renderStoreItem({ item, index }: { item: StoreItem; index: number }): ReactElement {
@@ -110,6 +110,7 @@ export function StoreContent({
 }: StoreContentProps): ReactElement {
   const styles = useStyles();
   const emptyState = useEmptyState(store, tab);
+  const productColumnCount = useProductColumnCount();
   const { listRef, areTabsStuck, measureProfile, setScrollOffset, scrollToTabs } =
     useStickyTabs(topInset);
 
@@ -136,7 +137,7 @@ export function StoreContent({
             {tab === 'posts' && <View style={styles.postsSpacer} />}
           </>
         }
-        numColumns={tab === 'products' ? PRODUCT_COLUMN_COUNT : 1}
+        numColumns={tab === 'products' ? productColumnCount : 1}
         renderItem={renderStoreItem}
         skeleton={SKELETONS[tab]}
         emptyState={emptyState}

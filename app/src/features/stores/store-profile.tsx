@@ -6,7 +6,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { StoreBanner } from './store-banner';
-import { Button, Column, ExpandableText, Icon, Row, SkeletonBlock, Text, spacing } from '../../ui';
+import {
+  Button,
+  COMPACT_MAX_FONT_SCALE,
+  Column,
+  ExpandableText,
+  Icon,
+  Row,
+  SkeletonBlock,
+  Text,
+  spacing,
+  useMinWidthStyle,
+} from '../../ui';
 import { CATEGORY_LABELS } from '../categories/category-labels';
 import { useAppNavigation } from '../navigation/screen-params';
 import { ProductGridSkeleton } from '../products/product-grid';
@@ -68,14 +79,14 @@ interface StoreProfileProps {
 }
 
 export function StoreProfile({ store, bannerHeight }: StoreProfileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const headingStyle = useMinWidthStyle(MIN_NAME_WIDTH);
   return (
     <>
       <StoreBanner store={store} height={bannerHeight} />
       <Column hasGutter gap="sm" style={styles.details}>
         <Row gap="md" isWrapping>
-          <Column style={[styles.heading, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-            <Text role="heading" variant="title">
+          <Column style={headingStyle}>
+            <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {store.name}
             </Text>
             <RatingAndCategories store={store} />
@@ -115,7 +126,6 @@ export function StoreSkeleton({ bannerHeight }: { bannerHeight: number }): React
 
 const styles = StyleSheet.create({
   details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  heading: { flexGrow: 1, flexShrink: 1 },
   wrappingText: { flexShrink: 1 },
   skeletonText: { padding: spacing.gutter },
 });

@@ -7,7 +7,7 @@ import { PostResultRow } from './post-result-row';
 import { ResultSection } from './result-section';
 import { CATEGORY_LABELS } from '../../features/categories/category-labels';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import { ProductGridCell } from '../../features/products/product-grid';
+import { ProductGridCell, useProductColumnCount } from '../../features/products/product-grid';
 import { StoreRow } from '../../features/stores/store-row';
 import { Column, Row, spacing } from '../../ui';
 
@@ -24,6 +24,7 @@ export function SearchResultList({
   onOpenResult,
 }: SearchResultListProps): ReactElement {
   const navigation = useAppNavigation();
+  const columnCount = useProductColumnCount();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useScrollToTop(scrollViewRef);
   useEffect(() => {
@@ -53,7 +54,7 @@ export function SearchResultList({
     return (
       <Row isWrapping align="flex-start">
         {products.map((product, index) => (
-          <View key={product.id} style={styles.productColumn}>
+          <View key={product.id} style={{ width: `${100 / columnCount}%` }}>
             <ProductGridCell
               index={index}
               product={product}
@@ -104,7 +105,4 @@ export function SearchResultList({
   );
 }
 
-const styles = StyleSheet.create({
-  stores: { paddingTop: spacing.md },
-  productColumn: { width: '50%' },
-});
+const styles = StyleSheet.create({ stores: { paddingTop: spacing.md } });

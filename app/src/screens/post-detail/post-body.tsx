@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_LABELS } from '../../features/categories/category-labels';
 import { formatShortDate } from '../../features/formatting/dates';
@@ -23,6 +23,7 @@ import {
   Text,
   spacing,
   useDialogs,
+  useMinWidthStyle,
 } from '../../ui';
 
 /** At a font scale of 1. With less room, the buttons wrap under the store. */
@@ -70,13 +71,13 @@ function PostActions({ post }: { post: Post }): ReactElement {
 }
 
 export function PostBody({ post }: { post: Post }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const storeStyle = useMinWidthStyle(MIN_STORE_ROW_WIDTH);
   const isHidden = post.products.length === 0;
   return (
     <Column gap="gutter" style={styles.body}>
       <Column hasGutter gap="sm">
         <Row gap="sm" isWrapping>
-          <Column style={[styles.store, { flexBasis: MIN_STORE_ROW_WIDTH * fontScale }]}>
+          <Column style={storeStyle}>
             <StoreRow
               store={post.store}
               detail={`${CATEGORY_LABELS[post.category]} · ${formatShortDate(post.createdAt)}`}
@@ -109,7 +110,6 @@ export function PostBody({ post }: { post: Post }): ReactElement {
 
 const styles = StyleSheet.create({
   body: { paddingTop: spacing.md },
-  store: { flexGrow: 1, flexShrink: 1 },
   actions: { marginRight: -spacing.md },
   stripTitle: { paddingHorizontal: spacing.gutter },
 });

@@ -10,7 +10,16 @@ import { formatShortDate } from '../../features/formatting/dates';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { useCurrentUser } from '../../features/session/session-context';
-import { ActionBar, Button, Column, IconButton, Row, Text, spacing } from '../../ui';
+import {
+  ActionBar,
+  Button,
+  COMPACT_MAX_FONT_SCALE,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  spacing,
+} from '../../ui';
 
 interface ProductActionBarProps {
   product: ProductSummary;
@@ -36,10 +45,14 @@ export function ProductActionBar({
     <ActionBar>
       <Row isWrapping style={styles.bar}>
         <Column style={styles.price}>
-          <Text variant="headline" isTabular>
+          <Text variant="headline" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} isTabular>
             {formatAmount(product.priceMinor + (variant?.extraPriceMinor ?? 0), product.currency)}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {isOwnProduct ? 'This is your product' : orderCaption}
           </Text>
         </Column>

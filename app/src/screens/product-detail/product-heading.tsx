@@ -11,6 +11,7 @@ import type { Rating } from '../../features/reviews/rating';
 import { RatingLabel } from '../../features/reviews/rating-label';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import {
+  COMPACT_MAX_FONT_SCALE,
   Column,
   IconButton,
   Row,
@@ -95,7 +96,12 @@ export function ProductHeading({ product, rating, isLoading }: ProductHeadingPro
         />
         {store && <ProductMenuButton product={product} store={store} />}
       </Row>
-      <Text role="heading" variant="title" style={styles.name}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </Text>
     </Column>

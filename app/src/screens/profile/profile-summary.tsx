@@ -7,7 +7,16 @@ import { formatMonthAndYear } from '../../features/formatting/dates';
 import { Avatar } from '../../features/photos/avatar';
 import { ProductGridSkeleton } from '../../features/products/product-grid';
 import { StoreRow } from '../../features/stores/store-row';
-import { Card, Column, SkeletonBlock, StatusChip, Text, radii, spacing } from '../../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  Card,
+  Column,
+  SkeletonBlock,
+  StatusChip,
+  Text,
+  radii,
+  spacing,
+} from '../../ui';
 
 const AVATAR_SIZE = 84;
 
@@ -27,7 +36,12 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
       <Column align="center" gap="md">
         <Avatar name={profile.displayName} imageUrl={profile.avatarUrl} size={AVATAR_SIZE} />
         <Column>
-          <Text role="heading" variant="title" isCentered>
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            isCentered
+          >
             {profile.displayName}
           </Text>
           <Text variant="caption" color="textSecondary" isCentered>

@@ -14,7 +14,7 @@ import { useAppForm } from '../../features/forms/use-app-form';
 import { useCloseForm } from '../../features/forms/use-close-form';
 import { Avatar } from '../../features/photos/avatar';
 import { REVIEW_DEPENDENT_ROUTES } from '../../features/reviews/review-cache';
-import { Column, Row, Text } from '../../ui';
+import { COMPACT_MAX_FONT_SCALE, Column, Row, Text } from '../../ui';
 
 interface ReviewFormProps {
   storeId: string;
@@ -55,7 +55,7 @@ export function ReviewForm({ storeId, review }: ReviewFormProps): ReactElement {
       <Row gap="lg">
         <Avatar name={store?.name ?? ''} imageUrl={store?.bannerUrl ?? null} size={56} />
         <Column isFlexible>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {store?.name ?? 'This store'}
           </Text>
           <Text variant="caption" color="textSecondary">

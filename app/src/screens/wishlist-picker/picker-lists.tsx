@@ -8,10 +8,10 @@ import type { WishlistSelection } from './use-wishlist-selection';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { QueryView } from '../../features/loading/query-view';
 import {
-  PRODUCT_COLUMN_COUNT,
   ProductGrid,
   ProductGridCell,
   ProductGridSkeleton,
+  useProductColumnCount,
 } from '../../features/products/product-grid';
 import { useSavedItems } from '../../features/saves/use-saved-items';
 import { NoSearchResults } from '../../features/search/no-search-results';
@@ -54,6 +54,7 @@ export function MatchingProducts({
   onPressProduct,
 }: WishlistSelection & { query: string }): ReactElement {
   const searchQuery = useSearchQuery(query);
+  const columnCount = useProductColumnCount();
   return (
     <QueryView query={searchQuery} skeleton={<ProductGridSkeleton />}>
       {({ products }) =>
@@ -62,7 +63,7 @@ export function MatchingProducts({
         ) : (
           <FlashList
             data={products}
-            numColumns={PRODUCT_COLUMN_COUNT}
+            numColumns={columnCount}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (
               <ProductGridCell
