@@ -82,13 +82,22 @@ describe('a new post', () => {
     expect(await screen.findByText('Just finished.')).toBeOnTheScreen();
   });
 
-  test('is added to a scrolled feed only by New posts', async () => {
+  test('stays out of a scrolled feed', async () => {
+    const { designer } = await launchFeed();
+    await scrollList(screen.getByText(CAPTION), 300);
+    await publishNewerPost(designer);
+
+    await returnToForeground();
+
+    expect(await screen.findByText('New posts')).toBeOnTheScreen();
+    expect(screen.queryByText('Just finished.')).not.toBeOnTheScreen();
+  });
+
+  test('is added to a scrolled feed by New posts', async () => {
     const { designer } = await launchFeed();
     await scrollList(screen.getByText(CAPTION), 300);
     await publishNewerPost(designer);
     await returnToForeground();
-    await screen.findByText('New posts');
-    expect(screen.queryByText('Just finished.')).not.toBeOnTheScreen();
 
     await pressButton('New posts');
 
