@@ -35,6 +35,15 @@ export const scenarios: Scenario[] = [
   },
   {
     ...POST,
+    state: 'scrolled',
+    async show(preview) {
+      await openPost(preview);
+      await preview.waitForText('In this post');
+      await preview.scrollBy(900);
+    },
+  },
+  {
+    ...POST,
     state: 'loading',
     setUp: (preview) => preview.holdRequests('getPost'),
     async show(preview) {

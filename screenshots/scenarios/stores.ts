@@ -5,6 +5,8 @@ import { createQueryScenarios } from '../state-scenarios.ts';
 const STORE = { screen: 'store', account: 'customer' } as const;
 const LONG_BIO =
   'We began in 2009 with one machine above a bakery. Every piece is still drafted by hand from your measurements, tried in calico and only then cut in silk or linen. We keep your pattern, so a second order needs no fitting. Alterations are free for a year.';
+const LONG_REVIEW_TEXT =
+  'I ordered this for a wedding with five weeks to spare. They checked two of my measurements before cutting, sent a photo at every stage and delivered early. The bodice needed no alteration, the hem was exact with my heels, and the lining is finished as well as the outside.';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
 function openStore(preview: Preview): Promise<void> {
@@ -55,14 +57,45 @@ export const scenarios: Scenario[] = [
     state: 'reviews',
     async show(preview) {
       await openReviews(preview);
-      await preview.waitForText('Edit your review');
+      await preview.waitForText('Edit review');
       await preview.scrollBy(290);
+    },
+  },
+  {
+    ...STORE,
+    state: 'long-reviews',
+    setUp: (preview) =>
+      preview.editResponse('listStoreReviews', (page) => ({
+        ...page,
+        items: page.items.map((review) => ({ ...review, text: LONG_REVIEW_TEXT })),
+      })),
+    async show(preview) {
+      await openReviews(preview);
+      await preview.waitForText(LONG_REVIEW_TEXT);
+      await preview.scrollBy(500);
     },
   },
   {
     ...STORE,
     state: 'reviews-without-order',
     account: 'newCustomer',
+    async show(preview) {
+      await openReviews(preview);
+      await preview.waitForText('Complete a project here to write a review.');
+    },
+  },
+  {
+    ...STORE,
+    state: 'reviews-empty',
+    account: 'newCustomer',
+    async setUp(preview) {
+      await preview.replaceResponse('listStoreReviews', EMPTY_PAGE);
+      await preview.editResponse('getStore', (store) => ({
+        ...store,
+        ratingSum: 0,
+        ratingCount: 0,
+      }));
+    },
     async show(preview) {
       await openReviews(preview);
       await preview.waitForText('Complete a project here to write a review.');

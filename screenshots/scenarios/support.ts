@@ -8,11 +8,6 @@ async function searchHelp(preview: Preview, text: string): Promise<void> {
   await preview.fillField('Search help', text);
 }
 
-async function openStoreMenu(preview: Preview): Promise<void> {
-  await preview.findText('Maison Verte').click();
-  await preview.pressButton('More options');
-}
-
 export const scenarios: Scenario[] = [
   {
     screen: 'help',
@@ -162,37 +157,6 @@ export const scenarios: Scenario[] = [
       await preview.fillField('Message', 'I am moving house a week before the gown is due.');
       await preview.pressButton('Submit');
       await preview.waitForText("Couldn't connect");
-    },
-  },
-  {
-    screen: 'content-report',
-    state: 'default',
-    account: 'customer',
-    async show(preview) {
-      await openStoreMenu(preview);
-      await preview.pressButton('Report store');
-      await preview.findControl('radio', /Copied work/).click();
-    },
-  },
-  {
-    screen: 'content-report',
-    state: 'invalid',
-    account: 'customer',
-    async show(preview) {
-      await openStoreMenu(preview);
-      await preview.pressButton('Report store');
-      await preview.pressButton('Send report');
-      await preview.waitForText('Choose a reason');
-    },
-  },
-  {
-    screen: 'store',
-    state: 'block-confirmation',
-    account: 'customer',
-    async show(preview) {
-      await openStoreMenu(preview);
-      await preview.pressButton('Block Maison Verte');
-      await preview.waitForText('Block Maison Verte?');
     },
   },
 ];
