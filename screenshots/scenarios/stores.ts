@@ -63,6 +63,19 @@ export const scenarios: Scenario[] = [
   },
   {
     ...STORE,
+    state: 'reviews-after-products',
+    async show(preview) {
+      await openReviews(preview);
+      await preview.waitForText('Priya Nair');
+      await preview.openTab('Products');
+      await preview.findControl('button', 'Emerald wrap gown').waitFor();
+      await preview.openTab('Reviews');
+      await preview.waitForText('Priya Nair');
+      await preview.scrollBy(500);
+    },
+  },
+  {
+    ...STORE,
     state: 'long-reviews',
     setUp: (preview) =>
       preview.editResponse('listStoreReviews', (page) => ({

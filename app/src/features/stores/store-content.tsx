@@ -137,8 +137,14 @@ export function StoreContent({
             {tab === 'posts' && <View style={styles.postsSpacer} />}
           </>
         }
-        numColumns={tab === 'products' ? productColumnCount : 1}
+        // A change of `numColumns` would keep the grid's row heights as minimums for the new rows.
+        numColumns={productColumnCount}
+        overrideItemLayout={(layout) => {
+          layout.span = tab === 'products' ? 1 : productColumnCount;
+        }}
         renderItem={renderStoreItem}
+        // A tile's gutter depends on its index, whose change alone does not re-render a cell.
+        extraData={listQuery.data}
         skeleton={SKELETONS[tab]}
         emptyState={emptyState}
         onScroll={(event) => {
