@@ -143,6 +143,15 @@ describe('product detail', () => {
     expect(screen.getByText('$140.00')).toBeOnTheScreen();
   });
 
+  test("opens its store's reviews from the rating", async () => {
+    await launchFeed();
+    await pressButton(PRODUCT_NAME);
+
+    await pressButton('No reviews yet');
+
+    expect(await screen.findByRole('tab', { name: 'Reviews', selected: true })).toBeOnTheScreen();
+  });
+
   test('lists the measurements that it needs', async () => {
     await launchFeed({ productFields: { requiredMeasurementKeys: ['chest', 'waist'] } });
 

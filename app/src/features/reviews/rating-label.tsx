@@ -1,11 +1,9 @@
-import { MAX_RATING } from '@toile/contract';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 
-import { type Rating, formatAverageRating } from './rating';
+import { type Rating, describeRating, formatAverageRating } from './rating';
 import { useStarSize } from './star-row';
 import { Icon, Row, Text } from '../../ui';
-import { formatCount } from '../formatting/numbers';
 
 /** "4.0 (1)" after a star, or "No reviews yet". */
 export function RatingLabel({ rating }: { rating: Rating }): ReactElement {
@@ -13,21 +11,16 @@ export function RatingLabel({ rating }: { rating: Rating }): ReactElement {
   if (rating.ratingCount === 0) {
     return (
       <Text variant="caption" color="textSecondary">
-        No reviews yet
+        {describeRating(rating)}
       </Text>
     );
   }
 
-  const average = formatAverageRating(rating);
   return (
-    <Row
-      accessible
-      aria-label={`Rated ${average} of ${MAX_RATING}, ${formatCount(rating.ratingCount, 'review')}`}
-      gap="xs"
-    >
+    <Row accessible aria-label={describeRating(rating)} gap="xs">
       <Icon source={Star} size={starSize} isFilled />
       <Text variant="caption" color="textSecondary">
-        <Text variant="captionStrong">{average}</Text>
+        <Text variant="captionStrong">{formatAverageRating(rating)}</Text>
         {` (${rating.ratingCount})`}
       </Text>
     </Row>

@@ -2,12 +2,12 @@ import type { StoreSummary } from '@toile/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { ProductPreview } from './use-product-preview';
 import { useShare } from '../../features/links/use-share';
 import { useAppNavigation } from '../../features/navigation/screen-params';
-import type { Rating } from '../../features/reviews/rating';
+import { type Rating, describeRating } from '../../features/reviews/rating';
 import { RatingLabel } from '../../features/reviews/rating-label';
 import { useSafetyActions } from '../../features/safety/use-safety-actions';
 import {
@@ -81,11 +81,14 @@ export function ProductHeading({ product, rating, isLoading }: ProductHeadingPro
           )}
           {rating && (
             <Touchable
+              aria-label={describeRating(rating)}
               accessibilityHint="Opens the reviews"
               onPress={() => navigation.navigate('Store', { storeId, initialTab: 'reviews' })}
               style={styles.link}
             >
-              <RatingLabel rating={rating} />
+              <View aria-hidden>
+                <RatingLabel rating={rating} />
+              </View>
             </Touchable>
           )}
         </Row>
