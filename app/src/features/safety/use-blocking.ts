@@ -43,7 +43,7 @@ export function useBlocking(): Blocking {
     const isConfirmed = await askConfirmation({
       title: `Block ${name}?`,
       description:
-        "Their posts and pieces leave your lists, and you can't message each other unless you have an open project together. You can undo this in Settings.",
+        "Their posts and pieces leave your lists, but their reviews stay. You can't message each other unless you have an open project together. You can undo this in Settings.",
       confirmLabel: 'Block',
       isDestructive: true,
     });
