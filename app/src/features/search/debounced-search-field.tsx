@@ -7,6 +7,8 @@ const DEBOUNCE_DELAY_MS = 200;
 
 interface DebouncedSearchFieldProps {
   placeholder: string;
+  /** Defaults to `placeholder`. */
+  'aria-label'?: string;
   initialText?: string;
   /** Receives the trimmed text once typing pauses, and at once when the field is cleared. */
   onSearch: (query: string) => void;

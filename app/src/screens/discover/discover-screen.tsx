@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CategoryGrid } from './category-grid';
 import { RecentSearches } from './recent-searches';
@@ -9,9 +9,22 @@ import { useRecentSearches } from './use-recent-searches';
 import { TabScreen } from '../../features/navigation/tab-screen';
 import { DebouncedSearchField } from '../../features/search/debounced-search-field';
 import { SearchBody } from '../../features/search/search-body';
-import { Button, Column, Row, spacing, useHardwareBack } from '../../ui';
+import {
+  Button,
+  COMPACT_MAX_FONT_SCALE,
+  Column,
+  MaxFontScaleContext,
+  Row,
+  spacing,
+  useHardwareBack,
+} from '../../ui';
+
+const SEARCH_LABEL = 'Search pieces and designers';
+/** At a font scale of 1. A narrower window would cut `SEARCH_LABEL` beside Cancel. */
+const MIN_FULL_LABEL_WINDOW_WIDTH = 360;
 
 export function DiscoverScreen(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const { addRecentSearch } = useRecentSearches();
   const [hasOpenedSearch, setHasOpenedSearch] = useState(false);
   const [query, setQuery] = useState('');
@@ -48,14 +61,19 @@ export function DiscoverScreen(): ReactElement {
         <Column isFlexible>
           <DebouncedSearchField
             key={fieldKey}
-            placeholder="Search pieces and designers"
+            aria-label={SEARCH_LABEL}
+            placeholder={width / fontScale >= MIN_FULL_LABEL_WINDOW_WIDTH ? SEARCH_LABEL : 'Search'}
             initialText={query}
             onFocus={() => setHasOpenedSearch(true)}
             onSearch={setQuery}
             onSubmit={addRecentSearch}
           />
         </Column>
-        {isSearching && <Button label="Cancel" variant="plain" isSmall onPress={leaveSearch} />}
+        {isSearching && (
+          <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>
+            <Button label="Cancel" variant="plain" isSmall onPress={leaveSearch} />
+          </MaxFontScaleContext>
+        )}
       </Row>
       {isSearching ? (
         <SearchBody>

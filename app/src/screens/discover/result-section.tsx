@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Row, Text, sizes, spacing } from '../../ui';
+import { Button, COMPACT_MAX_FONT_SCALE, Column, Row, Text, sizes, spacing } from '../../ui';
 
 interface ResultSectionProps<Item> {
   title: string;
@@ -23,8 +23,8 @@ export function ResultSection<Item>({
   const toggleLabel = isExpanded ? 'Show fewer' : 'Show more';
   return (
     <Column style={styles.section}>
-      <Row hasGutter gap="md" justify="space-between" style={styles.heading}>
-        <Text role="heading" variant="subtitle">
+      <Row hasGutter isWrapping justify="space-between" style={styles.heading}>
+        <Text role="heading" variant="subtitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {title}
         </Text>
         {items.length > previewCount && (
@@ -45,5 +45,5 @@ export function ResultSection<Item>({
 const styles = StyleSheet.create({
   section: { paddingBottom: spacing.lg },
   // Each result has its own top padding, which would double the space under the touch target.
-  heading: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
+  heading: { columnGap: spacing.md, minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
 });

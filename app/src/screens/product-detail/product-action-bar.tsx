@@ -10,16 +10,7 @@ import { formatShortDate } from '../../features/formatting/dates';
 import { formatAmount } from '../../features/formatting/numbers';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { useCurrentUser } from '../../features/session/session-context';
-import {
-  ActionBar,
-  Button,
-  COMPACT_MAX_FONT_SCALE,
-  Column,
-  IconButton,
-  Row,
-  Text,
-  spacing,
-} from '../../ui';
+import { ActionBar, Button, Column, IconButton, Row, Text, spacing } from '../../ui';
 
 interface ProductActionBarProps {
   product: ProductSummary;
@@ -45,14 +36,10 @@ export function ProductActionBar({
     <ActionBar>
       <Row isWrapping style={styles.bar}>
         <Column style={styles.price}>
-          <Text variant="headline" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} isTabular>
+          <Text variant="headline" isTabular>
             {formatAmount(product.priceMinor + (variant?.extraPriceMinor ?? 0), product.currency)}
           </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <Text variant="caption" color="textSecondary">
             {isOwnProduct ? 'This is your product' : orderCaption}
           </Text>
         </Column>
