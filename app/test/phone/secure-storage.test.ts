@@ -4,6 +4,7 @@ import { setItemAsync } from 'expo-secure-store';
 import { createPhoneServices } from '../../src/services/phone/phone-services';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: { configureCache: jest.fn() } }));
 jest.mock('expo-secure-store', () => ({
