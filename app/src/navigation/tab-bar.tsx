@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Badges, Role } from '@toile/contract';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
@@ -35,19 +36,41 @@ const TABS: Record<keyof TabParams, { label: string; icon: IconSource }> = {
   OwnStore: { label: 'Store', icon: Store },
 };
 
+interface TabBadge {
+  count: number;
+  /** For screen readers. */
+  description: string;
+}
+
+function createProjectBadge(count: number): TabBadge {
+  return { count, description: formatCount(count, 'updated project') };
+}
+
+function createModeBadge(badges: Badges, mode: Role): TabBadge {
+  const count = badges[mode].unreadMessageCount + badges[mode].unseenOrderCount;
+  return { count, description: `${formatCount(count, 'update')} in ${mode} mode` };
+}
+
+/** The tab that holds the mode switch counts the other mode's updates. */
+function useTabBadges(): Partial<Record<keyof TabParams, TabBadge>> {
+  const badges = useBadges();
+  return {
+    Projects: createProjectBadge(badges.customer.unseenOrderCount),
+    Dashboard: createProjectBadge(badges.designer.unseenOrderCount),
+    Account: createModeBadge(badges, 'designer'),
+    OwnStore: createModeBadge(badges, 'customer'),
+  };
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { customer, designer } = useBadges();
-  const badgeCounts: Partial<Record<keyof TabParams, number>> = {
-    Projects: customer.unseenOrderCount,
-    Dashboard: designer.unseenOrderCount,
-  };
+  const tabBadges = useTabBadges();
   return (
     <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       {state.routes.map((route, index) => {
         const tabName = route.name as keyof TabParams;
         const { label, icon } = TABS[tabName];
-        const badgeCount = badgeCounts[tabName] ?? 0;
+        const badge = tabBadges[tabName];
         const isSelected = index === state.index;
         const color = isSelected ? 'text' : 'textSecondary';
 
@@ -62,7 +85,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             aria-label={label}
-            aria-valuetext={badgeCount > 0 ? formatCount(badgeCount, 'updated project') : undefined}
+            aria-valuetext={badge?.count ? badge.description : undefined}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}
@@ -76,7 +99,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {label}
             </Text>
-            <Badge count={badgeCount} style={styles.badge} />
+            {badge && <Badge count={badge.count} style={styles.badge} />}
           </Touchable>
         );
       })}
