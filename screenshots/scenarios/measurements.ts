@@ -116,9 +116,11 @@ export const scenarios: Scenario[] = [
   createFormScenario('instructions', (preview) => preview.pressButton('How to measure sleeve')),
   createFormScenario('custom-name', (preview) => preview.pressButton('Add a measurement')),
   createFormScenario('custom', async (preview) => {
-    await preview.pressButton('Add a measurement');
-    await preview.fillField('What it measures', 'Upper arm');
-    await preview.pressButton('Add');
+    for (const name of ['Upper arm', 'Thigh circumference']) {
+      await preview.pressButton('Add a measurement');
+      await preview.fillField('What it measures', name);
+      await preview.pressButton('Add');
+    }
     await preview.fillField('Upper arm', '11 ¼');
     await preview.scrollBy(1000);
   }),
@@ -142,7 +144,7 @@ export const scenarios: Scenario[] = [
   createGuidedScenario('error', async (preview) => {
     await preview.findControl('radio', 'cm').click();
     await preview.pressButton('Next: Waist');
-    await preview.waitForText('Enter a number, or skip this one');
+    await preview.waitForText('Enter a number, or skip');
   }),
   createGuidedScenario('warning', async (preview) => {
     await enterSteps(preview, ['36']);

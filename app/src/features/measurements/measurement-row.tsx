@@ -10,6 +10,8 @@ import { Column, IconButton, type IconSource, Row, Text, sizes, spacing } from '
 
 /** The window width, divided by the font scale, that a name and its field need side by side. */
 const MIN_INLINE_WIDTH = 300;
+/** A longer custom name goes above its field, because beside it a word could break. */
+const MAX_INLINE_LABEL_LENGTH = 9;
 
 interface MeasurementRowProps extends Pick<
   MeasurementFieldProps,
@@ -32,7 +34,8 @@ export function MeasurementRow({
     fieldState,
   } = useController({ control, name });
   const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline =
+    width / fontScale >= MIN_INLINE_WIDTH && fieldProps.label.length <= MAX_INLINE_LABEL_LENGTH;
   const heading = (
     <Row isFlexible={isInline} justify="space-between" style={styles.heading}>
       <Text style={styles.label}>{fieldProps.label}</Text>

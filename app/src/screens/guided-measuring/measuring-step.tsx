@@ -66,11 +66,7 @@ export function MeasuringStep({
   }
 
   function submitStep(): void {
-    const message = findMeasurementError(
-      field.value.text,
-      unit,
-      'Enter a number, or skip this one',
-    );
+    const message = findMeasurementError(field.value.text, unit, 'Enter a number, or skip');
     if (message) form.setError(field.name, { message });
     else onNext();
   }
