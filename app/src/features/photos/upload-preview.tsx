@@ -51,8 +51,8 @@ export function UploadPreview({ photo, width, height, radius }: UploadPreviewPro
         </View>
       )}
       {photo.status === 'failed' && (
-        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <Icon source={RotateCw} color="onPhoto" />
+        <View style={[StyleSheet.absoluteFill, styles.scrim, styles.retry]}>
+          <Icon source={RotateCw} size={16} color="onPhoto" />
           <Text
             variant="captionStrong"
             color="onPhoto"
@@ -74,6 +74,8 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.xs,
     backgroundColor: colors.photoScrim,
   },
+  // One line, which clears the remove button of a narrow tile.
+  retry: { flexDirection: 'row' },
   track: { width: 56, height: 3, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
   bar: { height: 3, borderRadius: radii.pill, backgroundColor: colors.onPhoto },
 }));
