@@ -55,7 +55,9 @@ function useEmptyState(store: Store, tab: StoreTab): EmptyStateProps {
   const isOwnStore = useCurrentUser().id === store.ownerId;
 
   if (tab === 'reviews') {
-    const description = 'Customers can leave one when their project is complete.';
+    const description = isOwnStore
+      ? 'Customers can leave one when their project is complete.'
+      : "Customers' reviews will appear here.";
     return { icon: Star, title: 'No reviews yet', description };
   }
   if (store.isBlocked) {

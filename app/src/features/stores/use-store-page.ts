@@ -27,6 +27,13 @@ export function useStorePage(storeId: string, initialTab: StoreTab = 'products')
   const [tab, setTab] = useState(initialTab);
   const storeQuery = useApiQuery('getStore', { params: { id: storeId } });
   const listQuery = usePagedQuery(LIST_ROUTE_NAMES[tab], { params: { id: storeId }, query: {} });
+
+  function selectTab(newTab: StoreTab): void {
+    // The store carries the rating, which must agree with the reviews that are about to load.
+    if (newTab === 'reviews') void storeQuery.refetch({ cancelRefetch: false });
+    setTab(newTab);
+  }
+
   return {
     storeQuery,
     listQuery: {
@@ -34,6 +41,6 @@ export function useStorePage(storeId: string, initialTab: StoreTab = 'products')
       refresh: () => Promise.all([storeQuery.refetch(), listQuery.refresh()]),
     },
     tab,
-    setTab,
+    setTab: selectTab,
   };
 }

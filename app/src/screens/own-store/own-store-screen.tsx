@@ -8,6 +8,7 @@ import { useShare } from '../../features/links/use-share';
 import { QueryView } from '../../features/loading/query-view';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
+import { useRefetchOnFocus } from '../../features/navigation/use-refetch-on-focus';
 import { ModeSwitchCard } from '../../features/session/mode-switch-card';
 import { useOwnStoreId } from '../../features/session/session-context';
 import { StoreContent } from '../../features/stores/store-content';
@@ -21,6 +22,8 @@ export function OwnStoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const share = useShare();
   const page = useStorePage(useOwnStoreId());
+  useRefetchOnFocus(page.storeQuery.refetch);
+  useRefetchOnFocus(page.listQuery.refetch);
   const { data: loadedStore, isLoading } = page.storeQuery;
   const modeSwitch = (
     <Column hasGutter style={styles.modeSwitch}>
