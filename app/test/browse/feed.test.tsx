@@ -14,7 +14,7 @@ import {
   server,
   uploadImage,
 } from '../support/test-server';
-import { pressButton } from '../support/user-actions';
+import { openTab, pressButton } from '../support/user-actions';
 
 async function publishNewerPost(designer) {
   await server.advanceClock(1000);
@@ -78,6 +78,17 @@ describe('a new post', () => {
     await publishNewerPost(designer);
 
     await returnToForeground();
+
+    expect(await screen.findByText('Just finished.')).toBeOnTheScreen();
+  });
+
+  test('appears in an empty feed when the user returns to its tab', async () => {
+    await launchApp({ user: await createCustomer(server) });
+    await screen.findByText('No posts yet');
+    await openTab('Discover');
+    await createPost(await createDesigner(server), { caption: 'Just finished.' });
+
+    await openTab('Feed');
 
     expect(await screen.findByText('Just finished.')).toBeOnTheScreen();
   });
