@@ -100,11 +100,12 @@ test('changing the status from a list removes the unseen mark', async () => {
 
 test('the sheet says that completing an order delays its payout', async () => {
   const { designer } = await prepareOrder({ status: 'shipped' });
+  await server.updateDocuments('orders', {}, { $set: { dueDate: '2057-06-10' } });
   await launchApp({ user: designer });
 
   await pressButton('Shipped, update status');
 
-  expect(await screen.findByText(/paid out 14 days after the due date/)).toBeOnTheScreen();
+  expect(await screen.findByText(/paid out from 24 June 2057/)).toBeOnTheScreen();
 });
 
 test('an open report disables completing, and the sheet says why', async () => {

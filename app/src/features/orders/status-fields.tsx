@@ -4,6 +4,7 @@ import {
   type OrderStatus,
   REPORT_PERIOD_DAYS,
   type StatusChange,
+  addDays,
   getNextStatuses,
 } from '@toile/contract';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,7 +14,7 @@ import { type Control, useController } from 'react-hook-form';
 import { calculateEarningsMinor, findOpenReport } from './order-state';
 import { ORDER_STATUS_LABELS } from './order-text';
 import { Column, Notice, OptionCard } from '../../ui';
-import { countDaysUntil, formatLongDate } from '../formatting/dates';
+import { formatLongDate } from '../formatting/dates';
 import { formatAmount } from '../formatting/numbers';
 import { DateField } from '../forms/date-field';
 import { FormTextField } from '../forms/form-text-field';
@@ -44,18 +45,17 @@ function describeRequestedDate(order: Order, dueDate: string | undefined): strin
   return dueDate && dueDate > requestedDeliveryDate ? `${request} This date is later.` : request;
 }
 
-/** Earnings are released at once only if the customer completes the order. */
+/** Unless the customer completes the order, its earnings wait for the end of the report period. */
 function PayoutDelayNotice({ order }: { order: Order }): ReactElement {
-  const delay =
-    countDaysUntil(order.dueDate) > 0
-      ? `${REPORT_PERIOD_DAYS} days after the due date, ${formatLongDate(order.dueDate)}`
-      : `in ${REPORT_PERIOD_DAYS} days`;
+  const overdueDate = addDays(new Date(order.dueDate), 1);
+  const periodStart = overdueDate > new Date() ? overdueDate : new Date();
+  const payoutDate = formatLongDate(addDays(periodStart, REPORT_PERIOD_DAYS).toISOString());
   return (
     <Notice
       tone="info"
       icon={Clock}
       title="Waiting may pay you sooner"
-      description={`If you complete it, the money can be paid out ${delay}. If ${order.customer.displayName} confirms receipt first, it can be paid at once.`}
+      description={`If you complete it, the money can be paid out from ${payoutDate}. If ${order.customer.displayName} confirms receipt first, it can be paid at once.`}
     />
   );
 }
