@@ -37,6 +37,20 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'projects',
+    state: 'past-update',
+    account: 'customer',
+    setUp: (preview) =>
+      preview.editResponse('listOrders', (page) => ({
+        ...page,
+        items: page.items.map((order) => ({ ...order, isUnseen: order.status === 'cancelled' })),
+      })),
+    async show(preview) {
+      await preview.openTab('Projects');
+      await preview.waitForText('1 update in Past');
+    },
+  },
+  {
+    screen: 'projects',
     state: 'empty',
     account: 'customer',
     async setUp(preview) {

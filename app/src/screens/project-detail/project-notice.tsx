@@ -26,7 +26,8 @@ function describeCanceller(canceller: Canceller, project: ProjectProps): string 
 
 function describeRefund({ order, role }: ProjectProps): string {
   const amount = formatAmount(order.amountMinor, order.currency);
-  const recipient = role === 'customer' ? 'your card' : order.customer.displayName;
+  const customerName = order.hasDeletedParty ? 'the customer' : order.customer.displayName;
+  const recipient = role === 'customer' ? 'your card' : customerName;
   return order.refundStatus === 'refunded'
     ? `${amount} was refunded to ${recipient}.`
     : `A refund of ${amount} to ${recipient} is pending.`;

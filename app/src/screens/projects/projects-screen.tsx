@@ -14,7 +14,15 @@ import { PagedList } from '../../features/loading/paged-list';
 import { RefreshBanner } from '../../features/loading/refresh-banner';
 import { useAppNavigation } from '../../features/navigation/screen-params';
 import { TabScreen } from '../../features/navigation/tab-screen';
-import { ChoiceChips, type EmptyStateProps, type Option, Row, Text, spacing } from '../../ui';
+import {
+  ChoiceChips,
+  type EmptyStateProps,
+  type Option,
+  Row,
+  Text,
+  Touchable,
+  spacing,
+} from '../../ui';
 
 type ProjectFilter = 'active' | 'past';
 
@@ -60,9 +68,11 @@ export function ProjectsScreen(): ReactElement {
         <Row hasGutter gap="md" isWrapping style={styles.filters}>
           <ChoiceChips options={FILTER_OPTIONS} selection={filter} onPress={setFilter} />
           {filter === 'active' && unseenPastCount > 0 && (
-            <Text variant="caption" color="accent">
-              {`${formatCount(unseenPastCount, 'update')} in Past`}
-            </Text>
+            <Touchable onPress={() => setFilter('past')} hitSlop={spacing.lg}>
+              <Text variant="caption" color="accent">
+                {`${formatCount(unseenPastCount, 'update')} in Past`}
+              </Text>
+            </Touchable>
           )}
         </Row>
       )}
