@@ -7,7 +7,18 @@ import { SavedSetRow } from './saved-set-row';
 import { formatLongDate, formatShortDate } from '../../features/formatting/dates';
 import { PROBLEM_KIND_LABELS } from '../../features/orders/order-text';
 import { PhotoStrip } from '../../features/photos/photo-strip';
-import { Column, Row, StatusChip, Text, createStyles, radii, spacing } from '../../ui';
+import {
+  Column,
+  Row,
+  StatusChip,
+  Text,
+  createStyles,
+  radii,
+  spacing,
+  useMinWidthStyle,
+} from '../../ui';
+
+const MIN_HEADING_WIDTH = 100;
 
 interface ProblemReportCardProps extends ProjectProps {
   report: ProblemReport;
@@ -15,6 +26,7 @@ interface ProblemReportCardProps extends ProjectProps {
 
 export function ProblemReportCard({ order, role, report }: ProblemReportCardProps): ReactElement {
   const styles = useStyles();
+  const headingStyle = useMinWidthStyle(MIN_HEADING_WIDTH);
   const { response, escalatedAt } = report;
   const isOpen = report.status === 'open';
   const isCustomer = role === 'customer';
@@ -22,8 +34,8 @@ export function ProblemReportCard({ order, role, report }: ProblemReportCardProp
   return (
     <Column gap="md" style={styles.card}>
       <Column>
-        <Row gap="sm">
-          <Column isFlexible>
+        <Row gap="sm" isWrapping>
+          <Column style={headingStyle}>
             <Text role="heading" variant="subtitle">
               {PROBLEM_KIND_LABELS[report.kind]}
             </Text>

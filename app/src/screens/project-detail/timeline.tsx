@@ -29,8 +29,9 @@ const MARKER_SIZE = 12;
 /** On a narrower screen, counted at the text's scale, every timestamp goes under its label. */
 const MIN_INLINE_WIDTH = 300;
 
+/** A non-breaking space keeps AM or PM with the time. */
 function formatTimestamp(instant: string): string {
-  return `${formatShortDate(instant)}, ${formatTime(instant)}`;
+  return `${formatShortDate(instant)}, ${formatTime(instant).replace(' ', '\u00a0')}`;
 }
 
 function ProgressNote({ update }: { update: ProgressUpdate }): ReactElement {
