@@ -60,6 +60,7 @@ export const checkoutSchema = z.object({
   status: z.enum(['pending', 'declined']),
   productId: z.string(),
   product: productSnapshotSchema,
+  variant: orderSchema.shape.variant,
   store: storeSummarySchema,
   amountMinor: z.number(),
   currency: z.string(),

@@ -11,6 +11,7 @@ import { RecoveredPaymentSheet } from './recovered-payment-sheet';
 import { usePayment } from './use-payment';
 import { usePaymentAttempt } from './use-payment-attempt';
 import { useSetSelection } from './use-set-selection';
+import { useApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery } from '../../api/use-api-query';
 import { playSuccessHaptic } from '../../ui';
 import { formatAmount } from '../formatting/numbers';
@@ -24,6 +25,8 @@ import { useSwitchMode } from '../session/use-switch-mode';
 interface OrderSheetProps {
   product: ProductDetail;
   variantId: string | undefined;
+  /** Dismissed once a new payment replaces it. */
+  declinedCheckoutId: string | undefined;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -128,10 +131,15 @@ export function OrderSheet(props: OrderSheetProps): ReactElement | null {
   const { isLoading } = usePaymentAttempt(props.product.id);
   // A new key discards the card and the form of a finished checkout.
   const [checkoutCount, setCheckoutCount] = useState(0);
+  const dismissCheckout = useApiMutation('dismissCheckout', {
+    invalidatedRoutes: ['listCheckouts'],
+  });
 
   function showResult(result: CheckoutResult): void {
     props.onClose();
     setCheckoutCount((count) => count + 1);
+    const { declinedCheckoutId } = props;
+    if (declinedCheckoutId) dismissCheckout.mutate({ params: { id: declinedCheckoutId } });
     if (result.status === 'approved') {
       playSuccessHaptic();
       updateCachedOrder(queryClient, result.order);

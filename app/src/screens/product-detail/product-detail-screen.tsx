@@ -7,6 +7,7 @@ import { useProductPreview } from './use-product-preview';
 import { hasErrorCode } from '../../api/request-error';
 import { useApiQuery } from '../../api/use-api-query';
 import { OrderSheet } from '../../features/checkout/order-sheet';
+import { useDeclinedCheckout } from '../../features/checkout/use-declined-checkout';
 import type { ScreenProps } from '../../features/navigation/screen-params';
 import { CoverFallback } from '../../features/photos/cover-fallback';
 import { GalleryPage, GalleryPageSkeleton } from '../../features/photos/gallery-page';
@@ -19,7 +20,8 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
   const { productId } = route.params;
   const productQuery = useApiQuery('getProduct', { params: { id: productId } });
   const preview = useProductPreview(productId);
-  const [selectedVariantId, setSelectedVariantId] = useState<string>();
+  const declinedCheckout = useDeclinedCheckout(productId);
+  const [selectedVariantId, setSelectedVariantId] = useState(declinedCheckout?.variant?.id);
   const [isOrdering, setIsOrdering] = useState(false);
   const detail = productQuery.data;
   const product = detail ?? preview;
@@ -75,6 +77,7 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>): Re
         <OrderSheet
           product={detail}
           variantId={variant?.id}
+          declinedCheckoutId={declinedCheckout?.id}
           isOpen={isOrdering}
           onClose={() => setIsOrdering(false)}
         />
