@@ -103,6 +103,15 @@ export const scenarios: Scenario[] = [
     await fillCard(preview, '4242424242424241', '0121');
     await preview.waitForText('This card has expired');
   }),
+  createScenario('card-paying', async (preview) => {
+    await preview.holdRequests('placeOrder');
+    await fillCard(preview, '4242424242424242');
+    await preview.pressButton(/^Pay /);
+  }),
+  createScenario('card-offline', async (preview) => {
+    await fillCard(preview, '4242424242424242');
+    await preview.goOffline();
+  }),
   createFailureScenario('card-declined', 'Payment was declined', 'payment_declined'),
   createScenario('card-price-changed', async (preview) => {
     await fillCard(preview, '4242424242424242');
