@@ -46,7 +46,7 @@ function StatusBarScrim(): ReactElement {
   return (
     <>
       {isFocused && <StatusBar style="light" />}
-      <PhotoScrim edge="top" />
+      <PhotoScrim />
     </>
   );
 }

@@ -1,10 +1,9 @@
 import type { Image } from '@toile/contract';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import { Photo } from './photo';
 import { calculatePageIndex, describePhotoPosition } from './photo-pages';
-import { PhotoScrim } from './photo-scrim';
 import { Text, Touchable, createStyles, radii, spacing } from '../../ui';
 
 /** Delays the pressed state, so that the start of a swipe does not dim the photo. */
@@ -29,10 +28,7 @@ function PageCounter({ index, pageCount }: PageIndicatorProps): ReactElement {
 function PageDots({ index, pageCount }: PageIndicatorProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.dotArea}>
-      <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-        <PhotoScrim edge="bottom" />
-      </View>
+    <View aria-hidden style={styles.dots}>
       {Array.from({ length: pageCount }, (_, dotIndex) => (
         <View key={dotIndex} style={[styles.dot, dotIndex !== index && styles.inactiveDot]} />
       ))}
@@ -112,19 +108,18 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.photoScrim,
     pointerEvents: 'none',
   },
-  dotArea: {
+  dots: {
     position: 'absolute',
-    bottom: 0,
-    left: 0,
-    right: 0,
+    bottom: spacing.md,
+    alignSelf: 'center',
     flexDirection: 'row',
-    justifyContent: 'center',
     gap: 6,
-    paddingTop: spacing.xxxl,
-    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoScrim,
     pointerEvents: 'none',
   },
-  scrim: { opacity: 0.7 },
   dot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.onPhoto },
   inactiveDot: { opacity: 0.5 },
 }));

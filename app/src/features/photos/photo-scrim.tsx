@@ -3,15 +3,14 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useColors } from '../../ui';
 
-/** Fills its parent with a gradient that is darkest at `edge`, for light marks on any photograph. */
-export function PhotoScrim({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
+/** Fills its parent with a gradient that is darkest at the top, for light marks on any photograph. */
+export function PhotoScrim(): ReactElement {
   const gradientId = useId();
   const { photoScrim } = useColors();
-  const [y1, y2] = edge === 'top' ? [0, 1] : [1, 0];
   return (
     <Svg aria-hidden width="100%" height="100%">
       <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={y1} x2={0} y2={y2}>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset="0" stopColor={photoScrim} stopOpacity={0.62} />
           <Stop offset="0.4" stopColor={photoScrim} stopOpacity={0.4} />
           <Stop offset="0.75" stopColor={photoScrim} stopOpacity={0.1} />
