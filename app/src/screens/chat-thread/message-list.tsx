@@ -24,7 +24,7 @@ const SCROLL_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLO
 function EarlierMessagesStatus({ status, loadPage }: EarlierMessages): ReactElement {
   const colors = useColors();
   return (
-    <Column gap="sm" align="center" style={styles.earlierStatus}>
+    <Column hasGutter gap="sm" align="center" style={styles.earlierStatus}>
       {status === 'pending' && (
         <Column accessible role="progressbar" aria-label="Loading earlier messages">
           <ActivityIndicator color={colors.textSecondary} />
@@ -32,7 +32,9 @@ function EarlierMessagesStatus({ status, loadPage }: EarlierMessages): ReactElem
       )}
       {status === 'error' && (
         <>
-          <Text color="textSecondary">{"Earlier messages couldn't load"}</Text>
+          <Text color="textSecondary" isCentered>
+            {"Earlier messages couldn't load"}
+          </Text>
           <Button label="Try again" variant="secondary" isSmall onPress={loadPage} />
         </>
       )}

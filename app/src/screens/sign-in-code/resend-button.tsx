@@ -32,7 +32,7 @@ export function ResendButton({ isPending, onPress }: ResendButtonProps): ReactEl
   return (
     <Row isWrapping style={styles.row}>
       <Text variant="caption" color="textSecondary" style={styles.hint}>
-        No email? Check your spam.
+        No email? Check spam.
       </Text>
       {remainingSeconds > 0 ? (
         <Text variant="captionStrong" color="textSecondary" isTabular>

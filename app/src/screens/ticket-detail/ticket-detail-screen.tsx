@@ -41,7 +41,7 @@ function SupportReply({ ticket }: { ticket: Ticket }): ReactElement {
       tone="neutral"
       icon={Clock}
       title="Waiting for a reply"
-      description="We have your ticket. Our answer will appear here."
+      description="We have your ticket and will answer here."
     />
   );
 }
@@ -101,13 +101,11 @@ export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>): Reac
                 </Text>
               </Row>
             </Column>
+            <SupportReply ticket={ticket} />
             <Section title="You wrote">
               <Text selectable>{ticket.body}</Text>
             </Section>
-            <Column gap="sm">
-              <SupportReply ticket={ticket} />
-              <TicketLinks ticket={ticket} />
-            </Column>
+            <TicketLinks ticket={ticket} />
           </ScreenScrollView>
         )}
       </QueryView>
