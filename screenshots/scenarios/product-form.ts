@@ -46,6 +46,20 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'product-form',
+    state: 'category-missing',
+    account: 'designer',
+    async show(preview) {
+      await openNewProduct(preview);
+      await addPhotos(preview);
+      await preview.fillField('Name', 'Silk camisole');
+      await preview.fillField('Price', '120');
+      await preview.fillField('Lead time', '10');
+      await preview.pressButton('Save');
+      await preview.waitForText('Choose a category');
+    },
+  },
+  {
+    screen: 'product-form',
     state: 'uploading',
     account: 'newDesigner',
     setUp: (preview) => preview.holdRequests('uploadImage'),

@@ -61,6 +61,15 @@ describe('fields', () => {
     expect(await listProducts(designer)).toMatchObject([{ leadDays: 21 }]);
   });
 
+  test('asks for a category if the store has none', async () => {
+    await openNewProductForm({ categories: [] });
+    await fillProductForm();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose a category')).toBeOnTheScreen();
+  });
+
   test('required measurements follow the category until they are edited', async () => {
     const { designer } = await openNewProductForm();
     await fillProductForm();

@@ -2,7 +2,7 @@ import type { Category } from '@toile/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { MEASUREMENT_PRESETS, isMeasurementPreset } from './measurement-presets';
+import { getMeasurementPreset, isMeasurementPreset } from './measurement-presets';
 import type { ProductFormControl } from './product-form-schema';
 import { CATEGORY_OPTIONS } from '../../features/categories/category-labels';
 import { toggleValue } from '../../features/forms/form-choice-field';
@@ -11,24 +11,23 @@ import { ChoiceChips, Field } from '../../ui';
 
 /** The category and the required measurements, which follow it until the designer edits them. */
 export function CategoryFields({ control }: { control: ProductFormControl }): ReactElement {
-  const { field: categoryField } = useController({ control, name: 'category' });
+  const {
+    field: { ref, value: category, onChange: onCategoryChange },
+    fieldState,
+  } = useController({ control, name: 'category' });
   const { field: keysField } = useController({ control, name: 'requiredMeasurementKeys' });
 
-  function changeCategory(category: Category): void {
-    if (isMeasurementPreset(keysField.value, categoryField.value)) {
-      keysField.onChange(MEASUREMENT_PRESETS[category]);
+  function changeCategory(newCategory: Category): void {
+    if (isMeasurementPreset(keysField.value, category)) {
+      keysField.onChange(getMeasurementPreset(newCategory));
     }
-    categoryField.onChange(category);
+    onCategoryChange(newCategory);
   }
 
   return (
     <>
-      <Field label="Category">
-        <ChoiceChips
-          options={CATEGORY_OPTIONS}
-          selection={categoryField.value}
-          onPress={changeCategory}
-        />
+      <Field ref={ref} label="Category" error={fieldState.error?.message}>
+        <ChoiceChips options={CATEGORY_OPTIONS} selection={category} onPress={changeCategory} />
       </Field>
       <Field label="Measurements you need" hint="Customers give you these before they can order.">
         <ChoiceChips

@@ -1,7 +1,7 @@
 import type { Category, MeasurementKey } from '@toile/contract';
 
 /** The measurements that a new product of each category asks for. */
-export const MEASUREMENT_PRESETS: Record<Category, MeasurementKey[]> = {
+const MEASUREMENT_PRESETS: Record<Category, MeasurementKey[]> = {
   dresses: ['chest', 'waist', 'hips', 'shoulder', 'length'],
   suits: ['chest', 'waist', 'hips', 'shoulder', 'sleeve', 'inseam', 'height'],
   traditional: ['chest', 'hips', 'shoulder', 'sleeve', 'length'],
@@ -12,7 +12,14 @@ export const MEASUREMENT_PRESETS: Record<Category, MeasurementKey[]> = {
   other: [],
 };
 
-export function isMeasurementPreset(keys: MeasurementKey[], category: Category): boolean {
-  const preset = MEASUREMENT_PRESETS[category];
+export function getMeasurementPreset(category: Category | undefined): MeasurementKey[] {
+  return category ? MEASUREMENT_PRESETS[category] : [];
+}
+
+export function isMeasurementPreset(
+  keys: MeasurementKey[],
+  category: Category | undefined,
+): boolean {
+  const preset = getMeasurementPreset(category);
   return keys.length === preset.length && preset.every((key) => keys.includes(key));
 }

@@ -8,10 +8,10 @@ import {
   productFieldsSchema,
   variantFieldsSchema,
 } from '@toile/contract';
-import type { Control } from 'react-hook-form';
+import type { Control, DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 
-import { MEASUREMENT_PRESETS } from './measurement-presets';
+import { getMeasurementPreset } from './measurement-presets';
 import { DEVICE_LOCALE } from '../../features/formatting/numbers';
 import { createMoneyTextSchema } from '../../features/money/money-text-schema';
 
@@ -28,6 +28,7 @@ export type ProductFormControl = Control<ProductFormValues, unknown, ProductForm
 
 export const PRODUCT_FORM_MESSAGES = {
   name: 'Enter a name',
+  category: 'Choose a category',
   leadDays: `Enter 1 to ${LIMITS.leadDays} days`,
 };
 
@@ -53,14 +54,16 @@ export function createProductFormSchema(
     });
 }
 
-export function createEmptyValues(category: Category): ProductFormValues {
+/** Preselects the store's category only if it has exactly one: any other choice is a guess. */
+export function createEmptyValues(storeCategories: Category[]): DefaultValues<ProductFormValues> {
+  const category = storeCategories.length === 1 ? storeCategories[0] : undefined;
   return {
     name: '',
     description: '',
     category,
     priceMinor: '',
     leadDays: '',
-    requiredMeasurementKeys: MEASUREMENT_PRESETS[category],
+    requiredMeasurementKeys: getMeasurementPreset(category),
     variants: [],
   };
 }

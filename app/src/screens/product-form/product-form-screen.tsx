@@ -14,8 +14,8 @@ function NewProductForm(): ReactElement {
   const storeQuery = useApiQuery('getStore', { params: { id: useOwnStoreId() } });
   return (
     <QueryView query={storeQuery} skeleton={<FormSkeleton />} itemName="store" hasBanner={false}>
-      {({ currency, categories: [category = 'dresses'] }) => (
-        <ProductForm currency={currency} defaultValues={createEmptyValues(category)} />
+      {({ currency, categories }) => (
+        <ProductForm currency={currency} defaultValues={createEmptyValues(categories)} />
       )}
     </QueryView>
   );

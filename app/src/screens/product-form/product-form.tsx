@@ -1,5 +1,6 @@
 import { LIMITS, type Product } from '@toile/contract';
 import type { ReactElement } from 'react';
+import type { DefaultValues } from 'react-hook-form';
 
 import { CategoryFields } from './category-fields';
 import { PriceField } from './price-field';
@@ -23,7 +24,7 @@ interface ProductFormProps {
   /** Absent for a new product. */
   product?: Product;
   currency: string;
-  defaultValues: ProductFormValues;
+  defaultValues: DefaultValues<ProductFormValues>;
 }
 
 export function ProductForm({ product, currency, defaultValues }: ProductFormProps): ReactElement {
@@ -32,7 +33,7 @@ export function ProductForm({ product, currency, defaultValues }: ProductFormPro
     maxCount: LIMITS.productImageCount,
     initialUrls: product?.images.map(({ url }) => url),
   });
-  const { control, formState, handleSubmit } = useAppForm({
+  const { control, formState, handleSubmit } = useAppForm<ProductFormValues, ProductFormOutput>({
     schema: createProductFormSchema(currency),
     defaultValues,
     messages: PRODUCT_FORM_MESSAGES,
