@@ -10,6 +10,7 @@ export { formatMoney, formatMoneyInput, getCurrencySymbol } from './money-format
 export * from './money-parser.ts';
 export * from './money.ts';
 export * from './order-status.ts';
+export * from './report-period.ts';
 export * from './route-table.ts';
 export * from './route.ts';
 export * from './schemas.ts';

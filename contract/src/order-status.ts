@@ -28,8 +28,6 @@ export const CORRECTABLE_STATUSES: readonly OrderStatus[] = ['paid', 'confirmed'
 
 /** An order that stays `paid` for this many days is cancelled and refunded. */
 export const CONFIRMATION_PERIOD_DAYS = 7;
-/** Problems can be reported until this many days after the later of completion and `dueDate`. */
-export const REPORT_PERIOD_DAYS = 14;
 
 /** How far ahead the designer may set `dueDate` on confirming. */
 export const MAX_DUE_DATE_DAYS = 365;

@@ -2,9 +2,8 @@ import {
   LIMITS,
   type Order,
   type OrderStatus,
-  REPORT_PERIOD_DAYS,
   type StatusChange,
-  addDays,
+  calculateReportPeriodEnd,
   getNextStatuses,
 } from '@toile/contract';
 import Clock from 'lucide-react-native/icons/clock';
@@ -47,9 +46,8 @@ function describeRequestedDate(order: Order, dueDate: string | undefined): strin
 
 /** Unless the customer completes the order, its earnings wait for the end of the report period. */
 function PayoutDelayNotice({ order }: { order: Order }): ReactElement {
-  const overdueDate = addDays(new Date(order.dueDate), 1);
-  const periodStart = overdueDate > new Date() ? overdueDate : new Date();
-  const payoutDate = formatLongDate(addDays(periodStart, REPORT_PERIOD_DAYS).toISOString());
+  const releaseTime = calculateReportPeriodEnd(order.dueDate, new Date());
+  const payoutDate = formatLongDate(releaseTime.toISOString());
   return (
     <Notice
       tone="info"

@@ -7,6 +7,7 @@ import {
   type Role,
   type StatusChange,
   addDays,
+  calculateReportPeriodEnd,
   countDaysBetween,
   getNextStatuses,
   getSourceStatuses,
@@ -20,7 +21,6 @@ import { type Actor, getRole } from './order-parties.ts';
 import { presentOrder } from './order-presenter.ts';
 import { requireOrder, requireOwnOrder, updateOrder } from './order-service.ts';
 import { completeRefund } from './refund-service.ts';
-import { calculateReportPeriodEnd } from './report-period.ts';
 import { ApiError, createFieldError } from '../../api-error.ts';
 import type { Context } from '../../context.ts';
 import { JOB_BATCH_SIZE } from '../../jobs/due-documents.ts';
