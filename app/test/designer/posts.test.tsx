@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { addPhotos, fillProductForm, openCatalogue, saveForm } from './catalogue-actions';
 import { launchApp } from '../support/launch-app';
 import { createTestDevice } from '../support/test-device';
-import { loseResponses } from '../support/test-network';
+import { failRequests, loseResponses } from '../support/test-network';
 import {
   createCustomer,
   createDesigner,
@@ -134,6 +134,20 @@ describe('hidden and deleted posts', () => {
     await openTab('Posts');
 
     expect(await screen.findByText('Hidden')).toBeOnTheScreen();
+  });
+
+  test('a reopened deletion sheet shows no earlier error', async () => {
+    await askToDeleteOnlyProduct();
+    failRequests('DELETE /products');
+    await pressButton('Delete product');
+    await screen.findByText("Couldn't connect");
+    await pressButton('Cancel');
+
+    await pressButton('Options for Emerald wrap gown');
+    await pressButton('Delete');
+
+    await screen.findByRole('button', { name: 'Delete product' });
+    expect(screen.queryByText("Couldn't connect")).toBeNull();
   });
 
   test('a hidden post returns to the feed when it gets a product', async () => {

@@ -59,10 +59,16 @@ export function DeleteProductSheet({
     },
   });
 
+  function closeSheet(): void {
+    if (deleteProduct.isPending) return;
+    deleteProduct.reset();
+    onClose();
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={closeSheet}
       title={`Delete ${product.name}?`}
       hasFooterDivider={Boolean(postsQuery.data?.length)}
       footer={
@@ -84,7 +90,7 @@ export function DeleteProductSheet({
               onPress={() => deleteProduct.mutate({ params })}
             />
           )}
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Cancel" variant="secondary" onPress={closeSheet} />
         </>
       }
     >
